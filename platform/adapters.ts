@@ -1,0 +1,26 @@
+import type { BackgroundTask } from "./background-task";
+import type { CrashReporter } from "./crash-reporter";
+import type { DatePickerComponent } from "./date-picker";
+import type { LocalNotifications } from "./local-notifications";
+import type { MapViewComponent } from "./map-view";
+import type { Network } from "./network";
+import type { PhotoFiles } from "./photo-files";
+import type { Scanner } from "./scanner";
+import type { SecureStore } from "./secure-store";
+import type { SystemActions } from "./system-actions";
+import type { TextFiles } from "./text-files";
+
+/** Everything that needs native code. An entry point builds one and passes it to `App`. */
+export interface PlatformAdapters {
+  MapView: MapViewComponent;
+  DatePicker: DatePickerComponent;
+  scanner: Scanner;
+  network: Network;
+  photoFiles: PhotoFiles;
+  textFiles: TextFiles;
+  secureStore: SecureStore;
+  localNotifications: LocalNotifications;
+  crashReporter: CrashReporter;
+  backgroundTask: BackgroundTask;
+  system: SystemActions;
+}

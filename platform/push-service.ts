@@ -1,0 +1,14 @@
+export interface PushMessage {
+  id: string;
+  title: string;
+  body: string;
+  /** The deep link of the record that the message is about. */
+  url: string;
+}
+
+export interface PushService {
+  /** Resolves to the push token, or to null when registration is refused. */
+  register(): Promise<string | null>;
+  /** Returns the unsubscribe function. */
+  onMessage(listener: (message: PushMessage) => void): () => void;
+}

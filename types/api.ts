@@ -1,0 +1,6 @@
+import type { components } from "./api.generated";
+
+export type Schemas = components["schemas"];
+
+export type User = Schemas["User"];
+export type Role = User["role"];
