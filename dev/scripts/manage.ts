@@ -1,0 +1,3 @@
+import { runManageCommand } from "./django";
+
+runManageCommand(process.argv.slice(2));
