@@ -1,0 +1,3 @@
+from tests.route_access import EVERYONE, RouteAccess
+
+ROUTE_ACCESS = {"GET /health": RouteAccess(EVERYONE)}

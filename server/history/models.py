@@ -1,0 +1,44 @@
+from django.core.serializers.json import DjangoJSONEncoder
+from django.db import models
+from django.utils import timezone
+
+from core.ids import ID_MAX_LENGTH
+
+
+class CurrentTransactionId(models.Func):
+    template = "pg_current_xact_id()::text::bigint"
+    output_field = models.BigIntegerField()
+
+
+class HistoryEntry(models.Model):
+    """One change to one record. A database trigger refuses UPDATE and DELETE.
+
+    Ids are plain columns, not foreign keys, so deleting an account never changes an entry.
+    """
+
+    entity_type = models.CharField(max_length=40)
+    entity_id = models.CharField(max_length=ID_MAX_LENGTH)
+    agency_id = models.CharField(max_length=ID_MAX_LENGTH, null=True)
+    project_id = models.CharField(max_length=ID_MAX_LENGTH, null=True)
+    actor_id = models.CharField(max_length=ID_MAX_LENGTH, null=True)
+    action = models.CharField(max_length=40)
+    before = models.JSONField(null=True, encoder=DjangoJSONEncoder)
+    after = models.JSONField(null=True, encoder=DjangoJSONEncoder)
+    reason = models.TextField(blank=True)
+    at = models.DateTimeField(default=timezone.now)
+    # Ids are assigned before commit, so a reader that follows ids alone can skip an entry.
+    transaction_id = models.BigIntegerField(db_default=CurrentTransactionId())
+
+    class Meta:
+        verbose_name_plural = "history"
+        indexes = [
+            models.Index(fields=["entity_id", "at"], name="history_by_entity"),
+            models.Index(fields=["agency_id", "at"], name="history_by_agency"),
+            models.Index(fields=["agency_id", "entity_type", "at"], name="history_by_type"),
+            models.Index(
+                fields=["project_id", "at"],
+                name="history_by_project",
+                condition=models.Q(project_id__isnull=False),
+            ),
+            models.Index(fields=["agency_id", "transaction_id", "id"], name="history_by_commit"),
+        ]

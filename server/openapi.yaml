@@ -1,0 +1,1049 @@
+openapi: 3.0.3
+info:
+  title: Nojor API
+  version: '1'
+paths:
+  /auth/login:
+    post:
+      operationId: auth_login_create
+      description: The body holds the credentials, so an expired bearer token must
+        not refuse the request.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LoginRequest'
+        required: true
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+          description: ''
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      description: The body holds the credentials, so an expired bearer token must
+        not refuse the request.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshRequest'
+        required: true
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+          description: ''
+  /health:
+    get:
+      operationId: health_retrieve
+      description: Answers 200 when the database is reachable.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+  /me/reports:
+    get:
+      operationId: me_reports_list
+      description: The reports that the caller sent, or the other reports that the
+        caller follows.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: relation
+        schema:
+          enum:
+          - own
+          - followed
+          type: string
+          x-spec-enum-id: f3d058e1bbcf31cd
+          default: own
+          minLength: 1
+        description: |-
+          * `own` - own
+          * `followed` - followed
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReportSummaryList'
+          description: ''
+  /media:
+    post:
+      operationId: media_create
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      tags:
+      - media
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoUploadRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+  /media/{id}:
+    get:
+      operationId: media_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: signature
+        schema:
+          type: string
+          minLength: 1
+          default: ''
+          maxLength: 100
+      tags:
+      - media
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+  /media/{id}/thumbnail:
+    get:
+      operationId: media_thumbnail_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: signature
+        schema:
+          type: string
+          minLength: 1
+          default: ''
+          maxLength: 100
+      tags:
+      - media
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            image/webp:
+              schema:
+                type: string
+                format: binary
+          description: ''
+  /reports:
+    get:
+      operationId: reports_list
+      description: Reports near a location, by distance and then newest.
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        description: Lists this asset's open reports instead.
+      - in: query
+        name: category
+        schema:
+          type: array
+          items:
+            enum:
+            - pothole
+            - broken_road
+            - blocked_drain
+            - waterlogging
+            - water_supply
+            - footpath
+            - streetlight
+            - sanitation
+            - other
+            type: string
+            description: |-
+              * `pothole` - pothole
+              * `broken_road` - broken_road
+              * `blocked_drain` - blocked_drain
+              * `waterlogging` - waterlogging
+              * `water_supply` - water_supply
+              * `footpath` - footpath
+              * `streetlight` - streetlight
+              * `sanitation` - sanitation
+              * `other` - other
+            x-spec-enum-id: 8d81e215dbc89b5f
+      - in: query
+        name: lat
+        schema:
+          type: number
+          format: double
+          maximum: 85.0
+          minimum: -85.0
+      - in: query
+        name: lng
+        schema:
+          type: number
+          format: double
+          maximum: 180.0
+          minimum: -180.0
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: radius
+        schema:
+          type: number
+          format: double
+          maximum: 20000
+          minimum: 1
+          default: 5000.0
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - submitted
+            - acknowledged
+            - assigned
+            - in_progress
+            - fixed
+            - rejected
+            - duplicate
+            type: string
+            description: |-
+              * `submitted` - submitted
+              * `acknowledged` - acknowledged
+              * `assigned` - assigned
+              * `in_progress` - in_progress
+              * `fixed` - fixed
+              * `rejected` - rejected
+              * `duplicate` - duplicate
+            x-spec-enum-id: 05e131c87f9b0f9b
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedReportSummaryList'
+          description: ''
+    post:
+      operationId: reports_create
+      description: Create a report. A repeat of the same request answers 200 and creates
+        nothing.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportSubmissionRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+  /reports/{id}:
+    get:
+      operationId: reports_retrieve
+      description: The base of views that answer with a report's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+  /reports/{id}/follow:
+    put:
+      operationId: reports_follow_update
+      description: The base of views that answer with a report's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FollowRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+    delete:
+      operationId: reports_follow_destroy
+      description: The base of views that answer with a report's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+components:
+  schemas:
+    Agency:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        nameBn:
+          type: string
+      required:
+      - id
+      - name
+      - nameBn
+    Error:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+        params:
+          type: object
+          additionalProperties: {}
+        fields:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - detail
+      - fields
+    FollowRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        pushToken:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 200
+    Health:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        status:
+          enum:
+          - ok
+          type: string
+          description: '* `ok` - ok'
+          x-spec-enum-id: 1a8344f4f44a3351
+      required:
+      - status
+    LoginRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        username:
+          type: string
+          minLength: 1
+          maxLength: 150
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - password
+      - username
+    PaginatedReportSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportSummary'
+        next:
+          type: string
+          nullable: true
+    Photo:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        url:
+          type: string
+        thumbnailUrl:
+          type: string
+      required:
+      - id
+      - thumbnailUrl
+      - url
+    PhotoUploadRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        photo:
+          type: string
+          format: binary
+      required:
+      - photo
+    RefreshRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        refresh:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - refresh
+    Report:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        category:
+          enum:
+          - pothole
+          - broken_road
+          - blocked_drain
+          - waterlogging
+          - water_supply
+          - footpath
+          - streetlight
+          - sanitation
+          - other
+          type: string
+          description: |-
+            * `pothole` - pothole
+            * `broken_road` - broken_road
+            * `blocked_drain` - blocked_drain
+            * `waterlogging` - waterlogging
+            * `water_supply` - water_supply
+            * `footpath` - footpath
+            * `streetlight` - streetlight
+            * `sanitation` - sanitation
+            * `other` - other
+          x-spec-enum-id: 8d81e215dbc89b5f
+        status:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+          x-spec-enum-id: 05e131c87f9b0f9b
+        description:
+          type: string
+        thumbnailUrl:
+          type: string
+          nullable: true
+        photoUrls:
+          type: array
+          items:
+            type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        distanceM:
+          type: integer
+          nullable: true
+          description: Set in the nearby feed.
+        agencyId:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        componentId:
+          type: string
+          nullable: true
+        followerCount:
+          type: integer
+        isHidden:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        agency:
+          allOf:
+          - $ref: '#/components/schemas/Agency'
+          nullable: true
+        assetName:
+          type: string
+          nullable: true
+        componentName:
+          type: string
+          nullable: true
+        duplicateOf:
+          type: string
+          nullable: true
+        previousReportId:
+          type: string
+          nullable: true
+        completionPhotoUrl:
+          type: string
+          nullable: true
+        isFollowing:
+          type: boolean
+        isOwn:
+          type: boolean
+        timeline:
+          type: array
+          items:
+            $ref: '#/components/schemas/TimelineEvent'
+      required:
+      - agency
+      - agencyId
+      - assetId
+      - assetName
+      - category
+      - completionPhotoUrl
+      - componentId
+      - componentName
+      - createdAt
+      - description
+      - distanceM
+      - duplicateOf
+      - followerCount
+      - id
+      - isFollowing
+      - isHidden
+      - isOwn
+      - lat
+      - lng
+      - photoUrls
+      - previousReportId
+      - status
+      - thumbnailUrl
+      - timeline
+      - updatedAt
+    ReportSubmissionRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        category:
+          enum:
+          - pothole
+          - broken_road
+          - blocked_drain
+          - waterlogging
+          - water_supply
+          - footpath
+          - streetlight
+          - sanitation
+          - other
+          type: string
+          description: |-
+            * `pothole` - pothole
+            * `broken_road` - broken_road
+            * `blocked_drain` - blocked_drain
+            * `waterlogging` - waterlogging
+            * `water_supply` - water_supply
+            * `footpath` - footpath
+            * `streetlight` - streetlight
+            * `sanitation` - sanitation
+            * `other` - other
+          x-spec-enum-id: 8d81e215dbc89b5f
+        description:
+          type: string
+          minLength: 10
+          maxLength: 500
+        photoUrls:
+          type: array
+          items:
+            type: string
+            minLength: 1
+          maxItems: 3
+          minItems: 1
+        lat:
+          type: number
+          format: double
+          maximum: 85.0
+          minimum: -85.0
+        lng:
+          type: number
+          format: double
+          maximum: 180.0
+          minimum: -180.0
+        assetId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        componentId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        assetCode:
+          type: string
+          nullable: true
+          minLength: 1
+          description: A code that was scanned offline. An unknown code is dropped.
+          maxLength: 200
+        previousReportId:
+          type: string
+          nullable: true
+          minLength: 1
+          description: The fixed report whose problem is back.
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      required:
+      - category
+      - description
+      - id
+      - lat
+      - lng
+      - photoUrls
+    ReportSummary:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        category:
+          enum:
+          - pothole
+          - broken_road
+          - blocked_drain
+          - waterlogging
+          - water_supply
+          - footpath
+          - streetlight
+          - sanitation
+          - other
+          type: string
+          description: |-
+            * `pothole` - pothole
+            * `broken_road` - broken_road
+            * `blocked_drain` - blocked_drain
+            * `waterlogging` - waterlogging
+            * `water_supply` - water_supply
+            * `footpath` - footpath
+            * `streetlight` - streetlight
+            * `sanitation` - sanitation
+            * `other` - other
+          x-spec-enum-id: 8d81e215dbc89b5f
+        status:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+          x-spec-enum-id: 05e131c87f9b0f9b
+        description:
+          type: string
+        thumbnailUrl:
+          type: string
+          nullable: true
+        photoUrls:
+          type: array
+          items:
+            type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        distanceM:
+          type: integer
+          nullable: true
+          description: Set in the nearby feed.
+        agencyId:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        componentId:
+          type: string
+          nullable: true
+        followerCount:
+          type: integer
+        isHidden:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+      required:
+      - agencyId
+      - assetId
+      - category
+      - componentId
+      - createdAt
+      - description
+      - distanceM
+      - followerCount
+      - id
+      - isHidden
+      - lat
+      - lng
+      - photoUrls
+      - status
+      - thumbnailUrl
+      - updatedAt
+    TimelineEvent:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        status:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+          x-spec-enum-id: 05e131c87f9b0f9b
+        at:
+          type: string
+          format: date-time
+        agency:
+          allOf:
+          - $ref: '#/components/schemas/Agency'
+          nullable: true
+        note:
+          type: string
+      required:
+      - agency
+      - at
+      - note
+      - status
+    Tokens:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        access:
+          type: string
+        refresh:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - access
+      - refresh
+      - user
+    User:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        role:
+          enum:
+          - citizen
+          - field
+          - supervisor
+          - manager
+          type: string
+          description: |-
+            * `citizen` - citizen
+            * `field` - field
+            * `supervisor` - supervisor
+            * `manager` - manager
+          x-spec-enum-id: 312aea877ed8ab4c
+        name:
+          type: string
+        username:
+          type: string
+          nullable: true
+        email:
+          type: string
+        phone:
+          type: string
+        agencyId:
+          type: string
+          nullable: true
+        agencyName:
+          type: string
+          nullable: true
+        agencyNameBn:
+          type: string
+          nullable: true
+        isReadOnly:
+          type: boolean
+        isContractor:
+          type: boolean
+      required:
+      - agencyId
+      - agencyName
+      - agencyNameBn
+      - email
+      - id
+      - isContractor
+      - isReadOnly
+      - name
+      - phone
+      - role
+      - username
+  securitySchemes:
+    jwtAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

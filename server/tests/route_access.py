@@ -1,0 +1,34 @@
+"""Each app declares who may call its routes in `<app>/tests/access.py`, as `ROUTE_ACCESS`."""
+
+from collections.abc import Callable
+from dataclasses import dataclass, field
+
+MANAGERS = frozenset({"manager"})
+MANAGERS_AND_AUDITORS = MANAGERS | {"auditor"}
+SUPERVISORS = MANAGERS | {"supervisor"}
+SUPERVISORS_AND_AUDITORS = SUPERVISORS | {"auditor"}
+# `contractor` is a contractor of the agency with no listed contract.
+EMPLOYEES = SUPERVISORS_AND_AUDITORS | {"field"}
+AGENCY_STAFF = EMPLOYEES | {"contractor"}
+# A manager of another agency.
+OTHER_AGENCY = frozenset({"other_agency"})
+ALL_STAFF = AGENCY_STAFF | OTHER_AGENCY
+SIGNED_IN = ALL_STAFF | {"citizen"}
+EVERYONE = SIGNED_IN | {"anonymous"}
+EVERYONE_BUT_AUDITORS = EVERYONE - {"auditor"}
+
+
+@dataclass(frozen=True)
+class RouteRequest:
+    path_parameters: dict = field(default_factory=dict)
+    query: dict = field(default_factory=dict)
+    body: dict | None = None
+    # Agency data that a list must not show to another agency or to an unlisted contractor.
+    private_id: str | None = None
+
+
+@dataclass(frozen=True)
+class RouteAccess:
+    allowed_callers: frozenset[str]
+    # Receives the agency under test, and creates the records that the request refers to.
+    build_request: Callable[..., RouteRequest] = lambda agency: RouteRequest()
