@@ -1,0 +1,59 @@
+import { useInfiniteQuery, type InfiniteData, type QueryKey } from "@tanstack/react-query";
+import { useCallback } from "react";
+
+import { getData } from "@/services/api/response";
+
+/** Spread into a query's options to keep its result for offline use, across restarts. */
+export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity } as const;
+
+export interface Page<Row, PageParam> {
+  results: Row[];
+  next: PageParam | null;
+}
+
+interface PagedQueryOptions<PageData, PageParam> {
+  queryKey: QueryKey;
+  /** `pageParam` is undefined for the first page, then the previous page's `next`. */
+  fetchPage: (
+    pageParam: PageParam | undefined,
+    signal: AbortSignal,
+  ) => Promise<{ data?: PageData }>;
+  enabled?: boolean;
+  staleTime?: number;
+  isPersisted?: boolean;
+}
+
+// A row that is inserted between two page requests makes the next page repeat a row.
+function flattenPages<Row extends { id: string | number }>(pages: { results: Row[] }[]): Row[] {
+  const rows = pages.flatMap((page) => page.results);
+  return [...new Map(rows.map((row) => [row.id, row])).values()];
+}
+
+/**
+ * Pages through a `{results, next}` route. `data` is the flat list of rows, and `loadMore` suits a
+ * list's `onEndReached`.
+ */
+export function usePagedQuery<Row extends { id: string | number }, PageParam = number>({
+  fetchPage,
+  isPersisted = false,
+  ...options
+}: PagedQueryOptions<Page<Row, NoInfer<PageParam>>, PageParam>) {
+  type PageData = Page<Row, PageParam>;
+  const query = useInfiniteQuery({
+    ...options,
+    ...(isPersisted && PERSISTED_QUERY),
+    // Null, because undefined does not survive the persisted cache's JSON.
+    initialPageParam: null as PageParam | null,
+    queryFn: ({ pageParam, signal }) =>
+      getData(fetchPage((pageParam as PageParam | null) ?? undefined, signal)),
+    getNextPageParam: (lastPage: PageData) => lastPage.next,
+    select: useCallback((data: InfiniteData<PageData>) => flattenPages(data.pages), []),
+  });
+
+  const { hasNextPage, isFetching, fetchNextPage } = query;
+  const loadMore = useCallback(() => {
+    if (hasNextPage && !isFetching) void fetchNextPage();
+  }, [hasNextPage, isFetching, fetchNextPage]);
+
+  return { ...query, loadMore };
+}

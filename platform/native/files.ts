@@ -1,0 +1,41 @@
+import { File, Paths } from "expo-file-system";
+
+import type { PhotoFiles } from "@/platform/photo-files";
+import type { TextFiles } from "@/platform/text-files";
+
+const getPhotoFile = (fileName: string) => new File(Paths.document, "photos", fileName);
+const getTextFile = (fileName: string) => new File(Paths.document, "data", fileName);
+
+function createParentDirectory(file: File) {
+  file.parentDirectory.create({ idempotent: true, intermediates: true });
+}
+
+async function deleteFile(file: File) {
+  if (file.exists) file.delete();
+}
+
+export const nativePhotoFiles: PhotoFiles = {
+  async save(sourceUri, fileName) {
+    const file = getPhotoFile(fileName);
+    createParentDirectory(file);
+    await new File(sourceUri).move(file);
+  },
+  getUri: (fileName) => getPhotoFile(fileName).uri,
+  exists: async (fileName) => getPhotoFile(fileName).exists,
+  delete: (fileName) => deleteFile(getPhotoFile(fileName)),
+};
+
+export const nativeTextFiles: TextFiles = {
+  async read(fileName) {
+    const file = getTextFile(fileName);
+    return file.exists ? file.text() : null;
+  },
+  // Written beside the target and then moved, so that a crash or a full disk truncates nothing.
+  async write(fileName, content) {
+    const temporaryFile = getTextFile(`${fileName}.tmp`);
+    createParentDirectory(temporaryFile);
+    temporaryFile.write(content);
+    temporaryFile.moveSync(getTextFile(fileName), { overwrite: true });
+  },
+  delete: (fileName) => deleteFile(getTextFile(fileName)),
+};

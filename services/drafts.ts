@@ -1,0 +1,109 @@
+import type { z } from "zod";
+
+import { createDraftStorage } from "@/storage/drafts";
+import type { KeyValueStore } from "@/storage/key-value-store";
+
+import type { OwnerId } from "./api/client";
+import type { OutboxContent } from "./outbox/item";
+import type { Outbox } from "./outbox/outbox";
+
+export interface DraftOptions<Values> {
+  /** Identifies the form and its subject, such as "report" or `update/${taskId}`. */
+  formKey: string;
+  /** Describes incomplete values too. A stored draft that does not match is not restored. */
+  schema: z.ZodType<Values>;
+  getPhotoPaths: (values: Values) => string[];
+  /** The failed outbox item that the form edits. */
+  editedItemId?: string;
+}
+
+export interface Draft<Values> {
+  id: string;
+  restoredValues: Values | null;
+  /** Also deletes the photos that `values` no longer holds. Rejects when storage is full. */
+  save(values: Values): Promise<void>;
+  /** Moves the draft to the outbox and resolves to the item's id. On rejection the draft is kept. */
+  submit(content: OutboxContent): Promise<string>;
+  /** Deletes the stored values and their photos. The draft can be saved again afterwards. */
+  discard(): Promise<void>;
+}
+
+interface DraftDependencies {
+  keyValueStore: KeyValueStore;
+  outbox: Outbox;
+  createId: () => string;
+  reportError: (error: unknown) => void;
+}
+
+export function createDrafts({ keyValueStore, outbox, createId, reportError }: DraftDependencies) {
+  const getEditKey = (itemId: string) => `edit/${itemId}`;
+
+  async function open<Values>(
+    ownerId: OwnerId,
+    { formKey, schema, getPhotoPaths, editedItemId }: DraftOptions<Values>,
+  ): Promise<Draft<Values>> {
+    const key = editedItemId ? getEditKey(editedItemId) : formKey;
+    const storage = createDraftStorage(keyValueStore, ownerId, key);
+    const [storedDraft] = await Promise.all([storage.read(), outbox.load()]);
+
+    // The process can die between queueing the item and deleting its draft.
+    const wasSubmitted =
+      !editedItemId && storedDraft && storedDraft.id in outbox.store.getState().items;
+    const restoredDraft = wasSubmitted ? null : storedDraft;
+    const id = editedItemId ?? restoredDraft?.id ?? createId();
+    let photoPaths = storedDraft?.photoPaths ?? [];
+    let submission: Promise<string> | null = null;
+
+    async function replacePhotoPaths(nextPaths: string[]) {
+      const removedPaths = photoPaths.filter((path) => !nextPaths.includes(path));
+      photoPaths = nextPaths;
+      if (removedPaths.length > 0) await outbox.deleteUnusedPhotos(removedPaths);
+    }
+
+    async function discard() {
+      await storage.delete();
+      await replacePhotoPaths([]);
+    }
+
+    async function moveToOutbox(content: OutboxContent) {
+      let itemId = id;
+      if (editedItemId) itemId = await outbox.replace(editedItemId, content);
+      else await outbox.submit({ ...content, id, ownerId });
+      await discard().catch(reportError);
+      return itemId;
+    }
+
+    return {
+      id,
+      restoredValues: restoredDraft && (schema.safeParse(restoredDraft.values).data ?? null),
+      discard,
+
+      async save(values) {
+        if (submission) return;
+        const nextPaths = getPhotoPaths(values);
+        await storage.write({ id, values, photoPaths: nextPaths });
+        await replacePhotoPaths(nextPaths);
+      },
+
+      submit(content) {
+        submission ??= moveToOutbox(content).catch((error: unknown) => {
+          submission = null;
+          throw error;
+        });
+        return submission;
+      },
+    };
+  }
+
+  /** Deletes what the user left unfinished in the form of an outbox item. */
+  async function discardEdit(ownerId: OwnerId, itemId: string) {
+    const storage = createDraftStorage(keyValueStore, ownerId, getEditKey(itemId));
+    const draft = await storage.read();
+    await storage.delete();
+    await outbox.deleteUnusedPhotos(draft?.photoPaths ?? []);
+  }
+
+  return { open, discardEdit };
+}
+
+export type Drafts = ReturnType<typeof createDrafts>;

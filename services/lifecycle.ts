@@ -1,0 +1,67 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { AppState } from "react-native";
+
+import { sessionStore } from "@/stores/session";
+
+import type { AppServices } from "./app-services";
+import { refreshConnectivity, watchConnectivity } from "./connectivity";
+
+/** Reads what the first screen needs from the phone, with no network. Never rejects. */
+export async function restoreAppState(services: AppServices): Promise<void> {
+  const { session, queryPersistence, outbox, reportError } = services;
+  await Promise.all([
+    session
+      .hydrate()
+      .then(() => queryPersistence.restore(session.getUserId()))
+      .catch(reportError),
+    outbox.load().catch(reportError),
+    refreshConnectivity().catch(reportError),
+  ]);
+}
+
+function startSyncTriggers({ outbox, session, queryClient, reportError }: AppServices) {
+  const syncNow = () => void outbox.sync({ ignoresBackoff: true });
+  const resume = () =>
+    Promise.all([session.hydrate(), refreshConnectivity()]).catch(reportError).then(syncNow);
+
+  const appStateSubscription = AppState.addEventListener("change", (state) => {
+    focusManager.setFocused(state === "active");
+    if (state === "active") void resume();
+  });
+  outbox.setTimerEnabled(true);
+  syncNow();
+
+  return [
+    () => appStateSubscription.remove(),
+    () => outbox.setTimerEnabled(false),
+    watchConnectivity(),
+    onlineManager.subscribe((isOnline) => isOnline && syncNow()),
+    outbox.onSettled((items) => {
+      if (items.some((item) => item.state === "done")) void queryClient.invalidateQueries();
+    }),
+  ];
+}
+
+function watchUser({ adapters, session, outbox, queryPersistence, reportError }: AppServices) {
+  const reportRole = () =>
+    adapters.crashReporter.setRole(sessionStore.getState().user?.role ?? "anonymous");
+  let stopPersistence = queryPersistence.subscribe(session.getUserId());
+  reportRole();
+
+  const unsubscribe = sessionStore.subscribe(({ user }, previousState) => {
+    if (user?.id === previousState.user?.id) return;
+    stopPersistence();
+    queryPersistence.clear().catch(reportError);
+    stopPersistence = queryPersistence.subscribe(session.getUserId());
+    reportRole();
+    void outbox.sync({ ignoresBackoff: true });
+  });
+  return [unsubscribe, () => stopPersistence()];
+}
+
+/** Starts what runs while the app has a UI. Call it after `restoreAppState`. Returns the stop function. */
+export function startForegroundServices(services: AppServices): () => void {
+  services.adapters.backgroundTask.schedule().catch(services.reportError);
+  const stopFunctions = [...startSyncTriggers(services), ...watchUser(services)];
+  return () => stopFunctions.forEach((stop) => stop());
+}

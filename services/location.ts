@@ -1,0 +1,51 @@
+import * as Location from "expo-location";
+
+import type { Coordinates } from "@/platform/map-view";
+import { createPermission } from "@/platform/permission";
+
+const FIX_TIMEOUT_MS = 20_000;
+const MAX_FIX_AGE_MS = 60_000;
+
+export interface LocationFix extends Coordinates {
+  /** Null when the phone reports none. Kilometres when the permission is approximate. */
+  accuracyM: number | null;
+  /** Only Android reports a mock provider. */
+  isMocked: boolean;
+  /** Milliseconds since the epoch. */
+  timestamp: number;
+}
+
+export const locationPermission = createPermission(
+  () => Location.getForegroundPermissionsAsync(),
+  () => Location.requestForegroundPermissionsAsync(),
+);
+
+function toLocationFix({ coords, mocked, timestamp }: Location.LocationObject): LocationFix {
+  return {
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    isMocked: mocked ?? false,
+    timestamp,
+  };
+}
+
+/** Resolves at once, to a fix of any age or to null. */
+export async function getLastKnownFix(): Promise<LocationFix | null> {
+  const location = await Location.getLastKnownPositionAsync().catch(() => null);
+  return location && toLocationFix(location);
+}
+
+/** Resolves to a fix at most 60 s old, or to null after 20 s or when location is off or denied. */
+export async function getFreshFix(): Promise<LocationFix | null> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const location = await Promise.race([
+    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).catch(() => null),
+    new Promise<null>((resolve) => {
+      timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
+    }),
+  ]);
+  clearTimeout(timer);
+  const isFresh = location && Date.now() - location.timestamp <= MAX_FIX_AGE_MS;
+  return isFresh ? toLocationFix(location) : null;
+}

@@ -1,0 +1,72 @@
+import { QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+} from "@tanstack/react-query-persist-client";
+
+import type { TextFiles } from "@/platform/text-files";
+import { createQueryCachePersister, QUERY_CACHE_SCHEMA_VERSION } from "@/storage/query-cache";
+
+import { ApiError } from "./api/api-error";
+import type { OwnerId } from "./api/client";
+import { isOnline } from "./connectivity";
+
+const STALE_TIME_MS = 30_000;
+const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60_000;
+
+/** One retry, and none after a timeout, which has already kept the user waiting for 20 s. */
+function shouldRetryQuery(failureCount: number, error: Error): boolean {
+  if (failureCount > 0 || !isOnline() || !(error instanceof ApiError)) return false;
+  return error.isTransient && error.code !== "timeout" && error.code !== "throttled";
+}
+
+// With networkMode "always", an offline call fails with the code "offline" instead of pausing.
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: "always",
+        refetchOnReconnect: true,
+        retry: shouldRetryQuery,
+        staleTime: STALE_TIME_MS,
+      },
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+/** Keeps persisted queries in a file that is restored only for the user who wrote it. */
+export function createQueryPersistence(queryClient: QueryClient, textFiles: TextFiles) {
+  const persister = createQueryCachePersister(textFiles);
+  const getOptions = (ownerId: OwnerId) => ({
+    queryClient,
+    persister,
+    buster: `${QUERY_CACHE_SCHEMA_VERSION}/${ownerId ?? "anonymous"}`,
+  });
+
+  return {
+    restore: (ownerId: OwnerId) =>
+      persistQueryClientRestore({
+        ...getOptions(ownerId),
+        maxAge: MAX_CACHE_AGE_MS,
+        hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+      }),
+
+    /** Saves after every cache change. Returns the unsubscribe function. */
+    subscribe: (ownerId: OwnerId) =>
+      persistQueryClientSubscribe({
+        ...getOptions(ownerId),
+        dehydrateOptions: {
+          shouldDehydrateQuery: ({ meta, state }) =>
+            meta?.isPersisted === true && state.data !== undefined,
+        },
+      }),
+
+    /** Drops every cached result, and refetches those on screen. */
+    async clear() {
+      queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+      void queryClient.resetQueries();
+      await persister.removeClient();
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { z } from "zod";
+
+import { parseJson } from "@/utils/parse-json";
+
+import type { KeyValueStore } from "./key-value-store";
+
+const SCHEMA_VERSION = 1;
+
+const draftSchema = z.object({
+  /** Becomes the id of the outbox item and of the server's record. */
+  id: z.string(),
+  values: z.unknown(),
+  photoPaths: z.array(z.string()),
+});
+
+const recordSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION), draft: draftSchema });
+
+export type StoredDraft = z.infer<typeof draftSchema>;
+
+export function createDraftStorage(
+  keyValueStore: KeyValueStore,
+  ownerId: string | null,
+  formKey: string,
+) {
+  const key = `draft/${ownerId ?? "anonymous"}/${formKey}`;
+  return {
+    async read(): Promise<StoredDraft | null> {
+      const record = parseJson(await keyValueStore.getItem(key));
+      return recordSchema.safeParse(record).data?.draft ?? null;
+    },
+    write: (draft: StoredDraft) =>
+      keyValueStore.setItem(key, JSON.stringify({ schemaVersion: SCHEMA_VERSION, draft })),
+    delete: () => keyValueStore.removeItem(key),
+  };
+}
