@@ -1,0 +1,34 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import { getRegisteredTabs, renderTabBadge } from "@/app/navigation/registered-tabs";
+import { MoreScreen } from "@/app/screens/more/MoreScreen";
+import { Icon } from "@/components/ui/Icon";
+import { TabBar } from "@/components/ui/TabBar";
+import { ROLE_TABS, TAB_ICONS } from "@/constants/tabs";
+import { useRole } from "@/hooks/use-role";
+import { useStrings } from "@/hooks/use-strings";
+import type { TabParamList } from "@/types/navigation";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function RoleTabs() {
+  const role = useRole();
+  const { tabs } = useStrings();
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} renderBadge={renderTabBadge} />}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: tabs[route.name],
+        tabBarIcon: ({ color, size }) => (
+          <Icon name={TAB_ICONS[route.name]} color={color} size={size} />
+        ),
+      })}
+    >
+      {getRegisteredTabs(ROLE_TABS[role]).map(({ name, component }) => (
+        <Tab.Screen key={name} name={name} component={component} />
+      ))}
+      <Tab.Screen name="More" component={MoreScreen} />
+    </Tab.Navigator>
+  );
+}

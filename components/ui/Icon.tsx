@@ -1,0 +1,17 @@
+import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons";
+
+import type { IconName } from "@/constants/icons";
+import { useTheme } from "@/hooks/use-theme";
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  /** A colour value; defaults to the theme's text colour. */
+  color?: string;
+}
+
+/** Decorative: the control or text beside an icon carries its meaning for screen readers. */
+export function Icon({ name, size = 24, color }: IconProps) {
+  const { colors } = useTheme();
+  return <MaterialDesignIcons name={name} size={size} color={color ?? colors.text} aria-hidden />;
+}

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from "react-native";
+
+import type { Action } from "@/components/ui/Button";
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { IconName } from "@/constants/icons";
+import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone } from "@/constants/theme";
+import { useTheme } from "@/hooks/use-theme";
+
+interface NoticeProps {
+  tone?: Tone;
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: Action;
+}
+
+export function Notice({ tone = "grey", icon, title, message, action }: NoticeProps) {
+  const { text, fill } = useTheme().tones[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: fill }]}>
+      <Icon name={icon} color={text} />
+      <View style={styles.body}>
+        <View role={tone === "red" ? "alert" : undefined} aria-live="polite" style={styles.texts}>
+          <Text variant="labelStrong" tone={tone}>
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text variant="caption" tone={tone}>
+              {message}
+            </Text>
+          )}
+        </View>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="labelStrong" tone={tone} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.card,
+  },
+  body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  texts: { flexGrow: 1, flexBasis: 150, gap: 2, paddingVertical: SPACING.sm },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    justifyContent: "center",
+    paddingHorizontal: SPACING.xs,
+  },
+  actionLabel: { textDecorationLine: "underline" },
+});

@@ -1,0 +1,58 @@
+import type * as en from "@/constants/i18n/en/labels";
+
+export const categories: typeof en.categories = {
+  pothole: "গর্ত",
+  broken_road: "ভাঙা রাস্তা",
+  blocked_drain: "বন্ধ নালা",
+  waterlogging: "জলাবদ্ধতা",
+  water_supply: "পানি সরবরাহ",
+  footpath: "ফুটপাত",
+  streetlight: "সড়কবাতি",
+  sanitation: "স্যানিটেশন",
+  other: "অন্যান্য",
+};
+
+export const statuses: typeof en.statuses = {
+  submitted: "জমা হয়েছে",
+  open: "খোলা",
+  uploading: "পাঠানো হচ্ছে",
+  verified: "যাচাই হয়েছে",
+  planned: "পরিকল্পিত",
+  acknowledged: "গৃহীত",
+  assigned: "দায়িত্ব দেওয়া হয়েছে",
+  in_progress: "কাজ চলছে",
+  pending: "অপেক্ষমাণ",
+  fair: "মোটামুটি",
+  suspended: "স্থগিত",
+  fixed: "সমাধান হয়েছে",
+  approved: "অনুমোদিত",
+  done: "পাঠানো হয়েছে",
+  paid: "পরিশোধিত",
+  good: "ভালো",
+  active: "চলমান",
+  completed: "সম্পন্ন",
+  awarded: "কার্যাদেশ হয়েছে",
+  rejected: "নাকচ",
+  returned: "ফেরত এসেছে",
+  failed: "পাঠানো যায়নি",
+  off_site: "সাইটের বাইরে",
+  poor: "খারাপ",
+  broken: "নষ্ট",
+  duplicate: "আগেই জানানো",
+  cancelled: "বাতিল",
+  queued: "অপেক্ষায়",
+  draft: "খসড়া",
+  unsent: "পাঠানোর অপেক্ষায়",
+};
+
+export const tabs: typeof en.tabs = {
+  Home: "হোম",
+  Map: "ম্যাপ",
+  Scan: "স্ক্যান",
+  MyReports: "আমার রিপোর্ট",
+  Tasks: "কাজ",
+  Review: "যাচাই",
+  Programmes: "কর্মসূচি",
+  Outbox: "আউটবক্স",
+  More: "আরও",
+};

@@ -1,0 +1,73 @@
+import { pluralize } from "@/constants/i18n/numerals";
+
+export const common = {
+  appName: "Nojor",
+  tagline: "Report it. Watch it get fixed.",
+  all: "All",
+  back: "Back",
+  cancel: "Cancel",
+  category: "Category",
+  choose: "Choose",
+  clearSearch: "Clear search",
+  close: "Close",
+  delete: "Delete",
+  discard: "Discard",
+  done: "Done",
+  edit: "Edit",
+  loading: "Loading",
+  optional: "Optional",
+  reason: "Reason",
+  required: "This is required.",
+  retry: "Retry",
+  save: "Save",
+  search: "Search",
+  status: "Status",
+  formatPosition: (position: number, total: number) => `${position} of ${total}`,
+  formatPhotoLabel: (position: number, total: number) => `Photo ${position} of ${total}`,
+  formatTooLong: (maxLength: number) => `Use ${maxLength} characters or fewer.`,
+};
+
+export const states = {
+  errorTitle: "Could not load this",
+  nextPageError: "Could not load more",
+  refreshError: "Could not refresh",
+  noMatchTitle: "Nothing matches",
+  noMatchMessage: "Try other words or fewer filters.",
+  clearFilters: "Clear filters",
+  accessDeniedTitle: "Access denied",
+  accessDeniedMessage: "Your account is not allowed to see this.",
+  notFoundTitle: "Not found",
+  notFoundMessage: "It may have been removed, or the link is wrong.",
+  openSettings: "Open Settings",
+  offlineTitle: "You are offline",
+  offlineMessage: "This will load when you are back online.",
+  offlineCacheMessage: "Showing what was saved on this phone.",
+  crashTitle: "Something went wrong",
+  crashMessage: "Your drafts and unsent items are safe on this phone.",
+  formatOfflineAge: (age: string) => `Offline · updated ${age.toLowerCase()}`,
+  formatUpdatedAge: (age: string) => `Updated ${age.toLowerCase()}`,
+};
+
+export const units = {
+  meters: "m",
+  kilometers: "km",
+  justNow: "Just now",
+  today: "Today",
+  yesterday: "Yesterday",
+  formatMinutesAgo: (count: number) => `${pluralize(count, "minute")} ago`,
+  formatHoursAgo: (count: number) => `${pluralize(count, "hour")} ago`,
+  formatDaysAgo: (count: number) => `${pluralize(count, "day")} ago`,
+};
+
+export const commonErrors = {
+  unknown: "Something went wrong. Please try again.",
+  network_error: "Could not reach the server. Check your connection and try again.",
+  timeout: "The server took too long to answer. Please try again.",
+  server_error: "The server has a problem right now. Please try again soon.",
+  invalid_input: "Some details are not valid. Check them and try again.",
+  not_authenticated: "Please sign in to continue.",
+  permission_denied: "Your account is not allowed to do this.",
+  not_found: "This could not be found. It may have been removed.",
+  throttled: "Too many tries. Wait a little and try again.",
+  id_conflict: "This was already sent with different details.",
+};
