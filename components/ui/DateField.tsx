@@ -1,0 +1,57 @@
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+import { useState } from "react";
+
+import type { FieldProps } from "@/components/ui/Field";
+import { PickerField } from "@/components/ui/PickerField";
+import { useAdapters } from "@/context/AppProvider";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useLanguage } from "@/hooks/use-language";
+import { useTheme } from "@/hooks/use-theme";
+
+interface DateFieldProps extends FieldProps {
+  /** An ISO 8601 date such as "2027-01-10"; null or empty when none is chosen. */
+  value: string | null;
+  onChange: (value: string) => void;
+  minimumDate?: Date;
+  maximumDate?: Date;
+}
+
+export function DateField({
+  value,
+  onChange,
+  minimumDate,
+  maximumDate,
+  ...fieldProps
+}: DateFieldProps) {
+  const { DatePicker } = useAdapters();
+  const { colors, isDark } = useTheme();
+  const { formatDatePattern } = useFormatter();
+  const language = useLanguage();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerField
+        {...fieldProps}
+        valueLabel={value ? formatDatePattern(value, "d MMMM yyyy") : undefined}
+        icon="calendar"
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && (
+        <DatePicker
+          value={value ? parseISO(value) : new Date()}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          locale={language}
+          isDark={isDark}
+          accentColor={colors.brandText}
+          onDismiss={() => setIsOpen(false)}
+          onSelect={(date) => {
+            setIsOpen(false);
+            onChange(formatISO(date, { representation: "date" }));
+          }}
+        />
+      )}
+    </>
+  );
+}

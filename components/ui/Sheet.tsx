@@ -1,0 +1,101 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from "@gorhom/bottom-sheet";
+import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from "react";
+import { BackHandler, Keyboard, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { RADII, SCREEN_MARGIN, SPACING, SPRING } from "@/constants/theme";
+import { useStrings } from "@/hooks/use-strings";
+import { createThemedStyles } from "@/hooks/use-theme";
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+}
+
+const SHEET_SPRING = { ...SPRING, overshootClamping: true };
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  );
+}
+
+function OpenSheet({ onClose, title, children }: PropsWithChildren<SheetProps>) {
+  const styles = useStyles();
+  const { common } = useStrings();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const modalRef = useRef<BottomSheetModal>(null);
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An unmounted modal animates out and then reports it, when another sheet may be open.
+      onDismiss={() => modalRef.current && onClose()}
+      stackBehavior="push"
+      accessible={false}
+      topInset={insets.top + SPACING.lg}
+      bottomInset={keyboardHeight}
+      animationConfigs={SHEET_SPRING}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, keyboardHeight === 0 && { marginBottom: insets.bottom }]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={common.close} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+/** A bottom sheet sized to its content. Its children are mounted only while it is open. */
+export function Sheet(props: PropsWithChildren<SheetProps>) {
+  return props.isOpen ? <OpenSheet {...props} /> : null;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: RADII.header,
+    borderTopRightRadius: RADII.header,
+    borderRadius: 0,
+    backgroundColor: colors.background,
+  },
+  handle: { width: 36, backgroundColor: colors.inputBorder },
+  content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl },
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  title: { flex: 1 },
+}));

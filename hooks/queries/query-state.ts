@@ -1,0 +1,23 @@
+import type { UseInfiniteQueryResult, UseQueryResult } from "@tanstack/react-query";
+
+import { hasErrorStatus } from "@/services/api/api-error";
+
+/** The part of a plain or an infinite query's result that the state views read. */
+export interface QueryState<Data = unknown>
+  extends
+    Pick<UseQueryResult, "error" | "fetchStatus" | "dataUpdatedAt">,
+    Partial<Pick<UseInfiniteQueryResult, "hasNextPage" | "isFetchNextPageError">> {
+  data: Data | undefined;
+  refetch: () => Promise<unknown>;
+  fetchNextPage?: (options?: { cancelRefetch: boolean }) => Promise<unknown>;
+}
+
+export type QueryPhase = "denied" | "notFound" | "ready" | "error" | "loading";
+
+/** A refusal outranks cached data, which outranks every other failure. */
+export function getQueryPhase({ data, error, fetchStatus }: QueryState): QueryPhase {
+  if (hasErrorStatus(error, 403)) return "denied";
+  if (hasErrorStatus(error, 404)) return "notFound";
+  if (data !== undefined) return "ready";
+  return error && fetchStatus === "idle" ? "error" : "loading";
+}
