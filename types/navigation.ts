@@ -33,7 +33,6 @@ export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenPro
 type AppParamList = RootParamList;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this namespace.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Types useNavigation().
     interface RootParamList extends AppParamList {}
