@@ -1,0 +1,81 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+
+from core.errors import ApiError
+from photos.images import encode_photo
+from photos.tests.factories import build_image_bytes
+
+
+def open_encoded_photo(content):
+    return Image.open(BytesIO(encode_photo(content).jpeg))
+
+
+def get_error_code(content):
+    with pytest.raises(ApiError) as error:
+        encode_photo(content)
+    return error.value.code
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_accepted_format_becomes_jpeg(image_format):
+    assert open_encoded_photo(build_image_bytes(image_format=image_format)).format == "JPEG"
+
+
+def test_large_photo_is_reduced_to_1600_pixels():
+    assert open_encoded_photo(build_image_bytes((4000, 3000))).size == (1600, 1200)
+
+
+def test_small_photo_is_not_enlarged():
+    assert open_encoded_photo(build_image_bytes((640, 480))).size == (640, 480)
+
+
+def test_exif_orientation_is_applied():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+
+    assert open_encoded_photo(build_image_bytes((60, 40), exif=exif)).size == (40, 60)
+
+
+def test_metadata_is_removed():
+    exif = Image.Exif()
+    exif[ExifTags.Base.Artist] = "private"
+    content = build_image_bytes(exif=exif, comment="private", xmp=b"private")
+
+    encoded = encode_photo(content)
+
+    assert b"private" not in encoded.jpeg + encoded.webp_thumbnail
+
+
+def test_transparency_becomes_white():
+    content = build_image_bytes(image_format="PNG", mode="RGBA", color=(0, 0, 0, 0))
+
+    assert open_encoded_photo(content).getpixel((0, 0)) == (255, 255, 255)
+
+
+def test_16_bit_grey_keeps_its_brightness():
+    content = build_image_bytes(image_format="PNG", mode="I;16", color=32768)
+
+    assert open_encoded_photo(content).getpixel((0, 0)) == (128, 128, 128)
+
+
+def test_thumbnail_is_a_small_square():
+    thumbnail = encode_photo(build_image_bytes((1600, 1200))).webp_thumbnail
+
+    assert Image.open(BytesIO(thumbnail)).size == (192, 192)
+
+
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"<html>", build_image_bytes((800, 600))[:2000], build_image_bytes(image_format="GIF")],
+    ids=["empty", "text", "truncated", "gif"],
+)
+def test_unusable_file_is_refused(content):
+    assert get_error_code(content) == "invalid_photo"
+
+
+def test_over_50_megapixels_is_refused_from_the_header_alone():
+    header = build_image_bytes((8000, 7000), "PNG", color=0, mode="1")[:100]
+
+    assert get_error_code(header) == "photo_too_large"
