@@ -47,3 +47,10 @@ export function useUploadPercent(id: string): number | null {
     upload?.itemId === id ? Math.round(upload.fraction * 100) : null,
   );
 }
+
+/** `waitingCount` covers queued and uploading items. */
+export function useOutboxCounts() {
+  const unsentItems = useOutboxItems().filter((item) => item.state !== "done");
+  const failedCount = unsentItems.filter((item) => item.state === "failed").length;
+  return { failedCount, waitingCount: unsentItems.length - failedCount };
+}

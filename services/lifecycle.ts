@@ -19,23 +19,28 @@ export async function restoreAppState(services: AppServices): Promise<void> {
   ]);
 }
 
-function startSyncTriggers({ outbox, session, queryClient, reportError }: AppServices) {
-  const syncNow = () => void outbox.sync({ ignoresBackoff: true });
-  const resume = () =>
-    Promise.all([session.hydrate(), refreshConnectivity()]).catch(reportError).then(syncNow);
+/** Rechecks the session and the connection, then sends queued items at once. Never rejects. */
+export async function syncNow({ session, outbox, reportError }: AppServices): Promise<void> {
+  await Promise.all([session.hydrate(), refreshConnectivity()]).catch(reportError);
+  await outbox.sync({ ignoresBackoff: true });
+}
+
+function startSyncTriggers(services: AppServices) {
+  const { outbox, queryClient } = services;
+  const startSync = () => void outbox.sync({ ignoresBackoff: true });
 
   const appStateSubscription = AppState.addEventListener("change", (state) => {
     focusManager.setFocused(state === "active");
-    if (state === "active") void resume();
+    if (state === "active") void syncNow(services);
   });
   outbox.setTimerEnabled(true);
-  syncNow();
+  startSync();
 
   return [
     () => appStateSubscription.remove(),
     () => outbox.setTimerEnabled(false),
     watchConnectivity(),
-    onlineManager.subscribe((isOnline) => isOnline && syncNow()),
+    onlineManager.subscribe((isOnline) => isOnline && startSync()),
     outbox.onSettled((items) => {
       if (items.some((item) => item.state === "done")) void queryClient.invalidateQueries();
     }),

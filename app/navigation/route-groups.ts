@@ -1,9 +1,11 @@
 import type { RouteGroup } from "@/app/navigation/route-group";
 
+import { outboxRoutes } from "./routes/outbox";
 import { settingsRoutes } from "./routes/settings";
 
 /** The order is the order of the groups' rows on More. */
 export const ROUTE_GROUPS: RouteGroup[] = [
   // One line for each feature area.
+  outboxRoutes,
   settingsRoutes,
 ];

@@ -1,12 +1,14 @@
 import { common, commonErrors, states, units } from "./bn/common";
 import { categories, statuses, tabs } from "./bn/labels";
 import { more, privacy } from "./bn/more";
+import { outbox, outboxErrors } from "./bn/outbox";
 import type { Strings } from "./en";
 
 export const bn: Strings = {
   categories,
   common,
   more,
+  outbox,
   privacy,
   states,
   statuses,
@@ -14,5 +16,6 @@ export const bn: Strings = {
   units,
   errors: {
     ...commonErrors,
+    ...outboxErrors,
   },
 };

@@ -1,11 +1,13 @@
 import { common, commonErrors, states, units } from "./en/common";
 import { categories, statuses, tabs } from "./en/labels";
 import { more, privacy } from "./en/more";
+import { outbox, outboxErrors } from "./en/outbox";
 
 export const en = {
   categories,
   common,
   more,
+  outbox,
   privacy,
   states,
   statuses,
@@ -14,6 +16,7 @@ export const en = {
   /** Keyed by API error code. */
   errors: {
     ...commonErrors,
+    ...outboxErrors,
   },
 };
 

@@ -7,7 +7,6 @@ import { memoizeAsync } from "@/utils/memoize-async";
 import { hasKnownKind, type OutboxItem, type OutboxItemChanges } from "./item";
 
 export interface OutboxState {
-  isLoaded: boolean;
   /** Every owner's items, by id. */
   items: Record<string, OutboxItem>;
   /** Stored values that cannot be parsed. They stay in storage until the user discards them. */
@@ -29,7 +28,6 @@ export function createOutboxRepository({
   reportError,
 }: RepositoryDependencies) {
   const store = createStore<OutboxState>(() => ({
-    isLoaded: false,
     items: {},
     corruptIds: [],
     upload: null,
@@ -51,7 +49,7 @@ export function createOutboxRepository({
     };
     const ids = await storage.listIds();
     await Promise.all(ids.map((id) => loadItem(id).catch(reportError)));
-    store.setState({ isLoaded: true, items, corruptIds });
+    store.setState({ items, corruptIds });
   });
 
   /** Deletes each of `paths` that no item refers to. */

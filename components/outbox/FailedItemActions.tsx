@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { showErrorToast, showToast } from "@/components/ui/Toast";
+import { useServices } from "@/context/AppProvider";
+import { useStrings } from "@/hooks/use-strings";
+import type { OutboxItem } from "@/services/outbox/item";
+
+import { presentOutboxItem } from "./outbox-presenters";
+
+interface FailedItemActionsProps {
+  item: OutboxItem;
+  onDiscarded?: () => void;
+}
+
+/** Retry, Edit and Discard for a failed item. */
+export function FailedItemActions({ item, onDiscarded }: FailedItemActionsProps) {
+  const strings = useStrings();
+  const { common } = strings;
+  const navigation = useNavigation();
+  const { outbox, drafts, session } = useServices();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  const edit = useMutation({
+    mutationFn: () => outbox.prepareEdit(item.id),
+    onSuccess(result) {
+      if (result === "arrived") showToast("success", strings.outbox.alreadyArrived);
+      else navigation.dispatch(presentOutboxItem(item, strings).editAction);
+    },
+    onError: showErrorToast,
+  });
+
+  const discard = useMutation({
+    async mutationFn() {
+      await drafts.discardEdit(session.getUserId(), item.id);
+      await outbox.discard(item.id);
+    },
+    onSuccess: onDiscarded,
+    onError: showErrorToast,
+  });
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          isCompact
+          icon="refresh"
+          label={common.retry}
+          isDisabled={edit.isPending}
+          onPress={() => void outbox.retry(item.id)}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label={common.edit}
+          isLoading={edit.isPending}
+          onPress={() => edit.mutate()}
+        />
+        <Button
+          isCompact
+          variant="secondary"
+          label={common.discard}
+          isDisabled={edit.isPending}
+          onPress={() => setIsConfirming(true)}
+        />
+      </ButtonRow>
+      <ConfirmSheet
+        isDestructive
+        isOpen={isConfirming}
+        title={strings.outbox.discardTitle}
+        message={strings.outbox.discardMessage}
+        confirmLabel={common.discard}
+        cancelLabel={strings.outbox.keep}
+        onClose={() => setIsConfirming(false)}
+        onConfirm={() => {
+          setIsConfirming(false);
+          discard.mutate();
+        }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type * as en from "@/constants/i18n/en/outbox";
+import { toBanglaDigits } from "@/constants/i18n/numerals";
+
+export const outbox: typeof en.outbox = {
+  subtitle: "পাঠানো পর্যন্ত এই ফোনে রাখা থাকে",
+  sendNow: "এখনই পাঠান",
+  failedSection: "আপনার দেখা দরকার",
+  waitingSection: "পাঠানোর অপেক্ষায়",
+  sentSection: "পাঠানো হয়েছে",
+  sentPeriod: "গত ২৪ ঘণ্টা",
+  emptyTitle: "পাঠানোর কিছু বাকি নেই",
+  emptyMessage: "সংযোগ ছাড়া যা জমা দেবেন তা এখানে থাকবে, পরে নিজে থেকেই চলে যাবে।",
+  emptyAction: "মানচিত্র খুলুন",
+  offlineMessage: "কাজ চালিয়ে যান। সংযোগ ফিরলেই সব পাঠানো হবে।",
+  waitingForConnection: "সংযোগ ফিরলে পাঠানো হবে",
+  waitingForTurn: "একটু পরেই পাঠানো হবে",
+  finishing: "প্রায় শেষ",
+  uploadProgress: "আপলোডের অগ্রগতি",
+  discardTitle: "এটি বাদ দেবেন?",
+  discardMessage: "এটি পাঠানো হয়নি। ছবিসহ এই ফোন থেকে মুছে যাবে।",
+  keep: "রেখে দিন",
+  discardCorruptTitle: "যা পড়া যাচ্ছে না তা মুছবেন?",
+  corruptMessage: "অ্যাপ আপডেট করলে ফিরে আসতে পারে। বাকি সব ঠিকমতো পাঠানো হবে।",
+  remove: "মুছুন",
+  alreadyArrived: "এটি আগেই সার্ভারে পৌঁছে গেছে",
+  failedMessage: "কিছুই হারায়নি। কারণ দেখতে আউটবক্স খুলুন।",
+  waitingMessage: "এই ফোনে রাখা আছে। নিজে থেকেই পাঠানো হবে।",
+  openOutbox: "আউটবক্স খুলুন",
+  formatReportTitle: (category) => `রিপোর্ট: ${category}`,
+  formatNextAttempt: (minuteCount) => `${toBanglaDigits(minuteCount)} মিনিট পর আবার চেষ্টা`,
+  formatAttemptsExhausted: (count) =>
+    `${toBanglaDigits(count)} বার চেষ্টা করেও সার্ভারে পৌঁছানো যায়নি। কিছুই হারায়নি।`,
+  formatSentCount: (count) => `${toBanglaDigits(count)}টি পাঠানো হয়েছে`,
+  formatFailedCount: (count) => `${toBanglaDigits(count)}টি পাঠানো যায়নি`,
+  formatWaitingCount: (count) => `${toBanglaDigits(count)}টি পাঠানোর অপেক্ষায়`,
+  formatCorruptCount: (count) => `ফোনে রাখা ${toBanglaDigits(count)}টি তথ্য পড়া যাচ্ছে না`,
+};
+
+export const outboxErrors: typeof en.outboxErrors = {
+  camera_unavailable: "ক্যামেরা খোলা যায়নি। অন্য অ্যাপ বন্ধ করে আবার চেষ্টা করুন।",
+  component_not_in_asset: "অংশটি এই স্থাপনার নয়। আবার বেছে নিন।",
+  daily_limit_reached: "আজকের রিপোর্টের সীমা শেষ। এটি আগামীকাল পাঠান।",
+  invalid_photo: "একটি ছবি পড়া যায়নি। তার বদলে অন্য ছবি দিন।",
+  photo_already_used: "একটি ছবি আগেই অন্য কিছুর সঙ্গে পাঠানো হয়েছে। নতুন ছবি দিন।",
+  photo_missing: "একটি ছবি আর এই ফোনে নেই। সংশোধন করে ছবিটি আবার দিন।",
+  photo_not_found: "একটি ছবি সার্ভারে পৌঁছায়নি। আবার চেষ্টা করুন বা ছবিটি বদলান।",
+  photo_too_large: "একটি ছবি অনেক বড়। তার বদলে অন্য ছবি দিন।",
+  photo_unreadable: "এই ফাইলটি ছবি হিসেবে ব্যবহার করা যাচ্ছে না। অন্য একটি বেছে নিন।",
+  storage_full: "ফোনে সংরক্ষণ করা যায়নি। কিছু জায়গা খালি করে আবার চেষ্টা করুন।",
+};
