@@ -1,11 +1,19 @@
-from fieldwork.models.submissions import FieldUpdate, ReviewFlag, ReviewStatus, SurveyResponse
+from fieldwork.models.submissions import (
+    FieldUpdate,
+    ReviewFlag,
+    ReviewStatus,
+    Submission,
+    SurveyResponse,
+)
 from fieldwork.models.survey_templates import SurveyField, SurveyFieldType, SurveyTemplate
-from fieldwork.models.tasks import Task, TaskStatus
+from fieldwork.models.tasks import ACTIVE_TASK_STATUSES, Task, TaskStatus
 
 __all__ = [
+    "ACTIVE_TASK_STATUSES",
     "FieldUpdate",
     "ReviewFlag",
     "ReviewStatus",
+    "Submission",
     "SurveyField",
     "SurveyFieldType",
     "SurveyResponse",

@@ -17,10 +17,14 @@ class TaskStatus(models.TextChoices):
     CANCELLED = "cancelled"
 
 
+ACTIVE_TASK_STATUSES = (TaskStatus.RETURNED, TaskStatus.OPEN, TaskStatus.SUBMITTED)
+
+
 class Task(AgencyOwnedModel, ClientCreatedModel):
     title = models.CharField(max_length=200)
     status = models.CharField(max_length=20, choices=TaskStatus, default=TaskStatus.OPEN)
     due_date = models.DateField()
+    return_comment = models.TextField(blank=True, help_text="Set while the status is returned.")
     assignee = models.ForeignKey(User, models.PROTECT, related_name="+")
     created_by = models.ForeignKey(User, models.PROTECT, related_name="+")
     project = models.ForeignKey(Project, models.PROTECT, null=True, related_name="tasks")
