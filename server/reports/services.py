@@ -10,6 +10,7 @@ from core.errors import InvalidInputError, LimitReachedError
 from core.idempotency import create_once
 from core.rate_limits import increment_counter
 from history.services import save_with_history
+from notifications.services import publish_change
 from photos.models import PhotoVisibility
 from photos.services import attach_photos
 from reports.models import Follow, PublicReport, ReportStatus, TimelineEvent
@@ -115,6 +116,7 @@ def submit_report(*, caller: Caller, submission: ReportSubmission) -> tuple[Publ
         TimelineEvent.objects.create(
             report=report, status=report.status, agency_id=report.agency_id, at=report.created_at
         )
+        publish_change(report)
 
     return create_once(
         PublicReport,
