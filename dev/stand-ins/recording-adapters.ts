@@ -1,0 +1,79 @@
+import type { BackgroundTask } from "@/platform/background-task";
+import type { CrashReporter } from "@/platform/crash-reporter";
+import type { LocalNotification, LocalNotifications } from "@/platform/local-notifications";
+import type { SystemActions } from "@/platform/system-actions";
+
+import { createPermissionStandIn, type PermissionStandIn } from "./permission";
+import { createScannerStandIn } from "./scanner";
+
+interface LocalNotificationsStandIn extends LocalNotifications {
+  permission: PermissionStandIn;
+  shown: LocalNotification[];
+  tap(url: string): void;
+}
+
+function createLocalNotificationsStandIn(): LocalNotificationsStandIn {
+  const tapListeners = new Set<(url: string) => void>();
+  const shown: LocalNotification[] = [];
+  return {
+    permission: createPermissionStandIn("undetermined"),
+    shown,
+    configureChannel: async () => {},
+    show: async (notification) => void shown.push(notification),
+    onTap(listener) {
+      tapListeners.add(listener);
+      return () => void tapListeners.delete(listener);
+    },
+    tap: (url) => tapListeners.forEach((listener) => listener(url)),
+  };
+}
+
+interface SystemActionsStandIn extends SystemActions {
+  openSettingsCount: number;
+  shared: Parameters<SystemActions["share"]>[0][];
+}
+
+function createSystemActionsStandIn(): SystemActionsStandIn {
+  const standIn: SystemActionsStandIn = {
+    openSettingsCount: 0,
+    shared: [],
+    openSettings: async () => void (standIn.openSettingsCount += 1),
+    share: async (content) => void standIn.shared.push(content),
+  };
+  return standIn;
+}
+
+interface CrashReporterStandIn extends CrashReporter {
+  errors: Error[];
+  role: string | null;
+}
+
+function createCrashReporterStandIn(): CrashReporterStandIn {
+  const standIn: CrashReporterStandIn = {
+    errors: [],
+    role: null,
+    recordError: (error) => void standIn.errors.push(error),
+    setRole: (role) => void (standIn.role = role),
+  };
+  return standIn;
+}
+
+function createBackgroundTaskStandIn(): BackgroundTask & { run(): Promise<void> } {
+  let definedJob = async () => {};
+  return {
+    define: (job) => void (definedJob = job),
+    schedule: async () => {},
+    run: () => definedJob(),
+  };
+}
+
+/** The stand-ins that Jest and the browser preview share. Tests drive and inspect them. */
+export function createRecordingAdapters() {
+  return {
+    scanner: createScannerStandIn(),
+    localNotifications: createLocalNotificationsStandIn(),
+    system: createSystemActionsStandIn(),
+    crashReporter: createCrashReporterStandIn(),
+    backgroundTask: createBackgroundTaskStandIn(),
+  };
+}
