@@ -1,4 +1,5 @@
-import { execFileSync } from "node:child_process";
+import { spawnSync } from "node:child_process";
+import { existsSync } from "node:fs";
 import path from "node:path";
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
@@ -16,10 +17,16 @@ export function getDjangoEnvironment(overrides: Record<string, string> = {}): No
   };
 }
 
-export function runManageCommand(args: string[], env = getDjangoEnvironment()): void {
-  execFileSync(PYTHON_PATH, ["manage.py", ...args], {
-    cwd: SERVER_DIRECTORY,
-    env,
-    stdio: "inherit",
-  });
+/** Runs the server's interpreter. On failure, exits with its status and adds no stack trace. */
+export function runPython(args: string[], env = getDjangoEnvironment()): void {
+  if (!existsSync(PYTHON_PATH)) {
+    console.error(`The server's packages are missing: run "poetry -C server install".`);
+    process.exit(1);
+  }
+  const { status } = spawnSync(PYTHON_PATH, args, { cwd: SERVER_DIRECTORY, env, stdio: "inherit" });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+export function runManageCommand(args: string[]): void {
+  runPython(["manage.py", ...args]);
 }

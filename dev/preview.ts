@@ -1,0 +1,38 @@
+import { startApp } from "@/app/start-app";
+
+import { createPreviewControls } from "./preview-controls";
+import { DatePicker } from "./stand-ins/browser/DatePicker";
+import { overrideGeolocation } from "./stand-ins/browser/geolocation";
+import { loadSurveyedRoads } from "./stand-ins/browser/map/geography";
+import { MapView } from "./stand-ins/browser/map/MapView";
+import { createNetwork } from "./stand-ins/browser/network";
+import { createSecureStore, createTextFiles, loadPhotoFiles } from "./stand-ins/browser/storage";
+import { createRecordingAdapters } from "./stand-ins/recording-adapters";
+
+const DEFAULT_API_URL = `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
+
+/** Query parameters: `api` (origin), `location` ("lat,lng"), `camera` ("blocked"). */
+async function startPreview(parameters: URLSearchParams): Promise<void> {
+  const [lat, lng] = parameters.get("location")?.split(",").map(Number) ?? [];
+  if (lat !== undefined && lng !== undefined) overrideGeolocation({ lat, lng });
+
+  const [photoFiles] = await Promise.all([loadPhotoFiles(), loadSurveyedRoads()]);
+  const standIns = createRecordingAdapters();
+  if (parameters.get("camera") === "blocked") standIns.scanner.permission.setState("blocked");
+  const adapters = {
+    ...standIns,
+    MapView,
+    DatePicker,
+    photoFiles,
+    textFiles: createTextFiles(),
+    secureStore: createSecureStore(),
+    network: createNetwork(parameters.get("api") ?? DEFAULT_API_URL),
+    // A crash that the error boundary catches must still fail an end-to-end test.
+    crashReporter: { ...standIns.crashReporter, recordError: (error: Error) => reportError(error) },
+  };
+
+  window.nojorPreview = createPreviewControls(adapters, standIns);
+  startApp(adapters);
+}
+
+void startPreview(new URLSearchParams(location.search));

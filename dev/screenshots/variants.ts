@@ -1,0 +1,18 @@
+import path from "node:path";
+
+import { ROOT_DIRECTORY } from "@/dev/scripts/django";
+
+export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, ".local/screenshots");
+
+const BASE = { language: "en", theme: "light", textScale: 1, size: "regular" } as const;
+
+const VARIANTS = [
+  { ...BASE, name: "light" },
+  { ...BASE, name: "dark-bangla", language: "bn", theme: "dark" },
+  { ...BASE, name: "small", size: "small" },
+  { ...BASE, name: "large-text", textScale: 1.5 },
+] as const;
+
+const selectedNames = process.env.VARIANTS?.split(",");
+
+export const SELECTED_VARIANTS = VARIANTS.filter(({ name }) => selectedNames?.includes(name) ?? true);
