@@ -5,7 +5,7 @@ import { TEST_API_URL } from "@/dev/scripts/test-stack";
 /** A method and a path, such as "GET /reports" or "POST /updates/{id}/approve". */
 export type Endpoint = `${"GET" | "POST" | "PUT" | "PATCH" | "DELETE"} /${string}`;
 
-const ERROR_CODES: Record<number, string> = { 403: "permission_denied", 404: "not_found" };
+const ERROR_CODES: Record<number, string> = { 403: "access_denied", 404: "not_found" };
 
 function matchesEndpoint(request: Request, endpoint: Endpoint): boolean {
   const pattern = new RegExp(`^${endpoint.replaceAll(/\{\w+\}/g, "[^/]+")}$`);
