@@ -36,7 +36,7 @@ function createPlatformProject(platform) {
     ],
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: [
-      "<rootDir>/tests/support/setup-storage.ts",
+      "<rootDir>/tests/support/setup-common.ts",
       "<rootDir>/tests/support/setup-native-modules.ts",
     ],
   };
@@ -51,7 +51,7 @@ module.exports = {
       displayName: "unit",
       testMatch: ["<rootDir>/tests/unit/**/*.test.ts"],
       testPathIgnorePatterns: ["<rootDir>/tests/unit/platform/"],
-      setupFilesAfterEnv: ["<rootDir>/tests/support/setup-storage.ts"],
+      setupFilesAfterEnv: ["<rootDir>/tests/support/setup-common.ts"],
     },
     createPlatformProject("ios"),
     createPlatformProject("android"),

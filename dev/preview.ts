@@ -1,8 +1,9 @@
 import { startApp } from "@/app/start-app";
+import { getAppServices } from "@/services/app-services";
 
 import { createPreviewControls } from "./preview-controls";
 import { DatePicker } from "./stand-ins/browser/DatePicker";
-import { overrideGeolocation } from "./stand-ins/browser/geolocation";
+import { installGeolocation } from "./stand-ins/browser/geolocation";
 import { loadSurveyedRoads } from "./stand-ins/browser/map/geography";
 import { MapView } from "./stand-ins/browser/map/MapView";
 import { createNetwork } from "./stand-ins/browser/network";
@@ -11,11 +12,9 @@ import { createRecordingAdapters } from "./stand-ins/recording-adapters";
 
 const DEFAULT_API_URL = `http://${location.hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 
-/** Query parameters: `api` (origin), `location` ("lat,lng"), `camera` ("blocked"). */
+/** Query parameters: `api` (an origin), `camera` ("blocked") and `location` (see `setLocation`). */
 async function startPreview(parameters: URLSearchParams): Promise<void> {
-  const [lat, lng] = parameters.get("location")?.split(",").map(Number) ?? [];
-  if (lat !== undefined && lng !== undefined) overrideGeolocation({ lat, lng });
-
+  installGeolocation();
   const [photoFiles] = await Promise.all([loadPhotoFiles(), loadSurveyedRoads()]);
   const standIns = createRecordingAdapters();
   if (parameters.get("camera") === "blocked") standIns.scanner.permission.setState("blocked");
@@ -31,7 +30,7 @@ async function startPreview(parameters: URLSearchParams): Promise<void> {
     crashReporter: { ...standIns.crashReporter, recordError: (error: Error) => reportError(error) },
   };
 
-  window.nojorPreview = createPreviewControls(adapters, standIns);
+  window.nojorPreview = createPreviewControls(getAppServices(adapters), standIns);
   startApp(adapters);
 }
 

@@ -30,7 +30,12 @@
   </head>
   <body>
     <iframe name="phone" title="Nojor" src="/preview.html?location=23.7925,90.4078"></iframe>
-    <form onsubmit="phone.nojorPreview.scanner.scan(this.code.value); return false">
+    <form
+      onsubmit="
+        phone.nojorPreview.scanner.scan(this.code.value);
+        return false;
+      "
+    >
       <label>
         <input type="checkbox" name="offline" onchange="phone.nojorPreview.setOnline(!checked)" />
         Airplane mode

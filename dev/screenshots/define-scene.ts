@@ -16,7 +16,7 @@ export function defineScene(
   reachState: (phone: Phone) => Promise<void>,
 ): void {
   test(name, async ({ openPhone }, testInfo) => {
-    const area = path.basename(testInfo.file, ".ts");
+    const area = path.basename(testInfo.titlePath[0] ?? "", ".ts");
     const phone = await openPhone({ pixelRatio: Number(process.env.PIXEL_RATIO ?? 1), ...options });
     await reachState(phone);
     await phone.page.mouse.move(0, 0);

@@ -15,4 +15,6 @@ const VARIANTS = [
 
 const selectedNames = process.env.VARIANTS?.split(",");
 
-export const SELECTED_VARIANTS = VARIANTS.filter(({ name }) => selectedNames?.includes(name) ?? true);
+export const SELECTED_VARIANTS = VARIANTS.filter(
+  ({ name }) => selectedNames?.includes(name) ?? true,
+);

@@ -8,7 +8,9 @@ const { API_PORT = "8000", METRO_PORT = "8081", REDIS_URL } = process.env;
 /** `localhost` on a phone is the phone, so the app needs this computer's network address. */
 function getLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
-  return addresses.find((item) => item?.family === "IPv4" && !item.internal)?.address ?? "localhost";
+  return (
+    addresses.find((item) => item?.family === "IPv4" && !item.internal)?.address ?? "localhost"
+  );
 }
 
 const apiUrl = process.env.NOJOR_API_URL ?? `http://${getLanAddress()}:${API_PORT}`;

@@ -1,10 +1,15 @@
 import { configure } from "@testing-library/react-native";
 
+import { resetDevice } from "./device";
+
 configure({ asyncUtilTimeout: 10_000 });
 
-jest.mock("@react-native-community/netinfo", () =>
-  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
-);
+beforeEach(resetDevice);
+
+jest.mock("@react-native-community/netinfo", () => jest.requireActual("./device").netInfoModule);
+jest.mock("expo-location", () => jest.requireActual("./device").locationModule);
+jest.mock("expo-image-picker", () => jest.requireActual("./device").imagePickerModule);
+jest.mock("expo-image-manipulator", () => jest.requireActual("./device").imageManipulatorModule);
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),
 );

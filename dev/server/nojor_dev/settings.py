@@ -18,6 +18,7 @@ from config.settings import INSTALLED_APPS, MIDDLEWARE, REDIS_URL  # noqa: E402
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "nojor_dev"]
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 WHITENOISE_USE_FINDERS = True
+STATIC_ROOT = None  # type: ignore[assignment]
 
 # The browser preview runs on another origin than the API.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
@@ -29,3 +30,11 @@ if not REDIS_URL:
     CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
     CELERY_BROKER_URL = "memory://"
     CELERY_TASK_ALWAYS_EAGER = True
+
+# Without DEBUG, Django prints no traceback for a failed request.
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler", "level": "ERROR"}},
+    "loggers": {"django.request": {"handlers": ["console"], "propagate": False}},
+}

@@ -19,7 +19,9 @@ export class ApiFaults {
 
   async install(context: BrowserContext): Promise<void> {
     await context.route(`${TEST_API_URL}/**`, (route) => {
-      const rule = this.rules.findLast(({ endpoint }) => matchesEndpoint(route.request(), endpoint));
+      const rule = this.rules.findLast(({ endpoint }) =>
+        matchesEndpoint(route.request(), endpoint),
+      );
       return rule ? rule.handle(route) : route.continue();
     });
   }

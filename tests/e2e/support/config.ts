@@ -10,7 +10,7 @@ function findChromium(): string {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? "")
       .split(path.delimiter)
-      .flatMap((directory) =>
+      .flatMap((directory: string) =>
         ["chromium", "chromium-browser"].map((name) => path.join(directory, name)),
       )
       .find(existsSync);

@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 import type { Browser, CDPSession, Locator, Page, Request } from "@playwright/test";
 
+import { NORTH_LOCATION } from "@/dev/demo-locations";
 import type { PreviewControls } from "@/dev/preview-controls";
 import { TEST_API_URL, TEST_METRO_URL } from "@/dev/scripts/test-stack";
 import type { Coordinates } from "@/platform/map-view";
@@ -11,9 +12,6 @@ import { logIn } from "./api";
 import { ApiFaults } from "./api-faults";
 import { generatePhoto } from "./photos";
 import { getPreviewFile } from "./preview-files";
-
-export const NORTH_LOCATION = { lat: 23.7925, lng: 90.4078 };
-export const SOUTH_LOCATION = { lat: 23.733, lng: 90.4172 };
 
 export const PHONE_SIZES = {
   small: { width: 320, height: 568, insets: { top: 24, bottom: 0 } },
@@ -34,6 +32,11 @@ export interface PhoneOptions {
   pixelRatio?: number;
   /** Sets faults that must apply to the app's first requests. */
   faults?: (faults: ApiFaults) => void;
+}
+
+function formatLocation(location: PhoneLocation): string {
+  if (typeof location === "string") return location;
+  return [location.lat, location.lng, location.accuracyM ?? 8].join(",");
 }
 
 function isExternalUrl({ protocol, hostname }: URL): boolean {
@@ -67,9 +70,12 @@ export class Phone {
   async launch(options: PhoneOptions): Promise<void> {
     await this.interceptRequests();
     await this.setSize(options.size ?? "regular");
-    await this.setLocation(options.location ?? NORTH_LOCATION);
     options.faults?.(this.faults);
-    const query = new URLSearchParams({ api: TEST_API_URL, camera: options.camera ?? "granted" });
+    const query = new URLSearchParams({
+      api: TEST_API_URL,
+      camera: options.camera ?? "granted",
+      location: formatLocation(options.location ?? NORTH_LOCATION),
+    });
     await this.page.goto(`${TEST_METRO_URL}/preview.html?production&${query}`);
     await this.waitUntilStarted();
     if (options.account) await this.signIn(options.account);
@@ -101,9 +107,9 @@ export class Phone {
 
   /** Runs `action` in the page, where it can reach the stand-ins. It cannot capture variables. */
   async control<Result, Argument = undefined>(
-    action: (controls: PreviewControls, argument: Argument) => Result,
+    action: (controls: PreviewControls, argument: Argument) => Result | Promise<Result>,
     argument?: Argument,
-  ): Promise<Awaited<Result>> {
+  ): Promise<Result> {
     return this.page.evaluate(`(${action})(window.nojorPreview, ${JSON.stringify(argument)})`);
   }
 
@@ -116,12 +122,15 @@ export class Phone {
 
   /** Starts a session without the Sign In screen. */
   async signIn(username: string): Promise<void> {
-    await this.control((controls, login) => controls.startSession(login), await logIn(username));
-    await this.waitUntilStarted();
+    await this.control(
+      ({ services }, login) => services.session.start(login),
+      await logIn(username),
+    );
+    await this.waitUntilIdle();
   }
 
-  async navigate<Name extends keyof RootParamList>(name: Name, params?: RootParamList[Name]) {
-    await this.control((controls, route) => controls.navigate(route.name, route.params), {
+  async openScreen<Name extends keyof RootParamList>(name: Name, params?: RootParamList[Name]) {
+    await this.control((controls, route) => controls.openScreen(route.name, route.params), {
       name,
       params,
     });
@@ -133,14 +142,7 @@ export class Phone {
   }
 
   async setLocation(location: PhoneLocation): Promise<void> {
-    const context = this.page.context();
-    await context.clearPermissions();
-    if (location === "undetermined") return;
-    // Chromium denies every permission that is absent from the granted list.
-    if (location === "denied") return context.grantPermissions([]);
-    await context.grantPermissions(["geolocation"]);
-    const { lat, lng, accuracyM = 8 } = location;
-    await context.setGeolocation({ latitude: lat, longitude: lng, accuracy: accuracyM });
+    await this.control((controls, value) => controls.setLocation(value), formatLocation(location));
   }
 
   async setSize(size: keyof typeof PHONE_SIZES): Promise<void> {

@@ -35,7 +35,9 @@ def draw_sky(canvas: Canvas, horizon: float, colors: tuple[str, str] | None = No
 def draw_skyline(canvas: Canvas, horizon: float, color: str) -> None:
     for x in range(0, WIDTH, 17):
         height = canvas.rng.uniform(14, 48)
-        canvas.fill_box(x, horizon - height, 19, height + 1, lighten(color, canvas.rng.random() / 5))
+        canvas.fill_box(
+            x, horizon - height, 19, height + 1, lighten(color, canvas.rng.random() / 5)
+        )
 
 
 def project_street_point(offset: float, height: float, depth: float) -> Point:
@@ -113,7 +115,9 @@ def draw_shop(canvas: Canvas, width: float, floor_count: int, shade: float) -> N
             canvas.fill_box(x, y, 14, 18, "#f6cd78" if is_lit else darken("#4b6a85", shade))
             canvas.fill_box(x + 6.6, y, 0.8, 18, color)
             canvas.fill_box(x - 2, y - 2, 18, 2.2, darken(color, 0.22))
-    canvas.fill_box(8, -40, width - 19, 40, darken(canvas.rng.choice(("#7d8a94", "#4a4440")), shade))
+    canvas.fill_box(
+        8, -40, width - 19, 40, darken(canvas.rng.choice(("#7d8a94", "#4a4440")), shade)
+    )
     for y in range(-37, 0, 4):
         canvas.fill_box(8, y, width - 19, 0.6, SHADOW)
     awning = darken(canvas.rng.choice(AWNINGS), shade)

@@ -31,7 +31,7 @@ def transform_points(points: Sequence[Point], x: float, y: float, scale: float) 
 
 
 class Canvas:
-    """Colours are `#rrggbb` or `#rrggbbaa`. `place` returns a view with another origin and scale."""
+    """Colours are `#rrggbb` or `#rrggbbaa`. `place` returns a translated and scaled view."""
 
     def __init__(
         self, image: Image.Image, rng: random.Random, origin: Point = (0, 0), scale: float = 1

@@ -21,7 +21,15 @@ function getRegion(map: L.Map): MapRegion {
   return { lat, lng, latDelta, lngDelta: bounds.getEast() - bounds.getWest() };
 }
 
-export function MapView({ ref, markers, circles, lines, isDark, isStatic, ...props }: MapViewProps) {
+export function MapView({
+  ref,
+  markers,
+  circles,
+  lines,
+  isDark,
+  isStatic,
+  ...props
+}: MapViewProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map | null>(null);
   const [initialRegion] = useState(props.initialRegion);

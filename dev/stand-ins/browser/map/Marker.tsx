@@ -20,7 +20,9 @@ export function Marker({ map, marker }: MarkerProps) {
     return L.marker(position, { icon, keyboard: false, draggable: isDraggable });
   });
   const handleClick = useEffectEvent(() => marker.onPress?.());
-  const handleDragEnd = useEffectEvent(({ lat, lng }: L.LatLng) => marker.onDragEnd?.({ lat, lng }));
+  const handleDragEnd = useEffectEvent(({ lat, lng }: L.LatLng) =>
+    marker.onDragEnd?.({ lat, lng }),
+  );
 
   useEffect(() => {
     const handlers = {

@@ -125,7 +125,9 @@ class TilePainter {
           const size = hashCell(column, row, 10 + lot);
           if (size < 0.2) continue;
           const [x, y] = [0.12 + (lot % 3) * 0.27, 0.12 + Math.floor(lot / 3) * 0.27];
-          buildings.push(createRectangle(column + x, row + y, 0.12 + size * 0.1, 0.24 - size * 0.07));
+          buildings.push(
+            createRectangle(column + x, row + y, 0.12 + size * 0.1, 0.24 - size * 0.07),
+          );
         }
       }
     }
@@ -138,8 +140,12 @@ class TilePainter {
   private generateRoads({ step, density }: RoadClass): Position[][] {
     const offsets = Array.from({ length: step + 1 }, (_, offset) => offset);
     return this.listCells(step).flatMap(([column, row]) => [
-      hashCell(column, row, 3) < density ? offsets.map((x) => getLatticePoint(column + x, row)) : [],
-      hashCell(column, row, 4) < density ? offsets.map((y) => getLatticePoint(column, row + y)) : [],
+      hashCell(column, row, 3) < density
+        ? offsets.map((x) => getLatticePoint(column + x, row))
+        : [],
+      hashCell(column, row, 4) < density
+        ? offsets.map((y) => getLatticePoint(column, row + y))
+        : [],
     ]);
   }
 
