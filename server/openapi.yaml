@@ -224,6 +224,105 @@ paths:
                 type: string
                 format: binary
           description: ''
+  /programmes:
+    get:
+      operationId: programmes_list
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - programmes
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProgrammeList'
+          description: ''
+  /projects:
+    get:
+      operationId: projects_list
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: programmeId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - projects
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProjectSummaryList'
+          description: ''
+  /projects/{id}:
+    get:
+      operationId: projects_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - projects
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
   /reports:
     get:
       operationId: reports_list
@@ -450,6 +549,70 @@ paths:
               schema:
                 $ref: '#/components/schemas/Report'
           description: ''
+  /tenders:
+    get:
+      operationId: tenders_list
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      tags:
+      - tenders
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTenderList'
+          description: ''
+  /tenders/{id}:
+    get:
+      operationId: tenders_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - tenders
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tender'
+          description: ''
 components:
   schemas:
     Agency:
@@ -538,6 +701,56 @@ components:
       required:
       - password
       - username
+    Package:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        projectId:
+          type: string
+        contractId:
+          type: string
+          nullable: true
+        name:
+          type: string
+        progressPct:
+          type: integer
+      required:
+      - contractId
+      - id
+      - name
+      - progressPct
+      - projectId
+    PaginatedProgrammeList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Programme'
+        next:
+          type: integer
+          nullable: true
+    PaginatedProjectSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectSummary'
+        next:
+          type: integer
+          nullable: true
     PaginatedReportSummaryList:
       type: object
       required:
@@ -550,6 +763,19 @@ components:
             $ref: '#/components/schemas/ReportSummary'
         next:
           type: string
+          nullable: true
+    PaginatedTenderList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tender'
+        next:
+          type: integer
           nullable: true
     Photo:
       type: object
@@ -584,6 +810,128 @@ components:
           format: binary
       required:
       - photo
+    Programme:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        agencyId:
+          type: string
+        name:
+          type: string
+        startDate:
+          type: string
+          format: date
+      required:
+      - agencyId
+      - id
+      - name
+      - startDate
+    Project:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        agencyId:
+          type: string
+        programmeId:
+          type: string
+        programmeName:
+          type: string
+        name:
+          type: string
+        status:
+          enum:
+          - planned
+          - active
+          - completed
+          - suspended
+          type: string
+          description: |-
+            * `planned` - planned
+            * `active` - active
+            * `completed` - completed
+            * `suspended` - suspended
+          x-spec-enum-id: ecb91493ed6ac8a0
+        progressPct:
+          type: number
+          format: double
+        externalRef:
+          type: string
+        isArchived:
+          type: boolean
+        packages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Package'
+        sites:
+          type: array
+          items:
+            $ref: '#/components/schemas/Site'
+      required:
+      - agencyId
+      - externalRef
+      - id
+      - isArchived
+      - name
+      - packages
+      - programmeId
+      - programmeName
+      - progressPct
+      - sites
+      - status
+    ProjectSummary:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        agencyId:
+          type: string
+        programmeId:
+          type: string
+        programmeName:
+          type: string
+        name:
+          type: string
+        status:
+          enum:
+          - planned
+          - active
+          - completed
+          - suspended
+          type: string
+          description: |-
+            * `planned` - planned
+            * `active` - active
+            * `completed` - completed
+            * `suspended` - suspended
+          x-spec-enum-id: ecb91493ed6ac8a0
+        progressPct:
+          type: number
+          format: double
+        externalRef:
+          type: string
+      required:
+      - agencyId
+      - externalRef
+      - id
+      - name
+      - programmeId
+      - programmeName
+      - progressPct
+      - status
     RefreshRequest:
       type: object
       description: |-
@@ -929,6 +1277,81 @@ components:
       - status
       - thumbnailUrl
       - updatedAt
+    Site:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        projectId:
+          type: string
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        radiusM:
+          type: integer
+      required:
+      - id
+      - lat
+      - lng
+      - name
+      - projectId
+      - radiusM
+    Tender:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        projectId:
+          type: string
+        projectName:
+          type: string
+        contractId:
+          type: string
+          nullable: true
+          description: The awarded contract.
+        reference:
+          type: string
+        openDate:
+          type: string
+          format: date
+        closeDate:
+          type: string
+          format: date
+        status:
+          enum:
+          - draft
+          - open
+          - awarded
+          - cancelled
+          type: string
+          description: |-
+            * `draft` - draft
+            * `open` - open
+            * `awarded` - awarded
+            * `cancelled` - cancelled
+          x-spec-enum-id: 2a07006e96604569
+      required:
+      - closeDate
+      - contractId
+      - id
+      - openDate
+      - projectId
+      - projectName
+      - reference
+      - status
     TimelineEvent:
       type: object
       description: |-

@@ -25,6 +25,9 @@ class PaymentRecord(AgencyOwnedModel, ClientCreatedModel):
     verified_at = models.DateTimeField(null=True)
     verified_by = models.ForeignKey(User, models.PROTECT, null=True, related_name="+")
     verified_figures = models.JSONField(null=True, encoder=DjangoJSONEncoder)
+    override_reason = models.TextField(
+        blank=True, help_text="Why the amount may exceed the limit at the contract's mean progress."
+    )
     paid_date = models.DateField(null=True)
     payment_reference = models.CharField(max_length=100, blank=True)
     is_flagged = models.BooleanField(
@@ -44,6 +47,10 @@ class PaymentRecord(AgencyOwnedModel, ClientCreatedModel):
 
     class Meta:
         verbose_name = "bill"
+        indexes = [
+            models.Index(fields=["agency", "created_at"], name="bill_by_agency"),
+            models.Index(fields=["agency", "status", "created_at"], name="bill_by_status"),
+        ]
         constraints = [
             models.UniqueConstraint(fields=["contract", "bill_no"], name="bill_no_is_unique"),
             models.CheckConstraint(condition=Q(amount__gt=0), name="bill_amount_is_positive"),

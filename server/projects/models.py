@@ -161,8 +161,23 @@ class Tender(AgencyOwnedModel, ArchivableModel):
     open_date = models.DateField()
     close_date = models.DateField()
     status = models.CharField(max_length=20, choices=TenderStatus, default=TenderStatus.DRAFT)
+    contract = models.ForeignKey(
+        Contract,
+        models.PROTECT,
+        null=True,
+        blank=True,
+        related_name="tenders",
+        verbose_name="awarded contract",
+    )
 
-    history_fields = ("reference", "open_date", "close_date", "status", "is_archived")
+    history_fields = (
+        "reference",
+        "open_date",
+        "close_date",
+        "status",
+        "contract_id",
+        "is_archived",
+    )
 
     class Meta:
         constraints = [

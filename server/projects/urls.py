@@ -1,3 +1,11 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from projects import views
+
+urlpatterns = [
+    path("programmes", views.ProgrammeListView.as_view()),
+    path("projects", views.ProjectListView.as_view()),
+    path("projects/<slug:id>", views.ProjectDetailView.as_view()),
+    path("tenders", views.TenderListView.as_view()),
+    path("tenders/<slug:id>", views.TenderDetailView.as_view()),
+]
