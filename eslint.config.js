@@ -49,6 +49,11 @@ module.exports = defineConfig([
   },
   { files: ["**/*.{ts,tsx}"], rules: { "@typescript-eslint/no-explicit-any": "error" } },
   { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  {
+    // These files run in Node, where process.env is an object and nothing is inlined.
+    files: ["**/*.config.{js,ts}", "dev/scripts/**", "benchmarks/**", "tests/**"],
+    rules: { "expo/no-env-var-destructuring": "off" },
+  },
   restrictImports("index.ts", DEVELOPMENT_DIRECTORIES),
   ...LAYERS.map((layer, index) =>
     restrictImports(`${layer}/**`, [...LAYERS.slice(0, index), ...DEVELOPMENT_DIRECTORIES]),

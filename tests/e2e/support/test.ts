@@ -10,6 +10,7 @@ interface TestFixtures {
 export const test = base.extend<TestFixtures, { previewBundle: void }>({
   // A cold build takes longer than a test may, so it has its own timeout.
   previewBundle: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
     async ({}, provide) => {
       await getPreviewFile(BUNDLE_URL);
       await provide();
