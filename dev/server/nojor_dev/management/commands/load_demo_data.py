@@ -12,6 +12,7 @@ from nojor_dev.demo.context import Demo
 AREAS = (
     # One line for each area.
     "accounts",
+    "projects",
 )
 
 
