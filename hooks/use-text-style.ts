@@ -11,7 +11,9 @@ import { usePreferencesStore } from "@/stores/preferences";
 export function useTextStyle(variant: TextVariant, hasBanglaText = false) {
   const textScale = usePreferencesStore((preferences) => preferences.textScale);
   const language = useLanguage();
-  const fontSize = TYPOGRAPHY[variant].fontSize * textScale;
+  const baseSize = TYPOGRAPHY[variant].fontSize;
+  // Headings gain no more than body text does, as in Android's non-linear font scaling.
+  const fontSize = baseSize + Math.min(baseSize, TYPOGRAPHY.body.fontSize) * (textScale - 1);
   const lineHeight = Math.ceil(fontSize * LINE_HEIGHT_RATIOS[hasBanglaText ? "bn" : language]);
   return {
     font: { fontSize, lineHeight, fontWeight: TYPOGRAPHY[variant].fontWeight },

@@ -86,6 +86,11 @@ export function createFormatter(language: Language) {
     return dayCount <= MAX_RELATIVE_AGE_DAYS ? units.formatDaysAgo(dayCount) : formatDate(value);
   }
 
+  /** Chooses between the two forms of an agency's text. The Bangla form can be empty. */
+  function selectTranslation(english: string, bangla: string | null | undefined): string {
+    return language === "bn" && bangla ? bangla : english;
+  }
+
   return {
     formatAge,
     formatDate,
@@ -98,6 +103,7 @@ export function createFormatter(language: Language) {
     formatTaka,
     formatTime,
     formatTimestamp,
+    selectTranslation,
   };
 }
 

@@ -34,7 +34,7 @@ export function DropdownChip<Value extends string>({
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={label}
-        options={[{ value: null, label: common.all, icon: "filter-off-outline" }, ...options]}
+        options={[{ value: null, label: common.all, icon: "select-all" }, ...options]}
         value={value}
         onSelect={onChange}
       />

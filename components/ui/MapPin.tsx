@@ -48,7 +48,7 @@ export function ClusterPin({ count }: { count: number }) {
   const label = useFormatter().formatNumber(count);
   const isLong = label.length > 3;
   return (
-    <Teardrop width={Math.max(42, 16 + label.length * 8)} color={MEDIA_COLORS.cluster}>
+    <Teardrop width={Math.max(42, 16 + label.length * 6)} color={MEDIA_COLORS.cluster}>
       <Text allowFontScaling={false} style={[styles.count, isLong && TYPOGRAPHY.captionStrong]}>
         {label}
       </Text>

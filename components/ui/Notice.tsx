@@ -53,13 +53,18 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.card,
   },
-  body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
   texts: { flexGrow: 1, flexBasis: 150, gap: 2, paddingVertical: SPACING.sm },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
     justifyContent: "center",
-    paddingHorizontal: SPACING.xs,
   },
   actionLabel: { textDecorationLine: "underline" },
 });

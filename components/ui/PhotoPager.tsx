@@ -9,6 +9,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SPACING } from "@/constants/theme";
 import { useStrings } from "@/hooks/use-strings";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
+import { toImageSource } from "@/utils/photo-source";
 
 interface PhotoPagerProps {
   photos: Photo[];
@@ -51,8 +52,8 @@ export function PhotoPager({ photos, height = 220, bottomInset = 0, style }: Pho
             style={{ width, height }}
           >
             <Image
-              source={source}
-              placeholder={placeholder}
+              source={toImageSource(source)}
+              placeholder={placeholder && toImageSource(placeholder)}
               placeholderContentFit="cover"
               accessibilityLabel=""
               style={StyleSheet.absoluteFill}

@@ -1,4 +1,3 @@
-import type { ImageSource } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactNode } from "react";
 import { Modal, StyleSheet, View } from "react-native";
@@ -11,11 +10,12 @@ import { PhotoCounter } from "@/components/ui/PhotoCounter";
 import { ZoomableImage } from "@/components/ui/ZoomableImage";
 import { MEDIA_COLORS, SPACING } from "@/constants/theme";
 import { useStrings } from "@/hooks/use-strings";
+import { toImageSource, type PhotoSource } from "@/utils/photo-source";
 
 export interface Photo {
-  source: string | ImageSource;
+  source: PhotoSource;
   /** A thumbnail to show while `source` loads. */
-  placeholder?: string | ImageSource;
+  placeholder?: PhotoSource;
   /** Drawn along the bottom edge in the pager and the viewer, such as a `PhotoStamp`. */
   overlay?: ReactNode;
 }
@@ -50,8 +50,8 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
         <StatusBar style="light" />
         <ZoomableImage
           key={index}
-          source={photo?.source}
-          placeholder={photo?.placeholder}
+          source={photo && toImageSource(photo.source)}
+          placeholder={photo?.placeholder && toImageSource(photo.placeholder)}
           accessibilityLabel={common.formatPhotoLabel(index + 1, photos.length)}
           onSwipe={moveIndex}
         />

@@ -50,11 +50,11 @@ export function SegmentedControl<Value extends string | number>({
 
 const useStyles = createThemedStyles(({ colors, tones }) => ({
   track: { flexDirection: "row", borderRadius: RADII.header, backgroundColor: tones.grey.fill },
-  target: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
+  target: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.xs },
   segment: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.header,
   },
   selected: { backgroundColor: colors.brand },

@@ -18,6 +18,9 @@ interface StatisticCardProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;
 }
 
+/** A longer figure does not fit a 320 dp screen at the largest text size. */
+const MAX_DISPLAY_VALUE_LENGTH = 9;
+
 /** A large figure over `children`, usually a stacked bar or a chart. */
 export function StatisticCard({
   overline,
@@ -37,10 +40,8 @@ export function StatisticCard({
       )}
       <View style={styles.figure}>
         <Text
-          variant="display"
+          variant={value.length > MAX_DISPLAY_VALUE_LENGTH ? "title" : "display"}
           tone={tone}
-          numberOfLines={1}
-          adjustsFontSizeToFit
           style={styles.text}
         >
           {value}

@@ -7,8 +7,6 @@ import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, RADII, SPACING, SPRING, TAB_BAR, TYPOGRAPHY } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 
-const BAR_PADDING = 5;
-const BORDER_WIDTH = 1;
 const MAX_PILL_WIDTH = 136;
 const ICON_SIZE = 22;
 /** Under this pill width, the label moves below the icon so that it is not truncated. */
@@ -64,7 +62,7 @@ export function TabBar({ state, descriptors, navigation, insets, renderBadge }: 
             >
               <View>
                 {options?.tabBarIcon?.({ focused, color, size: ICON_SIZE })}
-                <View style={styles.badge}>{renderBadge(route.name)}</View>
+                {!focused && <View style={styles.badge}>{renderBadge(route.name)}</View>}
               </View>
               {focused && (
                 // The bar's height is fixed, so its label does not scale, as in the system tab bars.
@@ -90,9 +88,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     left: TAB_BAR.sideMargin,
     right: TAB_BAR.sideMargin,
     height: TAB_BAR.height,
-    padding: BAR_PADDING,
+    padding: 5,
     borderRadius: RADII.full,
-    borderWidth: BORDER_WIDTH,
+    borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

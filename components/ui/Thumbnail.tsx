@@ -1,25 +1,27 @@
-import { Image, type ImageSource } from "expo-image";
+import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 
 import { IconTile } from "@/components/ui/IconTile";
 import type { IconName } from "@/constants/icons";
 import { RADII } from "@/constants/theme";
+import { toImageSource, type PhotoSource } from "@/utils/photo-source";
 
 interface ThumbnailProps {
-  source?: string | ImageSource | null;
+  source?: PhotoSource | null;
   /** Shown while the photo loads, and when it is missing or unreachable. */
   fallbackIcon?: IconName;
   size?: number;
 }
 
 export function Thumbnail({ source, fallbackIcon = "image-outline", size = 72 }: ThumbnailProps) {
+  const imageSource = source ? toImageSource(source) : null;
   return (
     <View aria-hidden style={styles.frame}>
       <IconTile icon={fallbackIcon} size={size} />
-      {source ? (
+      {imageSource ? (
         <Image
-          source={source}
-          recyclingKey={typeof source === "string" ? source : source.uri}
+          source={imageSource}
+          recyclingKey={imageSource.cacheKey ?? imageSource.uri}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

@@ -22,7 +22,11 @@ function listTextPairs({ colors, tones }: Theme): ColorPair[] {
     ["onBrand on brand", colors.onBrand, colors.brand],
     ["text on the grey fill", colors.text, tones.grey.fill],
     ...textNames.flatMap((text) =>
-      groundNames.map((ground): ColorPair => [`${text} on ${ground}`, colors[text], colors[ground]]),
+      groundNames.map((ground): ColorPair => [
+        `${text} on ${ground}`,
+        colors[text],
+        colors[ground],
+      ]),
     ),
     ...Object.entries(tones).flatMap(([name, tone]): ColorPair[] => [
       [`${name} on its fill`, tone.text, tone.fill],
@@ -45,7 +49,9 @@ describe.each([
   });
 
   test.each(["background", "surface"] as const)("input borders meet WCAG AA on %s", (ground) => {
-    expect(calculateContrast(theme.colors.inputBorder, theme.colors[ground])).toBeGreaterThanOrEqual(3);
+    expect(
+      calculateContrast(theme.colors.inputBorder, theme.colors[ground]),
+    ).toBeGreaterThanOrEqual(3);
   });
 });
 

@@ -13,6 +13,15 @@ test("the message of an error without a code is never shown", () => {
   expect(getErrorMessage(new TypeError("x is undefined"), DICTIONARIES.en)).toBe(GENERAL_MESSAGE);
 });
 
-test.each(["added_in_a_later_version", "constructor"])("code %s gets the general message", (code) => {
-  expect(translateErrorCode(code, DICTIONARIES.en)).toBe(GENERAL_MESSAGE);
+test.each(["added_in_a_later_version", "constructor"])(
+  "code %s gets the general message",
+  (code) => {
+    expect(translateErrorCode(code, DICTIONARIES.en)).toBe(GENERAL_MESSAGE);
+  },
+);
+
+test("a translation that is a function receives the error's params", () => {
+  const errors = { ...DICTIONARIES.en.errors, over_limit: ({ limit }) => `At most ${limit}.` };
+  const error = new ApiError({ status: 409, code: "over_limit", params: { limit: 3 } });
+  expect(getErrorMessage(error, { ...DICTIONARIES.en, errors })).toBe("At most 3.");
 });

@@ -60,3 +60,10 @@ test("formatDateTime names the current day", () => {
 test("formatTimestamp uses Bangla months and digits", () => {
   expect(bangla.formatTimestamp("2027-01-10T09:12")).toBe("১০ জানু ২০২৭, ৯:১২");
 });
+
+test.each([
+  ["উত্তর সিটি", "উত্তর সিটি"],
+  ["", "North City"],
+])("selectTranslation in Bangla turns the Bangla form %j into %j", (banglaName, expected) => {
+  expect(bangla.selectTranslation("North City", banglaName)).toBe(expected);
+});

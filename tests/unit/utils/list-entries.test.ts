@@ -10,7 +10,9 @@ test("items without sections form one card", () => {
 });
 
 test("each section gets a header and its own card", () => {
-  expect(buildListEntries(["a1", "a2", "b1"], getKey, (item) => ({ title: item[0] }))).toMatchObject([
+  expect(
+    buildListEntries(["a1", "a2", "b1"], getKey, (item) => ({ title: item[0] })),
+  ).toMatchObject([
     { section: { title: "a" } },
     { item: "a1", isFirst: true, isLast: false },
     { item: "a2", isFirst: false, isLast: true },
