@@ -3,6 +3,99 @@ info:
   title: Nojor API
   version: '1'
 paths:
+  /assets:
+    get:
+      operationId: assets_list
+      description: Assets that match `q`, ignoring case, Unicode form and digit script.
+      parameters:
+      - in: query
+        name: page
+        schema:
+          type: integer
+          maximum: 500
+          minimum: 1
+          default: 1
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+        description: Words of an asset's or a component's name, or a code or part
+          of one.
+      tags:
+      - assets
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAssetMatchList'
+          description: ''
+  /assets/{id}:
+    get:
+      operationId: assets_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - assets
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
+  /assets/by-qr/{code}:
+    get:
+      operationId: assets_by_qr_retrieve
+      description: The asset with a scanned or typed code. 404 means that the code
+        is not registered.
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - assets
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Asset'
+          description: ''
   /auth/login:
     post:
       operationId: auth_login_create
@@ -632,6 +725,176 @@ components:
       - id
       - name
       - nameBn
+    Asset:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        agencyId:
+          type: string
+        qrCode:
+          type: string
+        type:
+          enum:
+          - tubewell
+          - pump
+          - latrine
+          - drain
+          - streetlight
+          - other
+          type: string
+          description: |-
+            * `tubewell` - tubewell
+            * `pump` - pump
+            * `latrine` - latrine
+            * `drain` - drain
+            * `streetlight` - streetlight
+            * `other` - other
+          x-spec-enum-id: 8117ba52dd55d194
+        name:
+          type: string
+        siteName:
+          type: string
+          nullable: true
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        condition:
+          enum:
+          - good
+          - fair
+          - poor
+          - broken
+          type: string
+          description: |-
+            * `good` - good
+            * `fair` - fair
+            * `poor` - poor
+            * `broken` - broken
+          x-spec-enum-id: 97de5efd3b22918e
+        components:
+          type: array
+          items:
+            $ref: '#/components/schemas/Component'
+      required:
+      - agencyId
+      - components
+      - condition
+      - id
+      - lat
+      - lng
+      - name
+      - qrCode
+      - siteName
+      - type
+    AssetMatch:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        agencyId:
+          type: string
+        qrCode:
+          type: string
+        type:
+          enum:
+          - tubewell
+          - pump
+          - latrine
+          - drain
+          - streetlight
+          - other
+          type: string
+          description: |-
+            * `tubewell` - tubewell
+            * `pump` - pump
+            * `latrine` - latrine
+            * `drain` - drain
+            * `streetlight` - streetlight
+            * `other` - other
+          x-spec-enum-id: 8117ba52dd55d194
+        name:
+          type: string
+        siteName:
+          type: string
+          nullable: true
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        condition:
+          enum:
+          - good
+          - fair
+          - poor
+          - broken
+          type: string
+          description: |-
+            * `good` - good
+            * `fair` - fair
+            * `poor` - poor
+            * `broken` - broken
+          x-spec-enum-id: 97de5efd3b22918e
+        matchedComponentName:
+          type: string
+          nullable: true
+      required:
+      - agencyId
+      - condition
+      - id
+      - lat
+      - lng
+      - matchedComponentName
+      - name
+      - qrCode
+      - siteName
+      - type
+    Component:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        condition:
+          enum:
+          - good
+          - fair
+          - poor
+          - broken
+          type: string
+          description: |-
+            * `good` - good
+            * `fair` - fair
+            * `poor` - poor
+            * `broken` - broken
+          x-spec-enum-id: 97de5efd3b22918e
+        checkedAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - checkedAt
+      - condition
+      - id
+      - name
     Error:
       type: object
       description: |-
@@ -725,6 +988,19 @@ components:
       - name
       - progressPct
       - projectId
+    PaginatedAssetMatchList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssetMatch'
+        next:
+          type: integer
+          nullable: true
     PaginatedProgrammeList:
       type: object
       required:

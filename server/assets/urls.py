@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from assets import views
+
+urlpatterns = [
+    path("assets", views.AssetListView.as_view()),
+    # An imported code can contain slashes.
+    path("assets/by-qr/<path:code>", views.AssetByCodeView.as_view()),
+    path("assets/<slug:id>", views.AssetDetailView.as_view()),
+]
