@@ -39,9 +39,9 @@ const METRES_PER_PIXEL_AT_ZOOM_0 = 143_000;
 
 /** `step` is the spacing in blocks; `density` is the share of segments that exist. */
 const ROAD_CLASSES = [
-  { color: "street", step: 1, density: 0.76, minZoom: 14, widthM: 11, minWidth: 1.4 },
-  { color: "avenue", step: 5, density: 0.86, minZoom: 12, widthM: 20, minWidth: 1.6 },
-  { color: "highway", step: 20, density: 0.92, minZoom: 9, widthM: 30, minWidth: 2.2 },
+  { color: "street", step: 1, density: 0.76, minZoom: 13, widthM: 11, minWidth: 0.8 },
+  { color: "avenue", step: 5, density: 0.86, minZoom: 11, widthM: 20, minWidth: 1.1 },
+  { color: "highway", step: 20, density: 0.92, minZoom: 9, widthM: 30, minWidth: 1.8 },
 ] as const;
 type RoadClass = (typeof ROAD_CLASSES)[number];
 
@@ -117,7 +117,7 @@ class TilePainter {
     const parks: Position[][] = [];
     const buildings: Position[][] = [];
     for (const [column, row] of this.listCells(1)) {
-      const isInLargePark = hashCell(Math.floor(column / 2), Math.floor(row / 2), 1) < 0.035;
+      const isInLargePark = hashCell(Math.floor(column / 2), Math.floor(row / 2), 5) < 0.035;
       if (isInLargePark || hashCell(column, row, 2) < 0.02) {
         parks.push(createRectangle(column, row, 1, 1));
       } else if (this.tile.z >= 16) {
@@ -174,6 +174,12 @@ class TilePainter {
 class Basemap extends L.GridLayer {
   constructor(private readonly palette: Palette) {
     super({ tileSize: TILE_SIZE, keepBuffer: 0 });
+  }
+
+  override onAdd(map: L.Map): this {
+    // The background shows through the hairline gaps between tiles at a fractional zoom.
+    map.getContainer().style.background = this.palette.land;
+    return super.onAdd(map);
   }
 
   protected override createTile(tile: L.Coords): HTMLElement {
