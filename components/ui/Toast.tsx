@@ -20,16 +20,16 @@ export function showErrorToast(error: unknown): void {
   showToast("error", getErrorMessage(error, getStrings()));
 }
 
-interface ToastCardProps extends Pick<ToastConfigParams<unknown>, "text1" | "text2"> {
+interface ToastCardProps extends Pick<ToastConfigParams<unknown>, "text1" | "text2" | "isVisible"> {
   tone: Tone;
   icon: IconName;
 }
 
-function ToastCard({ tone, icon, text1, text2 }: ToastCardProps) {
+function ToastCard({ tone, icon, text1, text2, isVisible }: ToastCardProps) {
   const styles = useStyles();
   if (!text1) return null;
   return (
-    <View style={styles.frame}>
+    <View aria-hidden={!isVisible} style={styles.frame}>
       <View style={styles.card}>
         <Notice tone={tone} icon={icon} title={text1} message={text2 || undefined} />
       </View>
