@@ -37,11 +37,15 @@ export const STATUS_TONES = {
 export type Status = keyof typeof STATUS_TONES;
 
 /** In workflow order. */
-export const REPORT_STATUSES = [
+export const OPEN_REPORT_STATUSES = [
   "submitted",
   "acknowledged",
   "assigned",
   "in_progress",
+] as const;
+
+export const REPORT_STATUSES = [
+  ...OPEN_REPORT_STATUSES,
   "fixed",
   "rejected",
   "duplicate",

@@ -83,6 +83,9 @@ export const MEDIA_COLORS = {
   cluster: "#252520",
 } as const;
 
+/** The fill of a round button on the brand colour. */
+export const ON_BRAND_HIGHLIGHT = "rgba(255, 255, 255, 0.35)";
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const SCREEN_MARGIN = 20;
 export const RADII = { control: 12, card: 16, header: 24, full: 999 } as const;

@@ -38,7 +38,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedAssetMatchList'
+                $ref: '#/components/schemas/AssetMatchPage'
           description: ''
   /assets/{id}:
     get:
@@ -209,7 +209,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedReportSummaryList'
+                $ref: '#/components/schemas/ReportSummaryCursorPage'
           description: ''
   /media:
     post:
@@ -345,7 +345,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedProgrammeList'
+                $ref: '#/components/schemas/ProgrammePage'
           description: ''
   /projects:
     get:
@@ -386,7 +386,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedProjectSummaryList'
+                $ref: '#/components/schemas/ProjectSummaryPage'
           description: ''
   /projects/{id}:
     get:
@@ -522,7 +522,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedReportSummaryList'
+                $ref: '#/components/schemas/ReportSummaryPage'
           description: ''
     post:
       operationId: reports_create
@@ -676,7 +676,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedTenderList'
+                $ref: '#/components/schemas/TenderPage'
           description: ''
   /tenders/{id}:
     get:
@@ -862,6 +862,19 @@ components:
       - qrCode
       - siteName
       - type
+    AssetMatchPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssetMatch'
+        next:
+          type: integer
+          nullable: true
     Component:
       type: object
       description: |-
@@ -988,71 +1001,6 @@ components:
       - name
       - progressPct
       - projectId
-    PaginatedAssetMatchList:
-      type: object
-      required:
-      - results
-      - next
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/AssetMatch'
-        next:
-          type: integer
-          nullable: true
-    PaginatedProgrammeList:
-      type: object
-      required:
-      - results
-      - next
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/Programme'
-        next:
-          type: integer
-          nullable: true
-    PaginatedProjectSummaryList:
-      type: object
-      required:
-      - results
-      - next
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/ProjectSummary'
-        next:
-          type: integer
-          nullable: true
-    PaginatedReportSummaryList:
-      type: object
-      required:
-      - results
-      - next
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/ReportSummary'
-        next:
-          type: string
-          nullable: true
-    PaginatedTenderList:
-      type: object
-      required:
-      - results
-      - next
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/Tender'
-        next:
-          type: integer
-          nullable: true
     Photo:
       type: object
       description: |-
@@ -1107,6 +1055,19 @@ components:
       - id
       - name
       - startDate
+    ProgrammePage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Programme'
+        next:
+          type: integer
+          nullable: true
     Project:
       type: object
       description: |-
@@ -1208,6 +1169,19 @@ components:
       - programmeName
       - progressPct
       - status
+    ProjectSummaryPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectSummary'
+        next:
+          type: integer
+          nullable: true
     RefreshRequest:
       type: object
       description: |-
@@ -1553,6 +1527,32 @@ components:
       - status
       - thumbnailUrl
       - updatedAt
+    ReportSummaryCursorPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportSummary'
+        next:
+          type: string
+          nullable: true
+    ReportSummaryPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportSummary'
+        next:
+          type: integer
+          nullable: true
     Site:
       type: object
       description: |-
@@ -1628,6 +1628,19 @@ components:
       - projectName
       - reference
       - status
+    TenderPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tender'
+        next:
+          type: integer
+          nullable: true
     TimelineEvent:
       type: object
       description: |-

@@ -1,11 +1,13 @@
 import type { RouteGroup } from "@/app/navigation/route-group";
 
 import { outboxRoutes } from "./routes/outbox";
+import { reportRoutes } from "./routes/reports";
 import { settingsRoutes } from "./routes/settings";
 
 /** The order is the order of the groups' rows on More. */
 export const ROUTE_GROUPS: RouteGroup[] = [
   // One line for each feature area.
+  reportRoutes,
   outboxRoutes,
   settingsRoutes,
 ];

@@ -7,6 +7,7 @@ import { ErrorBoundary } from "@/components/app/ErrorBoundary";
 import { ToastHost } from "@/components/ui/Toast";
 import { useAdapters } from "@/context/AppProvider";
 import { useTheme } from "@/hooks/use-theme";
+import { loadFeedArea } from "@/stores/feed-area";
 import { loadPreferences } from "@/stores/preferences";
 
 /** Holds the splash screen until the preferences are read, so the first frame has the right look. */
@@ -16,7 +17,7 @@ export function AppShell({ children }: PropsWithChildren) {
   const [isReady, setIsReady] = useState(false);
 
   useEffect(() => {
-    void loadPreferences().then(() => {
+    void Promise.all([loadPreferences(), loadFeedArea()]).then(() => {
       setIsReady(true);
       hideSplashScreen();
     });

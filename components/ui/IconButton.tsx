@@ -4,7 +4,7 @@ import { CountBadge } from "@/components/ui/CountBadge";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import type { IconName } from "@/constants/icons";
-import { MIN_TOUCH_SIZE, RADII } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, ON_BRAND_HIGHLIGHT, RADII } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 
 interface IconButtonProps {
@@ -53,7 +53,7 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
   },
   plain: {},
   tinted: { backgroundColor: colors.highlight },
-  onBrand: { backgroundColor: "rgba(255, 255, 255, 0.35)" },
+  onBrand: { backgroundColor: ON_BRAND_HIGHLIGHT },
   floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
   disabled: { opacity: 0.4 },
   badge: { position: "absolute", top: 0, right: 0 },

@@ -6,6 +6,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 
+import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/FloatingButton";
 import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
@@ -15,13 +16,20 @@ export interface ScrollContentProps extends PropsWithChildren {
   /** Fixed under the content, and above the keyboard while it is open. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  hasFloatingButton?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** Scrolling content with screen margins that keeps the focused field visible. */
-export function ScrollContent({ footer, onRefresh, scrollRef, children }: ScrollContentProps) {
+export function ScrollContent({
+  footer,
+  onRefresh,
+  hasFloatingButton = false,
+  scrollRef,
+  children,
+}: ScrollContentProps) {
   const styles = useStyles();
-  const bottomInset = useBottomInset();
+  const bottomInset = useBottomInset() + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
   return (

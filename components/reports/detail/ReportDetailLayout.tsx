@@ -1,0 +1,133 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { MapSnippet } from "@/components/map/MapSnippet";
+import { BackButton } from "@/components/ui/BackButton";
+import { IconTile } from "@/components/ui/IconTile";
+import { Notice } from "@/components/ui/Notice";
+import { PhotoPager } from "@/components/ui/PhotoPager";
+import { ScrollContent, type ScrollContentProps } from "@/components/ui/ScrollContent";
+import { Section } from "@/components/ui/Section";
+import { StatusChip } from "@/components/ui/StatusChip";
+import { Text } from "@/components/ui/Text";
+import { CATEGORY_ICONS } from "@/constants/categories";
+import { STATUS_TONES } from "@/constants/statuses";
+import { RADII, SCREEN_MARGIN, SPACING } from "@/constants/theme";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useStrings } from "@/hooks/use-strings";
+import { createThemedStyles } from "@/hooks/use-theme";
+import type { ReportPreview } from "@/hooks/use-unsent-reports";
+import { useFeedAreaStore } from "@/stores/feed-area";
+import { calculateDistanceM } from "@/utils/distance";
+import { joinMetadata } from "@/utils/text";
+
+const PHOTO_HEIGHT = 240;
+
+interface ReportDetailLayoutProps extends ScrollContentProps {
+  report: ReportPreview;
+  /** Floats over the photo, opposite the back button. */
+  headerAction?: ReactNode;
+  /** Follows the map. `children` come before it. */
+  endContent?: ReactNode;
+}
+
+/** The parts of Report Detail that a sent and an unsent report have in common. */
+export function ReportDetailLayout({
+  report,
+  headerAction,
+  endContent,
+  children,
+  ...scrollProps
+}: ReportDetailLayoutProps) {
+  const styles = useStyles();
+  const strings = useStrings();
+  const { formatAge, formatDistance } = useFormatter();
+  const { top } = useSafeAreaInsets();
+  const lastLocation = useFeedAreaStore((area) => area.lastLocation);
+  const distance = lastLocation && formatDistance(calculateDistanceM(lastLocation, report));
+  const icon = CATEGORY_ICONS[report.category];
+  const tone = STATUS_TONES[report.status];
+  const photos = report.photoUrls.map((source, index) => ({
+    source,
+    placeholder: index === 0 ? (report.thumbnailUrl ?? undefined) : undefined,
+  }));
+
+  return (
+    <View style={styles.screen}>
+      <ScrollContent {...scrollProps}>
+        <View style={styles.hero}>
+          <PhotoPager
+            photos={photos}
+            height={top + PHOTO_HEIGHT}
+            bottomInset={RADII.header}
+            style={styles.photos}
+          />
+          <View style={styles.sheetEdge} />
+        </View>
+        <View style={styles.heading}>
+          <IconTile icon={icon} tone={tone} />
+          <View style={styles.titles}>
+            <Text role="heading" variant="heading">
+              {strings.categories[report.category]}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {joinMetadata(
+                distance && strings.report.formatAway(distance),
+                formatAge(report.createdAt),
+              )}
+            </Text>
+          </View>
+          <View>
+            <StatusChip status={report.status} />
+          </View>
+        </View>
+        {report.isHidden ? (
+          <Notice
+            icon="eye-off-outline"
+            title={strings.report.hiddenTitle}
+            message={strings.report.hiddenMessage}
+          />
+        ) : (
+          <Text selectable>{report.description}</Text>
+        )}
+        {children}
+        <Section title={strings.report.location}>
+          <MapSnippet position={report} icon={icon} tone={tone} label={strings.newReport.pin} />
+        </Section>
+        {endContent}
+      </ScrollContent>
+      <View style={[styles.statusBarScrim, { height: top }]} />
+      <View style={[styles.action, styles.start, { top: top + SPACING.xs }]}>
+        <BackButton variant="floating" />
+      </View>
+      <View style={[styles.action, styles.end, { top: top + SPACING.xs }]}>{headerAction}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  // The negative margins cancel the scroll view's padding and gap.
+  hero: { marginHorizontal: -SCREEN_MARGIN, marginTop: -SPACING.sm, marginBottom: -SPACING.lg },
+  photos: { borderRadius: 0 },
+  sheetEdge: {
+    height: RADII.header,
+    marginTop: -RADII.header,
+    borderTopLeftRadius: RADII.header,
+    borderTopRightRadius: RADII.header,
+    backgroundColor: colors.background,
+  },
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.md },
+  titles: { flexGrow: 1, flexBasis: 130 },
+  // Keeps the clock and the signal icons readable over a photo or scrolled text.
+  statusBarScrim: {
+    position: "absolute",
+    width: "100%",
+    opacity: 0.6,
+    backgroundColor: colors.background,
+  },
+  action: { position: "absolute" },
+  start: { left: SPACING.lg },
+  end: { right: SPACING.lg },
+}));

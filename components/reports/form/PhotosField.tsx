@@ -1,0 +1,130 @@
+import { ActivityIndicator, View } from "react-native";
+
+import type { Action } from "@/components/ui/Button";
+import { Field } from "@/components/ui/Field";
+import { Icon } from "@/components/ui/Icon";
+import { Notice } from "@/components/ui/Notice";
+import { Text } from "@/components/ui/Text";
+import { Thumbnail } from "@/components/ui/Thumbnail";
+import { Touchable } from "@/components/ui/Touchable";
+import { MAX_REPORT_PHOTO_COUNT } from "@/constants/limits";
+import { MEDIA_COLORS, RADII, SPACING } from "@/constants/theme";
+import { useAdapters } from "@/context/AppProvider";
+import { usePhotoCapture } from "@/hooks/use-photo-capture";
+import { useStrings } from "@/hooks/use-strings";
+import { createThemedStyles, useTheme } from "@/hooks/use-theme";
+import { translateErrorCode } from "@/utils/error-message";
+
+const TILE_SIZE = 72;
+
+interface PhotosFieldProps {
+  draftId: string;
+  saveDraft: () => Promise<void>;
+  value: string[];
+  onChange: (photoPaths: string[]) => void;
+  error?: string;
+}
+
+function SourceTile({ label, icon, onPress }: Required<Action>) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <Touchable onPress={onPress} style={styles.sourceTile}>
+      <Icon name={icon} size={22} color={colors.textMuted} />
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function PhotosField({ draftId, saveDraft, value, onChange, error }: PhotosFieldProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const strings = useStrings();
+  const { common, newReport, states } = strings;
+  const { photoFiles, system } = useAdapters();
+  const remainingCount = MAX_REPORT_PHOTO_COUNT - value.length;
+  const { capture, isCapturing, errorCode, isCameraDenied } = usePhotoCapture({
+    target: draftId,
+    saveDraft,
+    onCapture: (photos) =>
+      onChange([...value, ...photos.map((photo) => photo.path)].slice(0, MAX_REPORT_PHOTO_COUNT)),
+  });
+
+  return (
+    <Field
+      label={newReport.photos}
+      hint={common.formatPosition(value.length, MAX_REPORT_PHOTO_COUNT)}
+      error={errorCode ? translateErrorCode(errorCode, strings) : error}
+    >
+      <View style={styles.tiles}>
+        {value.map((path, index) => (
+          <Touchable
+            key={path}
+            aria-label={newReport.formatRemovePhoto(index + 1)}
+            disabled={isCapturing}
+            onPress={() => onChange(value.filter((otherPath) => otherPath !== path))}
+          >
+            <Thumbnail source={photoFiles.getUri(path)} size={TILE_SIZE} />
+            <View style={styles.removeBadge}>
+              <Icon name="close" size={16} color={MEDIA_COLORS.foreground} />
+            </View>
+          </Touchable>
+        ))}
+        {isCapturing && (
+          <View style={styles.sourceTile}>
+            <ActivityIndicator aria-label={common.loading} color={colors.brandText} />
+          </View>
+        )}
+        {!isCapturing && remainingCount > 0 && (
+          <>
+            <SourceTile
+              label={newReport.camera}
+              icon="camera"
+              onPress={() => void capture("camera")}
+            />
+            <SourceTile
+              label={newReport.gallery}
+              icon="image-multiple"
+              onPress={() => void capture("gallery", remainingCount)}
+            />
+          </>
+        )}
+      </View>
+      {isCameraDenied && remainingCount > 0 && (
+        <Notice
+          tone="amber"
+          icon="camera-off"
+          title={newReport.cameraDeniedTitle}
+          message={newReport.cameraDeniedMessage}
+          action={{ label: states.openSettings, onPress: () => void system.openSettings() }}
+        />
+      )}
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+  sourceTile: {
+    minWidth: TILE_SIZE,
+    minHeight: TILE_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.xs,
+    padding: SPACING.xs,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderStyle: "dashed",
+    borderColor: colors.inputBorder,
+  },
+  removeBadge: {
+    position: "absolute",
+    top: SPACING.xs,
+    right: SPACING.xs,
+    padding: 2,
+    borderRadius: RADII.full,
+    backgroundColor: MEDIA_COLORS.scrim,
+  },
+}));

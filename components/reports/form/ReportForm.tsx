@@ -1,0 +1,153 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import { CategoryField } from "@/components/reports/form/CategoryField";
+import { PhotosField } from "@/components/reports/form/PhotosField";
+import { PinField } from "@/components/reports/form/PinField";
+import { PossibleDuplicates } from "@/components/reports/form/PossibleDuplicates";
+import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
+import { Button } from "@/components/ui/Button";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Notice } from "@/components/ui/Notice";
+import { ScrollContent } from "@/components/ui/ScrollContent";
+import { Text } from "@/components/ui/Text";
+import { CATEGORY_ICONS } from "@/constants/categories";
+import { MAX_DESCRIPTION_LENGTH } from "@/constants/limits";
+import { useFieldScroll } from "@/hooks/use-field-scroll";
+import { useStrings } from "@/hooks/use-strings";
+import type { Draft } from "@/services/drafts";
+import {
+  buildReportPayload,
+  createReportSchema,
+  hasUserContent,
+  type ReportFormValues,
+  type ValidReportValues,
+} from "@/utils/report-form";
+
+interface ReportFormProps {
+  draft: Draft<ReportFormValues>;
+  /** The values when there is no draft to restore. */
+  initialValues: ReportFormValues;
+  onSubmitted: (reportId: string) => void;
+}
+
+export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProps) {
+  const strings = useStrings();
+  const { newReport } = strings;
+  const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
+  const [hasStorageError, setHasStorageError] = useState(false);
+  // An empty draft holds only a pin from an earlier visit, which may be somewhere else.
+  const restoredValues =
+    draft.restoredValues && hasUserContent(draft.restoredValues) ? draft.restoredValues : null;
+
+  const { control, formState, getValues, handleSubmit, reset, setValue, subscribe } = useForm({
+    defaultValues: restoredValues ?? initialValues,
+    resolver: zodResolver(createReportSchema(strings)),
+    shouldFocusError: false,
+  });
+  const { errors, isSubmitted, isSubmitting } = formState;
+  const [category, photoPaths, pin, facility, previousReportId] = useWatch({
+    control,
+    name: ["category", "photoPaths", "pin", "facility", "previousReportId"],
+  });
+  const changeOptions = { shouldValidate: isSubmitted };
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          void draft.save(values).then(
+            () => setHasStorageError(false),
+            () => setHasStorageError(true),
+          ),
+      }),
+    [draft, subscribe],
+  );
+
+  async function submitReport(values: ValidReportValues) {
+    const payload = buildReportPayload(values);
+    await draft
+      .submit({ kind: "report", payload, localPhotoPaths: values.photoPaths })
+      .then(onSubmitted, () => setHasStorageError(true));
+  }
+
+  const footer = (
+    <>
+      {hasStorageError && (
+        <Notice tone="red" icon="alert-circle" title={strings.errors.storage_full} />
+      )}
+      <Button
+        icon="send"
+        label={newReport.submit}
+        isLoading={isSubmitting}
+        onPress={() =>
+          void handleSubmit(submitReport, (invalid) => scrollToFirst(Object.keys(invalid)))()
+        }
+      />
+    </>
+  );
+
+  return (
+    <ScrollContent scrollRef={scrollRef} footer={footer}>
+      {restoredValues && <RestoredDraftNotice onDiscard={() => reset(initialValues)} />}
+      {facility && (
+        <Notice
+          tone="teal"
+          icon="qrcode"
+          title={facility.label || newReport.scannedFacility}
+          message={newReport.facility}
+          action={{ label: newReport.unlinkFacility, onPress: () => setValue("facility", null) }}
+        />
+      )}
+      {previousReportId && (
+        <Notice
+          tone="amber"
+          icon="history"
+          title={newReport.previousReport}
+          message={newReport.previousReportMessage}
+        />
+      )}
+      <View onLayout={(event) => recordOffset("category", event)}>
+        <CategoryField
+          value={category}
+          onChange={(value) => setValue("category", value, changeOptions)}
+          error={errors.category?.message}
+        />
+      </View>
+      <View onLayout={(event) => recordOffset("photoPaths", event)}>
+        <PhotosField
+          draftId={draft.id}
+          saveDraft={() => draft.save(getValues())}
+          value={photoPaths}
+          onChange={(value) => setValue("photoPaths", value, changeOptions)}
+          error={errors.photoPaths?.message}
+        />
+      </View>
+      <View onLayout={(event) => recordOffset("description", event)}>
+        <FormTextField
+          multiline
+          control={control}
+          name="description"
+          label={newReport.description}
+          placeholder={newReport.descriptionPlaceholder}
+          maxCharacters={MAX_DESCRIPTION_LENGTH}
+        />
+      </View>
+      <View onLayout={(event) => recordOffset("pin", event)}>
+        <PinField
+          icon={category ? CATEGORY_ICONS[category] : "alert"}
+          value={pin}
+          onChange={(value) => setValue("pin", value, changeOptions)}
+          error={errors.pin?.message}
+        />
+      </View>
+      {pin && category && <PossibleDuplicates pin={pin} category={category} />}
+      <Text variant="caption" color="textMuted">
+        {newReport.publicHint}
+      </Text>
+    </ScrollContent>
+  );
+}

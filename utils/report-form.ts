@@ -1,0 +1,113 @@
+import { z } from "zod";
+
+import { REPORT_CATEGORIES, type ReportCategory } from "@/constants/categories";
+import type { Strings } from "@/constants/i18n";
+import { MAX_DESCRIPTION_LENGTH, MIN_DESCRIPTION_LENGTH } from "@/constants/limits";
+import type { Schemas } from "@/types/api";
+import { countCharacters, joinMetadata } from "@/utils/text";
+
+type ReportPayload = Omit<Schemas["ReportSubmissionRequest"], "id" | "photoUrls">;
+
+/** What another screen can prefill. */
+export interface ReportPrefill {
+  category?: ReportCategory;
+  asset?: { id: string; name: string; lat: number; lng: number };
+  component?: { id: string; name: string };
+  /** A code that was scanned offline, which the server resolves. */
+  assetCode?: string;
+  previousReport?: Pick<Schemas["Report"], "id" | "category" | "description" | "lat" | "lng">;
+}
+
+/** The form's values at any moment, complete or not. */
+export const reportDraftSchema = z.object({
+  category: z.enum(REPORT_CATEGORIES).nullable(),
+  photoPaths: z.array(z.string()),
+  description: z.string(),
+  pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
+  facility: z
+    .object({
+      label: z.string(),
+      assetId: z.string().nullish(),
+      componentId: z.string().nullish(),
+      assetCode: z.string().nullish(),
+    })
+    .nullable(),
+  previousReportId: z.string().nullish(),
+});
+
+export type ReportFormValues = z.infer<typeof reportDraftSchema>;
+
+export function createReportSchema({ common, newReport }: Strings) {
+  const { category, photoPaths, description, pin } = reportDraftSchema.shape;
+  return reportDraftSchema.extend({
+    category: category.pipe(z.enum(REPORT_CATEGORIES, newReport.categoryRequired)),
+    photoPaths: photoPaths.min(1, newReport.photoRequired),
+    description: description
+      .refine(
+        (text) => countCharacters(text) >= MIN_DESCRIPTION_LENGTH,
+        newReport.formatTooShort(MIN_DESCRIPTION_LENGTH),
+      )
+      .refine(
+        (text) => countCharacters(text) <= MAX_DESCRIPTION_LENGTH,
+        common.formatTooLong(MAX_DESCRIPTION_LENGTH),
+      ),
+    pin: pin.pipe(z.object(pin.unwrap().shape, newReport.locationRequired)),
+  });
+}
+
+export type ValidReportValues = z.output<ReturnType<typeof createReportSchema>>;
+
+/** A prefilled form keeps its own draft, so it never replaces an unfinished ordinary report. */
+export function getDraftKey({ asset, component, assetCode, previousReport }: ReportPrefill) {
+  return ["report", asset?.id, component?.id, assetCode, previousReport?.id]
+    .filter(Boolean)
+    .join("/");
+}
+
+export function hasUserContent({ photoPaths, description }: ReportFormValues): boolean {
+  return photoPaths.length > 0 || description.trim() !== "";
+}
+
+export function buildPrefilledValues(prefill: ReportPrefill): ReportFormValues {
+  const { asset, component, assetCode, previousReport } = prefill;
+  const position = asset ?? previousReport;
+  const facility = {
+    label: joinMetadata(asset?.name, component?.name),
+    assetId: asset?.id,
+    componentId: component?.id,
+    assetCode,
+  };
+  return {
+    category: prefill.category ?? previousReport?.category ?? null,
+    photoPaths: [],
+    description: previousReport?.description ?? "",
+    pin: position ? { lat: position.lat, lng: position.lng } : null,
+    facility: asset || assetCode ? facility : null,
+    previousReportId: previousReport?.id,
+  };
+}
+
+export function buildEditedValues(payload: ReportPayload, photoPaths: string[]): ReportFormValues {
+  const { category, description, lat, lng, assetId, componentId, assetCode } = payload;
+  return {
+    category,
+    photoPaths,
+    description,
+    pin: { lat, lng },
+    facility: assetId || assetCode ? { label: "", assetId, componentId, assetCode } : null,
+    previousReportId: payload.previousReportId,
+  };
+}
+
+export function buildReportPayload(values: ValidReportValues): ReportPayload {
+  const { category, description, pin, facility, previousReportId } = values;
+  return {
+    category,
+    description: description.trim(),
+    ...pin,
+    assetId: facility?.assetId,
+    componentId: facility?.componentId,
+    assetCode: facility?.assetCode,
+    previousReportId,
+  };
+}
