@@ -7,12 +7,12 @@ from rest_framework.generics import GenericAPIView
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.serializers import BaseSerializer
-from rest_framework.throttling import BaseThrottle
 
 from accounts.callers import Caller, hash_device_id
 from accounts.models import User
 from accounts.permissions import AccessRule
 from core.errors import TooLargeError
+from core.rate_limits import get_client_address
 
 SerializerClass = type[BaseSerializer[Any]]
 
@@ -54,7 +54,7 @@ class ApiView(GenericAPIView[Any]):
 
     @property
     def client_address(self) -> str:
-        return str(BaseThrottle().get_ident(self.request))
+        return get_client_address(self.request)
 
     def parse_body(self, serializer_class: SerializerClass) -> dict[str, Any]:
         return self._validate_input(serializer_class, self.request.data)

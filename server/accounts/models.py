@@ -140,6 +140,19 @@ class AuthSession(BaseModel):
 
     user = models.ForeignKey(User, models.CASCADE, related_name="auth_sessions")
     expires_at = models.DateTimeField(db_index=True)
+    # Derived from the password at sign-in, so any way of changing the password ends the session.
+    auth_hash = models.CharField(max_length=64, default="")
+
+
+class SignInCode(BaseModel):
+    """The one valid mailed code of an address."""
+
+    email = models.EmailField(unique=True)
+    language = models.CharField(max_length=2)
+    # Empty until a worker generates and mails the code, so the code never passes through Redis.
+    code_hash = models.CharField(max_length=64, blank=True)
+    failed_attempt_count = models.PositiveSmallIntegerField(default=0)
+    expires_at = models.DateTimeField(db_index=True)
 
 
 class AgencyOwnedModel(BaseModel):

@@ -35,12 +35,22 @@ def issue_tokens(session: AuthSession) -> IssuedTokens:
 
 
 def start_session(user: User) -> IssuedTokens:
-    return issue_tokens(AuthSession.objects.create(user=user, expires_at=timezone.now()))
+    session = AuthSession.objects.create(
+        user=user, expires_at=timezone.now(), auth_hash=user.get_session_auth_hash()
+    )
+    return issue_tokens(session)
+
+
+def find_session_by_id(session_id: str) -> AuthSession | None:
+    sessions = AuthSession.objects.select_related("user").filter(user__is_active=True)
+    session = sessions.filter(pk=session_id).first()
+    if session is None or session.auth_hash != session.user.get_session_auth_hash():
+        return None
+    return session
 
 
 def find_session(token: Token) -> AuthSession | None:
-    sessions = AuthSession.objects.select_related("user").filter(user__is_active=True)
-    return sessions.filter(pk=token.get(SESSION_CLAIM)).first()
+    return find_session_by_id(token.get(SESSION_CLAIM, ""))
 
 
 def get_session(token_class: type[Token], encoded_token: str) -> AuthSession:

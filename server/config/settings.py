@@ -88,6 +88,7 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 AUTH_USER_MODEL = "accounts.User"
+AUTHENTICATION_BACKENDS = ["accounts.passwords.ThrottledModelBackend"]
 AUTH_PASSWORD_VALIDATORS = [
     {"NAME": "django.contrib.auth.password_validation.MinimumLengthValidator"},
     {"NAME": "django.contrib.auth.password_validation.CommonPasswordValidator"},
@@ -97,6 +98,14 @@ SIMPLE_JWT = {
     "ACCESS_TOKEN_LIFETIME": timedelta(minutes=15),
     "REFRESH_TOKEN_LIFETIME": timedelta(days=30),
 }
+
+EMAIL_HOST = env.str("EMAIL_HOST", default="localhost")
+EMAIL_PORT = env.int("EMAIL_PORT", default=587)
+EMAIL_HOST_USER = env.str("EMAIL_HOST_USER", default="")
+EMAIL_HOST_PASSWORD = env.str("EMAIL_HOST_PASSWORD", default="")
+EMAIL_USE_TLS = env.bool("EMAIL_USE_TLS", default=True)
+EMAIL_TIMEOUT = 20
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Nojor <no-reply@localhost>")
 
 TIME_ZONE = env.str("TIME_ZONE", default="Asia/Dhaka")
 
@@ -133,7 +142,33 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
 }
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
+# A request that enqueues a task gives up on an unresponsive Redis after one short attempt.
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "max_retries": 0,
+    "socket_connect_timeout": 1,
+    "socket_timeout": 2,
+}
+# The worker and beat reconnect for as long as an outage lasts.
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BEAT_SCHEDULE = {
+    "publish-notifications": {
+        "task": "notifications.tasks.publish_notifications",
+        "schedule": timedelta(seconds=10),
+        "options": {"expires": 10},
+    },
+    "send-unsent-codes": {
+        "task": "accounts.tasks.send_unsent_codes",
+        "schedule": timedelta(seconds=30),
+        "options": {"expires": 30},
+    },
+    "delete-expired-credentials": {
+        "task": "accounts.tasks.delete_expired_credentials",
+        "schedule": timedelta(hours=1),
+    },
+    "delete-expired-notifications": {
+        "task": "notifications.tasks.delete_expired_notifications",
+        "schedule": timedelta(hours=1),
+    },
     "delete-expired-photos": {
         "task": "photos.tasks.delete_expired_photos",
         "schedule": timedelta(hours=1),

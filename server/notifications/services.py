@@ -6,6 +6,7 @@ from core.models import BaseModel
 from history.services import get_entity_type
 from notifications.groups import list_staff_groups
 from notifications.models import Notification, NotificationType
+from notifications.selectors import select_inbox
 from notifications.tasks import broadcast_change, publish_notifications
 
 
@@ -54,3 +55,11 @@ def publish_change(
     ]
     event = {"model": record._meta.label, "entity_type": entity_type, "entity_id": record.id}
     enqueue_on_commit(broadcast_change, event, staff_groups, list(recipient_keys))
+
+
+def mark_notifications_read(*, recipient_key: str, ids: list[str] | None = None) -> None:
+    """Mark the notifications with `ids` as read, or the whole inbox when `ids` is None."""
+    unread = select_inbox(recipient_key, is_unread_only=True)
+    if ids is not None:
+        unread = unread.filter(pk__in=ids)
+    unread.update(is_read=True)

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from notifications import views
+
+urlpatterns = [
+    path("notifications", views.InboxView.as_view()),
+    path("notifications/unread-count", views.UnreadCountView.as_view()),
+    path("notifications/read", views.MarkReadView.as_view()),
+]

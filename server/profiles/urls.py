@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from profiles import views
+
+urlpatterns = [
+    path("me", views.ProfileView.as_view()),
+    path("me/device-records", views.DeviceRecordsView.as_view()),
+]

@@ -1,0 +1,87 @@
+from typing import Any
+
+from django.db import transaction
+
+from accounts.callers import Caller, build_user_key
+from accounts.codes import record_citizen_history
+from accounts.models import Role, SignInCode, User
+from accounts.services import end_user_sessions, lock_user
+from core.errors import AccessDeniedError
+from notifications.models import Notification
+from photos.models import Photo
+from photos.services import select_unattached_photos
+from reports.follows import update_follower_count
+from reports.models import Follow, PublicReport
+from reports.selectors import select_own_reports
+
+
+@transaction.atomic
+def update_profile(*, user: User, changes: dict[str, Any]) -> User:
+    # A staff member's name is stamped on evidence.
+    if "name" in changes and user.role != Role.CITIZEN:
+        raise AccessDeniedError("Only the agency can change a staff member's name", field="name")
+    user = lock_user(user)
+    for field_name, value in changes.items():
+        setattr(user, field_name, value or "")
+    user.save(update_fields=list(changes))
+    return user
+
+
+def lock_followed_reports(owner_key: str) -> list[PublicReport]:
+    report_ids = Follow.objects.filter(owner_key=owner_key).values("report_id")
+    reports = PublicReport.objects.filter(pk__in=report_ids).defer("point")
+    return list(reports.select_for_update(no_key=True).order_by("id"))
+
+
+@transaction.atomic
+def attach_device(*, citizen: User, device: Caller) -> None:
+    """Move the reports, follows and notifications of an anonymous phone to `citizen`.
+
+    Request digests and uploads stay with the phone, which may still retry an anonymous report.
+    """
+    lock_user(citizen)
+    user_key = build_user_key(citizen.id)
+    followed_reports = lock_followed_reports(device.owner_key)
+
+    device_follows = Follow.objects.filter(owner_key=device.owner_key)
+    user_report_ids = Follow.objects.filter(owner_key=user_key).values("report_id")
+    device_follows.filter(report__in=user_report_ids).delete()
+    device_follows.update(owner_key=user_key)
+    for report in followed_reports:
+        update_follower_count(report)
+
+    select_own_reports(device).update(reporter=citizen, device_hash="")
+    Notification.objects.filter(recipient_key=device.owner_key).update(recipient_key=user_key)
+    record_citizen_history(citizen, "device_attached")
+
+
+def unlink_reports(citizen: User) -> None:
+    """A request digest is derived from its owner's key, so it would still identify the reporter."""
+    reports = PublicReport.objects.filter(reporter=citizen)
+    photo_ids = [
+        photo_id
+        for report_photo_ids in reports.values_list("photo_ids", flat=True)
+        for photo_id in report_photo_ids
+    ]
+    unattached_photos = select_unattached_photos().filter(owner_key=build_user_key(citizen.id))
+    for photos in (Photo.objects.filter(pk__in=photo_ids), unattached_photos):
+        photos.update(owner_key="", request_digest="")
+    reports.update(reporter=None, request_digest="")
+
+
+@transaction.atomic
+def delete_account(*, citizen: User) -> None:
+    """Delete `citizen` with their follows and inbox. Their reports stay, with no reporter."""
+    lock_user(citizen)
+    user_key = build_user_key(citizen.id)
+    followed_reports = lock_followed_reports(user_key)
+    Follow.objects.filter(owner_key=user_key).delete()
+    for report in followed_reports:
+        update_follower_count(report)
+
+    unlink_reports(citizen)
+    Notification.objects.filter(recipient_key=user_key).delete()
+    SignInCode.objects.filter(email=citizen.email).delete()
+    end_user_sessions(citizen)
+    record_citizen_history(citizen, "deleted")
+    citizen.delete()
