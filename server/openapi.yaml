@@ -96,11 +96,31 @@ paths:
               schema:
                 $ref: '#/components/schemas/Asset'
           description: ''
+  /auth/code:
+    post:
+      operationId: auth_code_create
+      description: Mail a six-digit sign-in code to a citizen.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeRequestRequest'
+        required: true
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '204':
+          description: No response body
   /auth/login:
     post:
       operationId: auth_login_create
-      description: The body holds the credentials, so an expired bearer token must
-        not refuse the request.
+      description: Sign in a member of staff.
       tags:
       - auth
       requestBody:
@@ -122,11 +142,10 @@ paths:
               schema:
                 $ref: '#/components/schemas/Tokens'
           description: ''
-  /auth/refresh:
+  /auth/logout:
     post:
-      operationId: auth_refresh_create
-      description: The body holds the credentials, so an expired bearer token must
-        not refuse the request.
+      operationId: auth_logout_create
+      description: End the session of this refresh token.
       tags:
       - auth
       requestBody:
@@ -134,6 +153,80 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/RefreshRequest'
+        required: true
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '204':
+          description: No response body
+  /auth/password:
+    post:
+      operationId: auth_password_create
+      description: Change the password, end every session and start a new one.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+          description: ''
+  /auth/refresh:
+    post:
+      operationId: auth_refresh_create
+      description: Extend the session by 30 days and issue new tokens.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshRequest'
+        required: true
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+          description: ''
+  /auth/verify:
+    post:
+      operationId: auth_verify_create
+      description: Sign in a citizen. The first sign-in of an address creates its
+        account.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CodeVerificationRequest'
         required: true
       responses:
         default:
@@ -169,6 +262,108 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+  /me:
+    get:
+      operationId: me_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+    patch:
+      operationId: me_partial_update
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileUpdateRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+    delete:
+      operationId: me_destroy
+      description: Delete a citizen's account. Its reports remain, unlinked.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '204':
+          description: No response body
+  /me/device-records:
+    get:
+      operationId: me_device_records_retrieve
+      description: What this phone sent and followed with no account.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeviceRecords'
+          description: ''
+    post:
+      operationId: me_device_records_create
+      description: Attach this phone's anonymous reports, follows and notifications
+        to the account.
+      tags:
+      - me
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '204':
+          description: No response body
   /me/reports:
     get:
       operationId: me_reports_list
@@ -316,6 +511,85 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+  /notifications:
+    get:
+      operationId: notifications_list
+      description: The notifications of the signed-in user or of the anonymous phone,
+        newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: isUnreadOnly
+        schema:
+          type: boolean
+          default: false
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationCursorPage'
+          description: ''
+  /notifications/read:
+    post:
+      operationId: notifications_read_create
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '204':
+          description: No response body
+  /notifications/unread-count:
+    get:
+      operationId: notifications_unread_count_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      tags:
+      - notifications
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
           description: ''
   /programmes:
     get:
@@ -642,6 +916,57 @@ paths:
               schema:
                 $ref: '#/components/schemas/Report'
           description: ''
+  /staff:
+    get:
+      operationId: staff_list
+      description: The members of the caller's agency who can be assigned a task,
+        by name.
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      - in: query
+        name: role
+        schema:
+          type: array
+          items:
+            enum:
+            - field
+            - supervisor
+            - manager
+            type: string
+            description: |-
+              * `field` - field
+              * `supervisor` - supervisor
+              * `manager` - manager
+            x-spec-enum-id: 4ad0f18d6b6ba036
+      tags:
+      - staff
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StaffMemberPage'
+          description: ''
   /tenders:
     get:
       operationId: tenders_list
@@ -875,6 +1200,51 @@ components:
         next:
           type: integer
           nullable: true
+    CodeRequestRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        language:
+          enum:
+          - en
+          - bn
+          type: string
+          x-spec-enum-id: 69a4ce086269a58d
+          default: en
+          description: |-
+            The language that comes first in the mail.
+
+            * `en` - en
+            * `bn` - bn
+      required:
+      - email
+    CodeVerificationRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
     Component:
       type: object
       description: |-
@@ -908,6 +1278,21 @@ components:
       - condition
       - id
       - name
+    DeviceRecords:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        reportCount:
+          type: integer
+        followCount:
+          type: integer
+          description: Follows of other people's reports.
+      required:
+      - followCount
+      - reportCount
     Error:
       type: object
       description: |-
@@ -977,6 +1362,146 @@ components:
       required:
       - password
       - username
+    MarkReadRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[A-Za-z0-9_-]{1,64}$
+          description: Omit it to mark all as read.
+          maxItems: 100
+    Notification:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        type:
+          enum:
+          - report_status_changed
+          - report_merged
+          - report_transferred
+          - task_assigned
+          - submission_approved
+          - submission_returned
+          - submission_reopened
+          type: string
+          description: |-
+            * `report_status_changed` - report_status_changed
+            * `report_merged` - report_merged
+            * `report_transferred` - report_transferred
+            * `task_assigned` - task_assigned
+            * `submission_approved` - submission_approved
+            * `submission_returned` - submission_returned
+            * `submission_reopened` - submission_reopened
+          x-spec-enum-id: 26c8c77c14cbe3cc
+        params:
+          $ref: '#/components/schemas/NotificationParams'
+        isRead:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - id
+      - isRead
+      - params
+      - type
+    NotificationCursorPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next:
+          type: string
+          nullable: true
+    NotificationParams:
+      type: object
+      description: A parameter that the notification's type does not use is null.
+      properties:
+        reportId:
+          type: string
+          nullable: true
+        category:
+          enum:
+          - pothole
+          - broken_road
+          - blocked_drain
+          - waterlogging
+          - water_supply
+          - footpath
+          - streetlight
+          - sanitation
+          - other
+          - null
+          type: string
+          description: |-
+            * `pothole` - pothole
+            * `broken_road` - broken_road
+            * `blocked_drain` - blocked_drain
+            * `waterlogging` - waterlogging
+            * `water_supply` - water_supply
+            * `footpath` - footpath
+            * `streetlight` - streetlight
+            * `sanitation` - sanitation
+            * `other` - other
+          x-spec-enum-id: 8d81e215dbc89b5f
+          nullable: true
+        status:
+          type: string
+          nullable: true
+        agencyName:
+          type: string
+          nullable: true
+        agencyNameBn:
+          type: string
+          nullable: true
+        taskId:
+          type: string
+          nullable: true
+        title:
+          type: string
+          nullable: true
+        submissionType:
+          enum:
+          - field_update
+          - survey_response
+          - null
+          type: string
+          description: |-
+            * `field_update` - field_update
+            * `survey_response` - survey_response
+          x-spec-enum-id: b5c3d0bcdbf7e272
+          nullable: true
+        submissionId:
+          type: string
+          nullable: true
+      required:
+      - agencyName
+      - agencyNameBn
+      - category
+      - reportId
+      - status
+      - submissionId
+      - submissionType
+      - taskId
+      - title
     Package:
       type: object
       description: |-
@@ -1001,6 +1526,46 @@ components:
       - name
       - progressPct
       - projectId
+    PasswordChangeRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        currentPassword:
+          type: string
+          minLength: 1
+          maxLength: 256
+        newPassword:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - currentPassword
+      - newPassword
+    PatchedProfileUpdateRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        name:
+          type: string
+          description: Citizens only. The agency sets the names of its staff.
+          maxLength: 200
+        phone:
+          oneOf:
+          - type: string
+            pattern: ^\+?[0-9][0-9 -]{4,28}$
+          - type: string
+            maxLength: 0
+        pushToken:
+          type: string
+          nullable: true
+          minLength: 1
+          maxLength: 200
     Photo:
       type: object
       description: |-
@@ -1581,6 +2146,51 @@ components:
       - name
       - projectId
       - radiusM
+    StaffMember:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        username:
+          type: string
+        role:
+          enum:
+          - field
+          - supervisor
+          - manager
+          type: string
+          description: |-
+            * `field` - field
+            * `supervisor` - supervisor
+            * `manager` - manager
+          x-spec-enum-id: 4ad0f18d6b6ba036
+        isContractor:
+          type: boolean
+      required:
+      - id
+      - isContractor
+      - name
+      - role
+      - username
+    StaffMemberPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StaffMember'
+        next:
+          type: integer
+          nullable: true
     Tender:
       type: object
       description: |-
@@ -1698,6 +2308,18 @@ components:
       - access
       - refresh
       - user
+    UnreadCount:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        count:
+          type: integer
+          description: At most 100.
+      required:
+      - count
     User:
       type: object
       description: |-
