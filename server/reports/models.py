@@ -61,6 +61,7 @@ class PublicReport(BaseModel, ClientCreatedModel, LocatedModel):
     reporter = models.ForeignKey(User, models.SET_NULL, null=True, blank=True, related_name="+")
     device_hash = models.CharField(max_length=64, blank=True)
     follower_count = models.PositiveIntegerField(default=0)
+    flag_count = models.PositiveIntegerField(default=0, db_default=0, help_text="Unresolved flags")
     is_hidden = models.BooleanField(default=False)
     updated_at = models.DateTimeField(default=timezone.now)
     closed_at = models.DateTimeField(null=True, blank=True)
@@ -79,6 +80,7 @@ class PublicReport(BaseModel, ClientCreatedModel, LocatedModel):
         "duplicate_of_id",
         "previous_report_id",
         "is_hidden",
+        "flag_count",
     )
 
     class Meta:
@@ -86,6 +88,15 @@ class PublicReport(BaseModel, ClientCreatedModel, LocatedModel):
             GistIndex(fields=["point", "created_epoch"], name="report_nearby"),
             models.Index(fields=["category", "status"], name="report_by_category"),
             models.Index(fields=["agency", "status", "created_at"], name="report_by_agency"),
+            # `agency IS NULL` cannot read `report_by_agency` in `created_at` order.
+            models.Index(
+                fields=["status", "created_at"], condition=Q(agency=None), name="report_unrouted"
+            ),
+            models.Index(
+                fields=["agency", "created_at"],
+                condition=Q(flag_count__gt=0),
+                name="report_flagged",
+            ),
             models.Index(
                 fields=["device_hash", "created_at"],
                 condition=~Q(device_hash=""),
@@ -114,7 +125,10 @@ class PublicReport(BaseModel, ClientCreatedModel, LocatedModel):
 
 
 class TimelineEvent(models.Model):
-    """One public step of a report. It names an agency and never a person."""
+    """One public step of a report. It names an agency and never a person.
+
+    An event that repeats the previous status is a transfer to `agency`.
+    """
 
     report = models.ForeignKey(PublicReport, models.CASCADE, related_name="timeline_events")
     status = models.CharField(max_length=20, choices=ReportStatus)
@@ -133,3 +147,22 @@ class Follow(BaseModel):
             models.UniqueConstraint(fields=["report", "owner_key"], name="follow_is_unique"),
         ]
         indexes = [models.Index(fields=["owner_key", "created_at"], name="follow_by_owner")]
+
+
+class FlagReason(models.TextChoices):
+    OFFENSIVE = "offensive"
+    PRIVATE_INFORMATION = "private_information"
+    SPAM = "spam"
+    OTHER = "other"
+
+
+class ReportFlag(models.Model):
+    report = models.ForeignKey(PublicReport, models.CASCADE, related_name="flags", db_index=False)
+    sender_hash = models.CharField(max_length=64, help_text="Differs from report to report")
+    reason = models.CharField(max_length=20, choices=FlagReason)
+    is_resolved = models.BooleanField(default=False)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["report", "sender_hash"], name="flag_is_unique"),
+        ]

@@ -13,7 +13,7 @@ from core.serializers import (
     NormalizedTextField,
 )
 from photos.serializers import PhotoUrlField
-from reports.models import ReportStatus
+from reports.models import FlagReason, ReportStatus
 
 DEFAULT_RADIUS_M = 5000
 MAX_RADIUS_M = 20_000
@@ -72,6 +72,10 @@ class ReportSubmissionSerializer(ApiSerializer):
 
 class FollowSerializer(ApiSerializer):
     push_token = serializers.CharField(required=False, allow_null=True, max_length=200)
+
+
+class FlagSerializer(ApiSerializer):
+    reason = serializers.ChoiceField(FlagReason.values, default=FlagReason.OTHER.value)
 
 
 class ReportSummarySerializer(ApiSerializer):

@@ -3,9 +3,13 @@
 from django.db import transaction
 from django.utils import timezone
 
+from accounts.callers import build_user_key
 from accounts.models import User
 from core.errors import ConflictError
 from history.services import save_with_history
+from notifications.models import NotificationType
+from notifications.services import NotificationParams, create_notifications
+from reports.events import list_follower_keys, publish_report_change
 from reports.models import OPEN_STATUSES, PublicReport, ReportStatus, TimelineEvent
 
 NEXT_STATUSES: dict[str, ReportStatus] = {
@@ -39,6 +43,19 @@ def validate_transition(report: PublicReport, status: str) -> None:
         )
 
 
+def notify_followers(
+    report: PublicReport, *, actor: User | None, type: NotificationType, params: NotificationParams
+) -> None:
+    recipient_keys = set(list_follower_keys(report))
+    if actor is not None:
+        recipient_keys.discard(build_user_key(actor.id))
+    create_notifications(
+        recipient_keys=recipient_keys,
+        type=type,
+        params={"report_id": report.id, "category": report.category, **params},
+    )
+
+
 @transaction.atomic(savepoint=False)
 def apply_status_change(
     report: PublicReport, *, status: str, actor: User | None, note: str = ""
@@ -56,3 +73,18 @@ def apply_status_change(
     TimelineEvent.objects.create(
         report=report, status=status, agency_id=report.agency_id, note=note, at=report.updated_at
     )
+    if report.duplicate_of_id is None:
+        notify_followers(
+            report,
+            actor=actor,
+            type=NotificationType.REPORT_STATUS_CHANGED,
+            params={"status": status},
+        )
+    else:
+        notify_followers(
+            report,
+            actor=actor,
+            type=NotificationType.REPORT_MERGED,
+            params={"report_id": report.duplicate_of_id},
+        )
+    publish_report_change(report)

@@ -9,9 +9,11 @@ from accounts.permissions import allow_anyone
 from core.pagination import CursorPagination
 from core.rate_limits import enforce_rate_limit
 from reports import selectors
+from reports.flags import flag_report
 from reports.follows import follow_report, unfollow_report
 from reports.nearby import select_nearby_reports
 from reports.serializers import (
+    FlagSerializer,
     FollowSerializer,
     MyReportsQuerySerializer,
     ReportQuerySerializer,
@@ -85,6 +87,17 @@ class FollowView(ReportView):
     def delete(self, request: Request, id: str) -> Response:
         unfollow_report(caller=self.caller, report_id=id)
         return self.build_report_response(id)
+
+
+class FlagView(ReportView):
+    access_rules = {"POST": allow_anyone}
+
+    @extend_schema(request=FlagSerializer, responses={204: None})
+    def post(self, request: Request, id: str) -> Response:
+        """Ask the agency to look at a report's photos and description."""
+        self.enforce_address_limit()
+        flag_report(caller=self.caller, report_id=id, **self.parse_body(FlagSerializer))
+        return Response(status=204)
 
 
 class MyReportsView(ApiView):

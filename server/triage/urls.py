@@ -1,3 +1,17 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from triage import views
+
+urlpatterns = [
+    path("reports/<slug:id>/status", views.StatusChangeView.as_view()),
+    path("reports/<slug:id>/assign", views.AssignView.as_view()),
+    path("reports/<slug:id>/transfer", views.TransferView.as_view()),
+    path("reports/<slug:id>/hide", views.HideView.as_view()),
+    path("reports/<slug:id>/dismiss-flags", views.DismissFlagsView.as_view()),
+    path("reports/<slug:id>/triage", views.TriageDetailView.as_view()),
+    path("reports/<slug:id>/merge-candidates", views.MergeCandidateListView.as_view()),
+    path("triage/reports", views.ReportQueueView.as_view()),
+    path("triage/counts", views.ReportCountsView.as_view()),
+    path("triage/status", views.BulkStatusChangeView.as_view()),
+    path("triage/agencies", views.AgencyListView.as_view()),
+]

@@ -12,5 +12,6 @@ ROUTE_ACCESS = {
     "GET /reports/{id}": RouteAccess(EVERYONE, build_report_request),
     "PUT /reports/{id}/follow": RouteAccess(EVERYONE_BUT_AUDITORS, build_report_request),
     "DELETE /reports/{id}/follow": RouteAccess(EVERYONE_BUT_AUDITORS, build_report_request),
+    "POST /reports/{id}/flag": RouteAccess(EVERYONE_BUT_AUDITORS, build_report_request),
     "GET /me/reports": RouteAccess(EVERYONE),
 }

@@ -1,0 +1,107 @@
+from collections.abc import Sequence
+from typing import Any
+
+from django.db.models import Count, Q, QuerySet
+
+from accounts.models import Agency, User
+from core.queues import Queue, sum_counts
+from history.models import HistoryEntry
+from history.services import get_entity_type
+from reports.models import OPEN_STATUSES, PublicReport, ReportStatus
+from reports.nearby import select_nearby_reports
+from reports.selectors import SUMMARY_COLUMNS, get_report
+from triage.completion_photos import select_completion_updates
+from triage.ownership import validate_agency_access
+
+MERGE_RADIUS_M = 1000
+MAX_COMPLETION_PHOTOS = 6
+
+
+def build_triage_filter(user: User) -> Q:
+    return Q(agency=user.agency_id) | Q(agency=None)
+
+
+def build_report_queue(
+    user: User,
+    *,
+    statuses: Sequence[str] = (),
+    categories: Sequence[str] = (),
+    routing: str = "all",
+    is_flagged: bool = False,
+    order: str = "newest",
+) -> Queue:
+    """With no `statuses`, the open reports; flagged reports are listed in every status."""
+    reports = PublicReport.objects.only(*SUMMARY_COLUMNS, "flag_count", "previous_report_id")
+    if categories:
+        reports = reports.filter(category__in=categories)
+    agency_ids = {"own": [user.agency_id], "unrouted": [None], "all": [user.agency_id, None]}
+    agency_reports = [reports.filter(agency=agency_id) for agency_id in agency_ids[routing]]
+    if is_flagged:
+        partitions = [
+            rows.filter(flag_count__gt=0, status__in=statuses or ReportStatus.values)
+            for rows in agency_reports
+        ]
+    else:
+        partitions = [
+            rows.filter(status=status)
+            for rows in agency_reports
+            for status in set(statuses or OPEN_STATUSES)
+        ]
+    return Queue(partitions=partitions, time_field="created_at", is_newest_first=order == "newest")
+
+
+def count_queued_reports(user: User) -> dict[str, int]:
+    own_counts, unrouted_counts = (
+        {
+            status.value: build_report_queue(user, statuses=[status], routing=routing).count_rows()
+            for status in OPEN_STATUSES
+        }
+        for routing in ("own", "unrouted")
+    )
+    return {
+        **{
+            status: sum_counts([own_count, unrouted_counts[status]])
+            for status, own_count in own_counts.items()
+        },
+        "open": sum_counts([*own_counts.values(), *unrouted_counts.values()]),
+        "unrouted": sum_counts(unrouted_counts.values()),
+        "flagged": build_report_queue(user, is_flagged=True).count_rows(),
+    }
+
+
+def get_triage_report(report_id: str, user: User) -> PublicReport:
+    report = get_report(report_id, PublicReport.objects.defer("point"))
+    validate_agency_access(report, user.agency_id)
+    return report
+
+
+def select_merge_candidates(report: PublicReport, user: User) -> QuerySet[PublicReport]:
+    reports = select_nearby_reports(
+        lat=report.lat, lng=report.lng, radius_m=MERGE_RADIUS_M, statuses=OPEN_STATUSES
+    )
+    return reports.filter(build_triage_filter(user)).exclude(pk=report.pk)
+
+
+def find_transfer_reason(report: PublicReport) -> str:
+    """Why the report came to its present agency, or "" when it was never transferred."""
+    transfers = HistoryEntry.objects.filter(
+        entity_type=get_entity_type(PublicReport), entity_id=report.id, action="transferred"
+    )
+    return transfers.order_by("-id").values_list("reason", flat=True).first() or ""
+
+
+def get_triage_detail(report: PublicReport) -> dict[str, Any]:
+    flag_counts = (
+        report.flags.filter(is_resolved=False).values("reason").annotate(count=Count("pk"))
+    )
+    return {
+        "flags": flag_counts.order_by("-count", "reason"),
+        "completion_updates": select_completion_updates(report)[:MAX_COMPLETION_PHOTOS],
+        "transfer_reason": find_transfer_reason(report),
+    }
+
+
+def select_other_agencies(user: User, *, search_text: str) -> QuerySet[Agency]:
+    agencies = Agency.objects.defer("area_polygon").exclude(pk=str(user.agency_id))
+    matches_text = Q(name__icontains=search_text) | Q(name_bn__icontains=search_text)
+    return agencies.filter(matches_text).order_by("name", "id")
