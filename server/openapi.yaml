@@ -858,6 +858,94 @@ paths:
               schema:
                 $ref: '#/components/schemas/Report'
           description: ''
+  /reports/{id}/assign:
+    post:
+      operationId: reports_assign_create
+      description: Create a task for a report, and move the report to assigned.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+  /reports/{id}/dismiss-flags:
+    post:
+      operationId: reports_dismiss_flags_create
+      description: The base of views that answer with a report's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+  /reports/{id}/flag:
+    post:
+      operationId: reports_flag_create
+      description: Ask the agency to look at a report's photos and description.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FlagRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '204':
+          description: No response body
   /reports/{id}/follow:
     put:
       operationId: reports_follow_update
@@ -915,6 +1003,166 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Report'
+          description: ''
+  /reports/{id}/hide:
+    post:
+      operationId: reports_hide_create
+      description: The base of views that answer with a report's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/HideRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+  /reports/{id}/merge-candidates:
+    get:
+      operationId: reports_merge_candidates_list
+      description: Open reports within 1 km that this one can be merged into, nearest
+        first.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportSummaryPage'
+          description: ''
+  /reports/{id}/status:
+    post:
+      operationId: reports_status_create
+      description: Move a report one step, or close it as rejected or duplicate.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SingleStatusChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+  /reports/{id}/transfer:
+    post:
+      operationId: reports_transfer_create
+      description: The base of views that answer with a report's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+  /reports/{id}/triage:
+    get:
+      operationId: reports_triage_retrieve
+      description: What only the agency sees of a report.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TriageDetail'
           description: ''
   /staff:
     get:
@@ -1031,6 +1279,198 @@ paths:
               schema:
                 $ref: '#/components/schemas/Tender'
           description: ''
+  /triage/agencies:
+    get:
+      operationId: triage_agencies_list
+      description: The agencies that a report can be transferred to.
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: q
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - triage
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AgencyPage'
+          description: ''
+  /triage/counts:
+    get:
+      operationId: triage_counts_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      tags:
+      - triage
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportCounts'
+          description: ''
+  /triage/reports:
+    get:
+      operationId: triage_reports_list
+      description: The agency's reports and the unrouted ones; the open ones unless
+        `status` is given.
+      parameters:
+      - in: query
+        name: category
+        schema:
+          type: array
+          items:
+            enum:
+            - pothole
+            - broken_road
+            - blocked_drain
+            - waterlogging
+            - water_supply
+            - footpath
+            - streetlight
+            - sanitation
+            - other
+            type: string
+            description: |-
+              * `pothole` - pothole
+              * `broken_road` - broken_road
+              * `blocked_drain` - blocked_drain
+              * `waterlogging` - waterlogging
+              * `water_supply` - water_supply
+              * `footpath` - footpath
+              * `streetlight` - streetlight
+              * `sanitation` - sanitation
+              * `other` - other
+            x-spec-enum-id: 8d81e215dbc89b5f
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: isFlagged
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: order
+        schema:
+          enum:
+          - newest
+          - oldest
+          type: string
+          x-spec-enum-id: 3a84e8d28a8f2092
+          default: newest
+          minLength: 1
+        description: |-
+          * `newest` - newest
+          * `oldest` - oldest
+      - in: query
+        name: routing
+        schema:
+          enum:
+          - all
+          - own
+          - unrouted
+          type: string
+          x-spec-enum-id: b6abf4ab9a7e966b
+          default: all
+          minLength: 1
+        description: |-
+          * `all` - all
+          * `own` - own
+          * `unrouted` - unrouted
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - submitted
+            - acknowledged
+            - assigned
+            - in_progress
+            - fixed
+            - rejected
+            - duplicate
+            type: string
+            description: |-
+              * `submitted` - submitted
+              * `acknowledged` - acknowledged
+              * `assigned` - assigned
+              * `in_progress` - in_progress
+              * `fixed` - fixed
+              * `rejected` - rejected
+              * `duplicate` - duplicate
+            x-spec-enum-id: 05e131c87f9b0f9b
+      tags:
+      - triage
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueuedReportPage'
+          description: ''
+  /triage/status:
+    post:
+      operationId: triage_status_create
+      description: Change every report or none. A 409 names the report that refused
+        in `params`.
+      tags:
+      - triage
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BulkStatusChangeRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '204':
+          description: No response body
 components:
   schemas:
     Agency:
@@ -1050,6 +1490,19 @@ components:
       - id
       - name
       - nameBn
+    AgencyPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Agency'
+        next:
+          type: integer
+          nullable: true
     Asset:
       type: object
       description: |-
@@ -1200,6 +1653,134 @@ components:
         next:
           type: integer
           nullable: true
+    AssignmentRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          description: The id of the new task.
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        assigneeId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        dueDate:
+          type: string
+          format: date
+        projectId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        packageId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        siteId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        assetId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        surveyTemplateId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        note:
+          type: string
+          description: Shown on the public timeline.
+          maxLength: 500
+        expectedStatus:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          type: string
+          x-spec-enum-id: 05e131c87f9b0f9b
+          description: |-
+            The request is refused when the report has another status.
+
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+      required:
+      - assigneeId
+      - dueDate
+      - title
+    BulkStatusChangeRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        status:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+          x-spec-enum-id: 05e131c87f9b0f9b
+        note:
+          type: string
+          description: Shown on the public timeline.
+          maxLength: 500
+        reason:
+          type: string
+          description: Required for `rejected`. Shown on the public timeline.
+          maxLength: 500
+        duplicateOf:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Required for `duplicate`.
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        reportIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[A-Za-z0-9_-]{1,64}$
+          maxItems: 100
+          minItems: 1
+      required:
+      - reportIds
+      - status
     CodeRequestRequest:
       type: object
       description: |-
@@ -1245,6 +1826,27 @@ components:
       required:
       - code
       - email
+    CompletionUpdate:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        thumbnailUrl:
+          type: string
+        capturedAt:
+          type: string
+          format: date-time
+        progressPct:
+          type: integer
+      required:
+      - capturedAt
+      - id
+      - progressPct
+      - thumbnailUrl
     Component:
       type: object
       description: |-
@@ -1317,6 +1919,52 @@ components:
       - code
       - detail
       - fields
+    FlagCount:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        reason:
+          enum:
+          - offensive
+          - private_information
+          - spam
+          - other
+          type: string
+          description: |-
+            * `offensive` - offensive
+            * `private_information` - private_information
+            * `spam` - spam
+            * `other` - other
+          x-spec-enum-id: eb2b7d9e6f75ad6b
+        count:
+          type: integer
+      required:
+      - count
+      - reason
+    FlagRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        reason:
+          enum:
+          - offensive
+          - private_information
+          - spam
+          - other
+          type: string
+          description: |-
+            * `offensive` - offensive
+            * `private_information` - private_information
+            * `spam` - spam
+            * `other` - other
+          x-spec-enum-id: eb2b7d9e6f75ad6b
+          default: other
     FollowRequest:
       type: object
       description: |-
@@ -1344,6 +1992,17 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
+    HideRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        reason:
+          type: string
+          description: Required. Kept in the history, and not public.
+          maxLength: 500
     LoginRequest:
       type: object
       description: |-
@@ -1747,6 +2406,132 @@ components:
         next:
           type: integer
           nullable: true
+    QueuedReport:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        category:
+          enum:
+          - pothole
+          - broken_road
+          - blocked_drain
+          - waterlogging
+          - water_supply
+          - footpath
+          - streetlight
+          - sanitation
+          - other
+          type: string
+          description: |-
+            * `pothole` - pothole
+            * `broken_road` - broken_road
+            * `blocked_drain` - blocked_drain
+            * `waterlogging` - waterlogging
+            * `water_supply` - water_supply
+            * `footpath` - footpath
+            * `streetlight` - streetlight
+            * `sanitation` - sanitation
+            * `other` - other
+          x-spec-enum-id: 8d81e215dbc89b5f
+        status:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+          x-spec-enum-id: 05e131c87f9b0f9b
+        description:
+          type: string
+        thumbnailUrl:
+          type: string
+          nullable: true
+        photoUrls:
+          type: array
+          items:
+            type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        distanceM:
+          type: integer
+          nullable: true
+          description: Set in the nearby feed.
+        agencyId:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        componentId:
+          type: string
+          nullable: true
+        followerCount:
+          type: integer
+        isHidden:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+        flagCount:
+          type: integer
+        previousReportId:
+          type: string
+          nullable: true
+      required:
+      - agencyId
+      - assetId
+      - category
+      - componentId
+      - createdAt
+      - description
+      - distanceM
+      - flagCount
+      - followerCount
+      - id
+      - isHidden
+      - lat
+      - lng
+      - photoUrls
+      - previousReportId
+      - status
+      - thumbnailUrl
+      - updatedAt
+    QueuedReportPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueuedReport'
+        next:
+          type: string
+          nullable: true
     RefreshRequest:
       type: object
       description: |-
@@ -1902,6 +2687,40 @@ components:
       - thumbnailUrl
       - timeline
       - updatedAt
+    ReportCounts:
+      type: object
+      description: The agency's reports together with the unrouted ones. A count stops
+        at its maximum.
+      properties:
+        open:
+          type: integer
+          maximum: 1000
+        submitted:
+          type: integer
+          maximum: 1000
+        acknowledged:
+          type: integer
+          maximum: 1000
+        assigned:
+          type: integer
+          maximum: 1000
+        inProgress:
+          type: integer
+          maximum: 1000
+        unrouted:
+          type: integer
+          maximum: 1000
+        flagged:
+          type: integer
+          maximum: 1000
+      required:
+      - acknowledged
+      - assigned
+      - flagged
+      - inProgress
+      - open
+      - submitted
+      - unrouted
     ReportSubmissionRequest:
       type: object
       description: |-
@@ -2118,6 +2937,54 @@ components:
         next:
           type: integer
           nullable: true
+    SingleStatusChangeRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        status:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+          x-spec-enum-id: 05e131c87f9b0f9b
+        note:
+          type: string
+          description: Shown on the public timeline.
+          maxLength: 500
+        reason:
+          type: string
+          description: Required for `rejected`. Shown on the public timeline.
+          maxLength: 500
+        duplicateOf:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Required for `duplicate`.
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        completionUpdateId:
+          type: string
+          nullable: true
+          minLength: 1
+          description: With `fixed`, publishes a copy of this approved update's photo.
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      required:
+      - status
     Site:
       type: object
       description: |-
@@ -2308,6 +3175,44 @@ components:
       - access
       - refresh
       - user
+    TransferRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        reason:
+          type: string
+          description: Required. Kept in the history, and not public.
+          maxLength: 500
+        agencyId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      required:
+      - agencyId
+    TriageDetail:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        flags:
+          type: array
+          items:
+            $ref: '#/components/schemas/FlagCount'
+        completionUpdates:
+          type: array
+          items:
+            $ref: '#/components/schemas/CompletionUpdate'
+        transferReason:
+          type: string
+      required:
+      - completionUpdates
+      - flags
+      - transferReason
     UnreadCount:
       type: object
       description: |-
