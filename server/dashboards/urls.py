@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from dashboards.map.views import MapPinsView
+
+urlpatterns = [
+    path("map/pins", MapPinsView.as_view()),
+]

@@ -1,0 +1,96 @@
+"""The square grid on which the map counts records. A cell's side is 2**level microdegrees."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import Any, NamedTuple
+
+from django.contrib.gis.geos import Polygon
+from django.db.models import Count, F, IntegerField, Q, QuerySet, Sum
+from django.db.models.expressions import Combinable
+from django.db.models.functions import Cast
+
+from core.geometry import MERCATOR_SRID, project_point
+from dashboards.models import MapCell
+
+MICRODEGREES_PER_DEGREE = 1e6
+# Sides from 228 m to 34 degrees. A viewport with smaller cells is small enough to count live.
+STORED_LEVELS = range(11, 26)
+MAX_CELLS_PER_SIDE = 16
+
+
+class Cell(NamedTuple):
+    x: int
+    y: int
+    record_count: int
+    lat_sum: int
+    lng_sum: int
+
+
+def convert_to_microdegrees(degrees: float) -> int:
+    return round(degrees * MICRODEGREES_PER_DEGREE)
+
+
+@dataclass(frozen=True)
+class Viewport:
+    west: float
+    south: float
+    east: float
+    north: float
+
+    @property
+    def level(self) -> int:
+        """The finest level at which the longer side spans under `MAX_CELLS_PER_SIDE` cells."""
+        span = convert_to_microdegrees(max(self.east - self.west, self.north - self.south))
+        return (span // MAX_CELLS_PER_SIDE).bit_length()
+
+    def get_cell_index(self, degrees: float) -> int:
+        return convert_to_microdegrees(degrees) >> self.level
+
+    def count_interior_records(self, cells: Iterable[Cell]) -> int:
+        """A lower bound on the records in the viewport: edge cells reach outside it."""
+        columns = range(self.get_cell_index(self.west) + 1, self.get_cell_index(self.east))
+        rows = range(self.get_cell_index(self.south) + 1, self.get_cell_index(self.north))
+        return sum(cell.record_count for cell in cells if cell.x in columns and cell.y in rows)
+
+    def build_coordinate_filter(self) -> Q:
+        return Q(lng__range=(self.west, self.east), lat__range=(self.south, self.north))
+
+    def build_location_filter(self) -> Q:
+        """The exact coordinate filter, with a condition that the spatial index can serve."""
+        south_west = project_point(self.south, self.west)
+        north_east = project_point(self.north, self.east)
+        box = Polygon.from_bbox((*south_west.coords, *north_east.coords))
+        box.srid = MERCATOR_SRID
+        return Q(point__bboverlaps=box) & self.build_coordinate_filter()
+
+
+def read_stored_cells(cells: QuerySet[MapCell], viewport: Viewport) -> list[Cell]:
+    """The non-empty cells that touch `viewport`, whose level must be in `STORED_LEVELS`."""
+    get_index = viewport.get_cell_index
+    rows = (
+        cells.filter(
+            level=viewport.level,
+            # A list makes one index descent per column; a range would scan every latitude.
+            x__in=range(get_index(viewport.west), get_index(viewport.east) + 1),
+            y__range=(get_index(viewport.south), get_index(viewport.north)),
+        )
+        .values_list("x", "y")
+        .annotate(Sum("record_count"), Sum("lat_sum"), Sum("lng_sum"))
+    )
+    return [cell for cell in map(Cell._make, rows) if cell.record_count]
+
+
+def build_microdegrees_expression(field_name: str) -> Combinable:
+    return Cast(F(field_name) * MICRODEGREES_PER_DEGREE, IntegerField())
+
+
+def count_cells(records: QuerySet[Any], viewport: Viewport) -> list[Cell]:
+    """The non-empty cells of `records`, counted by the database at the time of the call."""
+    lat = build_microdegrees_expression("lat")
+    lng = build_microdegrees_expression("lng")
+    rows = (
+        records.annotate(x=lng.bitrightshift(viewport.level), y=lat.bitrightshift(viewport.level))
+        .values_list("x", "y")
+        .annotate(record_count=Count("*"), lat_sum=Sum(lat), lng_sum=Sum(lng))
+    )
+    return list(map(Cell._make, rows))

@@ -1,0 +1,83 @@
+"""What each layer of the map shows to a caller."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from django.db.models import Avg, F, OuterRef, Q, QuerySet, Subquery
+
+from accounts.models import User
+from accounts.scoping import scope_queryset
+from assets.models import Asset
+from core.categories import ReportCategory
+from dashboards.map.grid import Viewport
+from dashboards.models import MapCell, MapLayer
+from projects.models import Project, Site
+from reports.models import PublicReport, ReportStatus
+
+
+@dataclass(frozen=True)
+class LayerSource:
+    layer: MapLayer
+    # The layer's records in the viewport.
+    records: QuerySet[Any]
+    # The columns of a pin, besides its id and location.
+    columns: tuple[str, ...]
+    # None for a layer that has no precomputed counts.
+    stored_cells: QuerySet[MapCell] | None = None
+
+
+def build_report_source(
+    viewport: Viewport, categories: Sequence[str], statuses: Sequence[str]
+) -> LayerSource:
+    # Naming every value lets an unfiltered query use the `report_map_pins` index too.
+    report_filter = Q(
+        category__in=categories or ReportCategory.values,
+        status__in=statuses or ReportStatus.values,
+    )
+    stored_cells = MapCell.objects.filter(layer=MapLayer.REPORTS)
+    if categories:
+        stored_cells = stored_cells.filter(category__in=categories)
+    if statuses:
+        stored_cells = stored_cells.filter(status__in=statuses)
+    reports = PublicReport.objects.filter(report_filter, viewport.build_location_filter())
+    return LayerSource(MapLayer.REPORTS, reports, ("category", "status"), stored_cells)
+
+
+def build_asset_source(viewport: Viewport) -> LayerSource:
+    assets = Asset.objects.filter(viewport.build_location_filter(), is_archived=False)
+    stored_cells = MapCell.objects.filter(layer=MapLayer.ASSETS)
+    return LayerSource(MapLayer.ASSETS, assets, ("name", "type", "condition"), stored_cells)
+
+
+def build_site_source(viewport: Viewport, user: User) -> LayerSource:
+    sites = (
+        scope_queryset(Site.objects.all(), user)
+        .filter(viewport.build_location_filter(), is_archived=False, project__is_archived=False)
+        .annotate(project_name=F("project__name"))
+    )
+    return LayerSource(MapLayer.SITES, sites, ("name", "project_id", "project_name"))
+
+
+def build_project_source(viewport: Viewport, user: User) -> LayerSource:
+    """A project is at the mean location of its sites, and has no pin without one."""
+    sites = Site.objects.filter(project=OuterRef("pk"), is_archived=False).values("project")
+    projects = (
+        scope_queryset(Project.objects.all(), user)
+        .annotate(
+            lat=Subquery(sites.annotate(mean=Avg("lat")).values("mean")),
+            lng=Subquery(sites.annotate(mean=Avg("lng")).values("mean")),
+        )
+        .filter(viewport.build_coordinate_filter(), is_archived=False)
+    )
+    return LayerSource(MapLayer.PROJECTS, projects, ("name", "status", "progress_pct"))
+
+
+def build_layer_sources(
+    user: User | None, viewport: Viewport, categories: Sequence[str], statuses: Sequence[str]
+) -> list[LayerSource]:
+    """The layers that `user` may see. `categories` and `statuses` filter only reports."""
+    sources = [build_report_source(viewport, categories, statuses), build_asset_source(viewport)]
+    if user is not None and user.agency_id is not None:
+        sources += [build_site_source(viewport, user), build_project_source(viewport, user)]
+    return sources
