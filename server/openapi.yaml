@@ -262,6 +262,112 @@ paths:
               schema:
                 $ref: '#/components/schemas/Health'
           description: ''
+  /map/pins:
+    get:
+      operationId: map_pins_retrieve
+      description: The pins in a viewport. A layer with over 500 there returns weighted
+        points instead.
+      parameters:
+      - in: query
+        name: bbox
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 200
+        description: west,south,east,north in degrees.
+        required: true
+      - in: query
+        name: category
+        schema:
+          type: array
+          items:
+            enum:
+            - pothole
+            - broken_road
+            - blocked_drain
+            - waterlogging
+            - water_supply
+            - footpath
+            - streetlight
+            - sanitation
+            - other
+            type: string
+            description: |-
+              * `pothole` - pothole
+              * `broken_road` - broken_road
+              * `blocked_drain` - blocked_drain
+              * `waterlogging` - waterlogging
+              * `water_supply` - water_supply
+              * `footpath` - footpath
+              * `streetlight` - streetlight
+              * `sanitation` - sanitation
+              * `other` - other
+            x-spec-enum-id: 8d81e215dbc89b5f
+      - in: query
+        name: isWeighted
+        schema:
+          type: boolean
+          default: true
+        description: If false, a layer with over 500 records returns 500 of them.
+      - in: query
+        name: layer
+        schema:
+          type: array
+          items:
+            enum:
+            - reports
+            - assets
+            - sites
+            - projects
+            type: string
+            description: |-
+              * `reports` - reports
+              * `assets` - assets
+              * `sites` - sites
+              * `projects` - projects
+            x-spec-enum-id: b482d1a0cf05e5f6
+        description: The default is every layer. Sites and projects are empty for
+          the public.
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - submitted
+            - acknowledged
+            - assigned
+            - in_progress
+            - fixed
+            - rejected
+            - duplicate
+            type: string
+            description: |-
+              * `submitted` - submitted
+              * `acknowledged` - acknowledged
+              * `assigned` - assigned
+              * `in_progress` - in_progress
+              * `fixed` - fixed
+              * `rejected` - rejected
+              * `duplicate` - duplicate
+            x-spec-enum-id: 05e131c87f9b0f9b
+      tags:
+      - map
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MapPins'
+          description: ''
   /me:
     get:
       operationId: me_retrieve
@@ -1653,6 +1759,60 @@ components:
         next:
           type: integer
           nullable: true
+    AssetPin:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        name:
+          type: string
+        type:
+          enum:
+          - tubewell
+          - pump
+          - latrine
+          - drain
+          - streetlight
+          - other
+          type: string
+          description: |-
+            * `tubewell` - tubewell
+            * `pump` - pump
+            * `latrine` - latrine
+            * `drain` - drain
+            * `streetlight` - streetlight
+            * `other` - other
+          x-spec-enum-id: 8117ba52dd55d194
+        condition:
+          enum:
+          - good
+          - fair
+          - poor
+          - broken
+          type: string
+          description: |-
+            * `good` - good
+            * `fair` - fair
+            * `poor` - poor
+            * `broken` - broken
+          x-spec-enum-id: 97de5efd3b22918e
+      required:
+      - condition
+      - id
+      - lat
+      - lng
+      - name
+      - type
     AssignmentRequest:
       type: object
       description: |-
@@ -2021,6 +2181,39 @@ components:
       required:
       - password
       - username
+    MapPins:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        reports:
+          type: array
+          items:
+            $ref: '#/components/schemas/ReportPin'
+        assets:
+          type: array
+          items:
+            $ref: '#/components/schemas/AssetPin'
+        sites:
+          type: array
+          items:
+            $ref: '#/components/schemas/SitePin'
+        projects:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProjectPin'
+        weightedPoints:
+          type: array
+          items:
+            $ref: '#/components/schemas/WeightedPoint'
+      required:
+      - assets
+      - projects
+      - reports
+      - sites
+      - weightedPoints
     MarkReadRequest:
       type: object
       description: |-
@@ -2348,6 +2541,46 @@ components:
       - programmeName
       - progressPct
       - sites
+      - status
+    ProjectPin:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        name:
+          type: string
+        status:
+          enum:
+          - planned
+          - active
+          - completed
+          - suspended
+          type: string
+          description: |-
+            * `planned` - planned
+            * `active` - active
+            * `completed` - completed
+            * `suspended` - suspended
+          x-spec-enum-id: ecb91493ed6ac8a0
+        progressPct:
+          type: number
+          format: double
+      required:
+      - id
+      - lat
+      - lng
+      - name
+      - progressPct
       - status
     ProjectSummary:
       type: object
@@ -2721,6 +2954,69 @@ components:
       - open
       - submitted
       - unrouted
+    ReportPin:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        category:
+          enum:
+          - pothole
+          - broken_road
+          - blocked_drain
+          - waterlogging
+          - water_supply
+          - footpath
+          - streetlight
+          - sanitation
+          - other
+          type: string
+          description: |-
+            * `pothole` - pothole
+            * `broken_road` - broken_road
+            * `blocked_drain` - blocked_drain
+            * `waterlogging` - waterlogging
+            * `water_supply` - water_supply
+            * `footpath` - footpath
+            * `streetlight` - streetlight
+            * `sanitation` - sanitation
+            * `other` - other
+          x-spec-enum-id: 8d81e215dbc89b5f
+        status:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+          x-spec-enum-id: 05e131c87f9b0f9b
+      required:
+      - category
+      - id
+      - lat
+      - lng
+      - status
     ReportSubmissionRequest:
       type: object
       description: |-
@@ -3013,6 +3309,34 @@ components:
       - name
       - projectId
       - radiusM
+    SitePin:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        name:
+          type: string
+        projectId:
+          type: string
+        projectName:
+          type: string
+      required:
+      - id
+      - lat
+      - lng
+      - name
+      - projectId
+      - projectName
     StaffMember:
       type: object
       description: |-
@@ -3281,6 +3605,36 @@ components:
       - phone
       - role
       - username
+    WeightedPoint:
+      type: object
+      description: The records of one layer in one grid cell, at their mean location.
+      properties:
+        layer:
+          enum:
+          - reports
+          - assets
+          - sites
+          - projects
+          type: string
+          description: |-
+            * `reports` - reports
+            * `assets` - assets
+            * `sites` - sites
+            * `projects` - projects
+          x-spec-enum-id: b482d1a0cf05e5f6
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        count:
+          type: integer
+      required:
+      - count
+      - lat
+      - layer
+      - lng
   securitySchemes:
     jwtAuth:
       type: http
