@@ -3,9 +3,6 @@ import * as ImagePicker from "expo-image-picker";
 
 import { createPhotoCapture } from "@/services/photo-capture";
 
-jest.mock("expo-crypto", () => ({
-  getRandomValues: jest.requireActual("node:crypto").randomFillSync,
-}));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: "jpeg" },

@@ -1,0 +1,201 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { createApiServer } from "@/dev/api-server/server";
+import { getAppServices } from "@/services/app-services";
+import { runBackgroundJobs } from "@/services/background-jobs";
+import { renderApp } from "@/tests/support/render-app";
+import { buildReportContent } from "@/tests/support/sync-harness";
+
+type App = Awaited<ReturnType<typeof renderApp>>;
+
+const route = { name: "Outbox" } as const;
+
+async function queueReport({ adapters, services, user }: App, id = "report-a") {
+  const content = buildReportContent({ localPhotoPaths: [`${id}.jpg`] });
+  await adapters.photoFiles.save("file:///cache/photo.jpg", `${id}.jpg`);
+  await act(() => services.outbox.submit({ ...content, id, ownerId: user?.id ?? null }));
+}
+
+/** Renders the Outbox with one report whose first attempt got `status` and `code`. */
+async function renderAfterFailure(status: number, code?: string) {
+  const server = createApiServer();
+  server.injectFault("POST /reports", { type: "status", status, code }, 1);
+  const app = await renderApp({ server, route });
+  await queueReport(app);
+  await act(() => app.services.outbox.sync());
+  return app;
+}
+
+const renderFailedItem = () => renderAfterFailure(429, "daily_limit_reached");
+
+describe("states", () => {
+  test("says that nothing is waiting", async () => {
+    await renderApp({ route });
+
+    expect(await screen.findByText("Nothing waiting to send")).toBeOnTheScreen();
+  });
+
+  test("shows an offline item as queued", async () => {
+    await queueReport(await renderApp({ route, isOnline: false }));
+
+    expect(await screen.findByText("Pothole report")).toBeOnTheScreen();
+    expect(screen.getByText("Queued")).toBeOnTheScreen();
+    expect(screen.getByText("Will send when you are online")).toBeOnTheScreen();
+  });
+
+  test("shows upload progress", async () => {
+    const app = await renderApp({ route });
+    let finishUpload = () => {};
+    const until = new Promise<void>((resolve) => (finishUpload = resolve));
+    app.server.injectFault("POST /media", { type: "delay", until });
+
+    await queueReport(app);
+
+    expect(await screen.findByRole("progressbar", { value: { now: 50 } })).toBeOnTheScreen();
+    expect(screen.getByText("Photo 1 of 1")).toBeOnTheScreen();
+    await act(async () => finishUpload());
+  });
+
+  test("shows the time until the next attempt", async () => {
+    const app = await renderApp({ route });
+    const fault = {
+      type: "status",
+      status: 429,
+      code: "throttled",
+      retryAfterSeconds: 120,
+    } as const;
+    app.server.injectFault("POST /reports", fault);
+
+    await queueReport(app);
+
+    expect(await screen.findByText("Next try in 2 minutes")).toBeOnTheScreen();
+  });
+
+  test("shows a refusal's reason", async () => {
+    await renderFailedItem();
+
+    expect(await screen.findByText(/reached today's limit/)).toBeOnTheScreen();
+  });
+
+  test("reports an unreadable item", async () => {
+    await AsyncStorage.setItem("outbox/corrupt", "{");
+
+    await renderApp({ route });
+
+    expect(await screen.findByText("1 saved item cannot be read")).toBeOnTheScreen();
+  });
+
+  test("hides another user's item", async () => {
+    const app = await renderApp({ route, user: { role: "field" }, isOnline: false });
+    await queueReport(app);
+    await screen.findByText("Pothole report");
+
+    await act(() => app.services.session.start(app.server.addUser({ role: "field" })));
+    await app.openScreen(route);
+
+    expect(await screen.findByText("Nothing waiting to send")).toBeOnTheScreen();
+  });
+});
+
+describe("a failed item", () => {
+  test("Retry sends it", async () => {
+    await renderFailedItem();
+
+    fireEvent.press(await screen.findByRole("button", { name: "Retry" }));
+
+    expect(await screen.findByText("Done")).toBeOnTheScreen();
+  });
+
+  test("Edit marks it done when it had arrived", async () => {
+    const { server } = await renderFailedItem();
+    server.reports.add({ id: "report-a" });
+
+    fireEvent.press(await screen.findByRole("button", { name: "Edit" }));
+
+    expect(await screen.findByText("Done")).toBeOnTheScreen();
+  });
+
+  test("Discard asks before it deletes", async () => {
+    await renderFailedItem();
+
+    fireEvent.press(await screen.findByRole("button", { name: "Discard" }));
+    expect(await screen.findByText("Discard this item?")).toBeOnTheScreen();
+    fireEvent.press(screen.getAllByRole("button", { name: "Discard" }).at(-1)!);
+
+    expect(await screen.findByText("Nothing waiting to send")).toBeOnTheScreen();
+  });
+});
+
+describe("triggers", () => {
+  test("reconnecting sends an item and shows a toast", async () => {
+    const app = await renderApp({ route, isOnline: false });
+    await queueReport(app);
+
+    await app.setOnline(true);
+
+    expect(await screen.findByText("1 item sent")).toBeOnTheScreen();
+  });
+
+  test("launching sends an item ahead of its backoff", async () => {
+    const app = await renderAfterFailure(503);
+
+    await app.restart(route);
+
+    expect(await screen.findByText("Done")).toBeOnTheScreen();
+  });
+
+  test("resuming sends an item ahead of its backoff", async () => {
+    const addListener = jest.mocked(AppState.addEventListener).mockClear();
+    await renderAfterFailure(503);
+
+    await act(async () => {
+      const listeners = addListener.mock.calls.filter(([event]) => event === "change");
+      listeners.forEach(([, listener]) => listener("active"));
+    });
+
+    expect(await screen.findByText("Done")).toBeOnTheScreen();
+  });
+
+  test("Send now sends an item ahead of its backoff", async () => {
+    await renderAfterFailure(503);
+
+    fireEvent.press(await screen.findByRole("button", { name: "Send now" }));
+
+    expect(await screen.findByText("Done")).toBeOnTheScreen();
+  });
+
+  test("the background task sends as the stored user with no React tree", async () => {
+    const app = await renderApp({ user: { role: "field" }, isOnline: false });
+    await queueReport(app);
+    screen.unmount();
+    await app.setOnline(true);
+
+    await runBackgroundJobs(getAppServices({ ...app.adapters }));
+
+    expect(app.server.getRequests("POST /reports").map(({ user }) => user?.id)).toEqual(["user-1"]);
+  });
+});
+
+describe("cached queries", () => {
+  test("are invalidated by a delivery", async () => {
+    const app = await renderApp({ route });
+    app.services.queryClient.setQueryData(["feed"], []);
+
+    await queueReport(app);
+
+    await waitFor(() =>
+      expect(app.services.queryClient.getQueryState(["feed"])?.isInvalidated).toBe(true),
+    );
+  });
+
+  test("are cleared by a sign-out", async () => {
+    const { services } = await renderApp({ user: { role: "field" } });
+    services.queryClient.setQueryData(["private"], []);
+
+    await act(() => services.session.end());
+
+    expect(services.queryClient.getQueryData(["private"])).toBeUndefined();
+  });
+});
