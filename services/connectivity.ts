@@ -3,13 +3,20 @@ import { onlineManager } from "@tanstack/react-query";
 
 const REACHABLE_RECHECK_MS = 5 * 60_000;
 
+/** Any response counts: a 5xx is the server's failure, which the retry policy handles. */
+async function handleProbeResponse(): Promise<boolean> {
+  // Android's events carry the system's own result, which is false on a network that reaches this
+  // API but not Google, and NetInfo emits no correction while its probe keeps succeeding.
+  onlineManager.setOnline(true);
+  return true;
+}
+
 /** Makes "online" mean that this API answers. NetInfo's default probe goes to a Google host. */
 export function configureConnectivity(apiUrl: string) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
     reachabilityMethod: "GET",
-    // A 5xx is the server's failure, which the retry policy handles, and not the phone's.
-    reachabilityTest: () => Promise.resolve(true),
+    reachabilityTest: handleProbeResponse,
     reachabilityLongTimeout: REACHABLE_RECHECK_MS,
     useNativeReachability: false,
   });

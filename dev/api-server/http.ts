@@ -53,3 +53,9 @@ export function paginateRows<Row>(rows: Row[], query: URLSearchParams, pageSize 
   const end = page * pageSize;
   return { results: rows.slice(end - pageSize, end), next: end < rows.length ? page + 1 : null };
 }
+
+/** Returns the page after the `cursor` query parameter, which is a row offset. */
+export function paginateRowsByCursor<Row>(rows: Row[], query: URLSearchParams, pageSize = 20) {
+  const end = Number(query.get("cursor") ?? 0) + pageSize;
+  return { results: rows.slice(end - pageSize, end), next: end < rows.length ? String(end) : null };
+}

@@ -29,17 +29,14 @@ function flattenPages<Row extends { id: string | number }>(pages: { results: Row
   return [...new Map(rows.map((row) => [row.id, row])).values()];
 }
 
-/**
- * Pages through a `{results, next}` route. `data` is the flat list of rows, and `loadMore` suits a
- * list's `onEndReached`.
- */
+/** Pages through a `{results, next}` route. `data` is the flat list of rows. */
 export function usePagedQuery<Row extends { id: string | number }, PageParam = number>({
   fetchPage,
   isPersisted = false,
   ...options
 }: PagedQueryOptions<Page<Row, NoInfer<PageParam>>, PageParam>) {
   type PageData = Page<Row, PageParam>;
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     ...options,
     ...(isPersisted && PERSISTED_QUERY),
     // Null, because undefined does not survive the persisted cache's JSON.
@@ -49,11 +46,4 @@ export function usePagedQuery<Row extends { id: string | number }, PageParam = n
     getNextPageParam: (lastPage: PageData) => lastPage.next,
     select: useCallback((data: InfiniteData<PageData>) => flattenPages(data.pages), []),
   });
-
-  const { hasNextPage, isFetching, fetchNextPage } = query;
-  const loadMore = useCallback(() => {
-    if (hasNextPage && !isFetching) void fetchNextPage();
-  }, [hasNextPage, isFetching, fetchNextPage]);
-
-  return { ...query, loadMore };
 }
