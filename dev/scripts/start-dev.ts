@@ -3,7 +3,7 @@ import { networkInterfaces } from "node:os";
 import { getDjangoEnvironment, runPython } from "./django";
 import { createPythonService, runServices } from "./services";
 
-const { API_PORT = "8000", METRO_PORT = "8081", REDIS_URL } = process.env;
+const { API_HOST = "0.0.0.0", API_PORT = "8000", METRO_PORT = "8081", REDIS_URL } = process.env;
 
 /** `localhost` on a phone is the phone, so the app needs this computer's network address. */
 function getLanAddress(): string {
@@ -28,15 +28,22 @@ console.log(`
 runServices([
   createPythonService(
     "api",
-    `uvicorn config.asgi:application --host 0.0.0.0 --port ${API_PORT} --reload`,
+    `uvicorn config.asgi:application --host ${API_HOST} --port ${API_PORT} --reload`,
     env,
   ),
   {
     name: "metro",
     command: `expo start dev --dev-client --port ${METRO_PORT}`,
-    env: { NOJOR_API_URL: apiUrl, EXPO_PUBLIC_API_PORT: API_PORT },
+    // Offline mode skips Expo's account and version services, which this project does not use.
+    env: { EXPO_OFFLINE: "1", NOJOR_API_URL: apiUrl, EXPO_PUBLIC_API_PORT: API_PORT },
   },
   ...(REDIS_URL
-    ? [createPythonService("celery", "celery --app config worker --beat --concurrency 1", env)]
+    ? [
+        createPythonService(
+          "celery",
+          "celery --quiet --app config worker --beat --concurrency 1",
+          env,
+        ),
+      ]
     : []),
 ]);
