@@ -1,0 +1,75 @@
+import pytest
+from django.apps import apps
+
+from accounts.callers import build_user_key
+from accounts.models import User
+from history.models import HistoryEntry
+from notifications.tests.factories import NotificationFactory
+from photos.models import Photo
+from photos.tests.factories import upload_photo_url
+from reports.models import PublicReport
+from reports.tests.factories import ReportFactory, post_report
+from tests.clients import create_client
+
+
+@pytest.fixture
+def citizen_client(citizen):
+    return create_client(citizen)
+
+
+def list_models_containing(text):
+    return [
+        model.__name__
+        for model in apps.get_models()
+        if model._meta.managed and text in str(list(model._default_manager.values_list()))
+    ]
+
+
+def test_deletion_removes_the_user_and_ends_access(citizen, citizen_client):
+    assert citizen_client.delete("/me").status_code == 204
+
+    assert not User.objects.filter(pk=citizen.pk).exists()
+    assert citizen_client.get("/me").status_code == 401
+
+
+def test_deletion_keeps_reports_and_their_photos_public(client, citizen_client):
+    report = post_report(citizen_client).json()
+
+    citizen_client.delete("/me")
+
+    assert client.get(f"/reports/{report['id']}").json()["description"] == report["description"]
+    assert client.get(report["photoUrls"][0]).status_code == 200
+
+
+def test_deletion_leaves_the_user_id_only_in_its_history_entry(citizen, citizen_client):
+    post_report(citizen_client)
+    upload_photo_url(citizen_client)
+    citizen_client.post(f"/reports/{ReportFactory().id}/flag", {"reason": "spam"})
+    NotificationFactory(recipient_key=build_user_key(citizen.id))
+
+    citizen_client.delete("/me")
+
+    assert list_models_containing(citizen.id) == ["HistoryEntry"]
+    assert list_models_containing(citizen.email) == []
+    assert HistoryEntry.objects.get(entity_id=citizen.id).before is None
+
+
+def test_deletion_clears_the_phones_traces_from_attached_reports(citizen):
+    device_id = "shared-phone-device-id-0123456789abcdef"
+    post_report(create_client(device_id=device_id))
+    citizen_client = create_client(citizen, device_id=device_id)
+    citizen_client.post("/me/device-records")
+
+    citizen_client.delete("/me")
+
+    assert PublicReport.objects.values_list("device_hash", "request_digest").get() == ("", "")
+    assert Photo.objects.values_list("owner_key", "request_digest").get() == ("", "")
+
+
+def test_deletion_lowers_follower_counts(client, citizen_client):
+    path = f"/reports/{post_report(client).json()['id']}"
+    citizen_client.put(f"{path}/follow", {})
+
+    citizen_client.delete("/me")
+
+    assert client.get(path).json()["followerCount"] == 1
