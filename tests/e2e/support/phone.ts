@@ -61,6 +61,8 @@ export class Phone {
       colorScheme: options.theme ?? "light",
       timezoneId: "Asia/Dhaka",
       reducedMotion: "reduce",
+      // A page that Playwright serves has no IP address, so Chromium treats it as a public site.
+      permissions: ["local-network-access"],
       deviceScaleFactor: options.pixelRatio ?? 1,
     });
     const page = await context.newPage();
