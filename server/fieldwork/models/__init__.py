@@ -6,10 +6,20 @@ from fieldwork.models.submissions import (
     SurveyResponse,
 )
 from fieldwork.models.survey_templates import SurveyField, SurveyFieldType, SurveyTemplate
-from fieldwork.models.tasks import ACTIVE_TASK_STATUSES, Task, TaskStatus
+from fieldwork.models.tasks import (
+    ACTIONABLE_TASK_STATUSES,
+    ACTIVE_TASK_STATUSES,
+    STATUS_RANKS,
+    TASK_LIST_ORDER,
+    Task,
+    TaskStatus,
+)
 
 __all__ = [
+    "ACTIONABLE_TASK_STATUSES",
     "ACTIVE_TASK_STATUSES",
+    "STATUS_RANKS",
+    "TASK_LIST_ORDER",
     "FieldUpdate",
     "ReviewFlag",
     "ReviewStatus",

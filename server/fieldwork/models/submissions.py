@@ -82,6 +82,12 @@ class FieldUpdate(Submission):
             models.Index(
                 fields=["package", "review_status", "effective_at"], name="update_by_package"
             ),
+            models.Index(fields=["agency", "effective_at"], name="update_list"),
+            models.Index(
+                fields=["agency", "review_status", "effective_at"], name="update_list_by_status"
+            ),
+            models.Index(fields=["project", "effective_at"], name="update_list_by_project"),
+            models.Index(fields=["asset", "effective_at"], name="update_list_by_asset"),
         ]
         constraints = [
             models.CheckConstraint(
@@ -97,13 +103,26 @@ class FieldUpdate(Submission):
 
 class SurveyResponse(Submission):
     template = models.ForeignKey(SurveyTemplate, models.PROTECT, related_name="responses")
+    # By field key. A photo answer is the photo's id, and has its stamp in `photo_stamps`.
     answers = models.JSONField()
+    photo_stamps = models.JSONField(default=dict)
+    # The first photo answer, for lists.
+    photo = models.ForeignKey(Photo, models.PROTECT, null=True, related_name="+")
+    # The location check of the recorded position that is farthest from the target.
+    lat = models.FloatField(null=True)
+    lng = models.FloatField(null=True)
+    accuracy_m = models.FloatField(null=True)
+    target_lat = models.FloatField(null=True)
+    target_lng = models.FloatField(null=True)
+    distance_m = models.FloatField(null=True)
+    radius_m = models.PositiveIntegerField(null=True)
 
     history_fields = ("review_status", "template_id", "task_id", "flags")
 
     class Meta:
         indexes = [
             models.Index(fields=["agency", "review_status", "synced_at"], name="response_queue"),
+            models.Index(fields=["agency", "effective_at"], name="response_list"),
         ]
 
     @classmethod

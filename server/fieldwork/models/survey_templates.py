@@ -50,6 +50,8 @@ class SurveyField(models.Model):
     required = models.BooleanField(default=False)
     options = ArrayField(models.CharField(max_length=100), default=list, blank=True)
     options_bn = ArrayField(models.CharField(max_length=100), default=list, blank=True)
+    min_value = models.FloatField("smallest number", null=True, blank=True)
+    max_value = models.FloatField("largest number", null=True, blank=True)
 
     class Meta:
         ordering = ["position"]

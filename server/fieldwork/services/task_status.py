@@ -1,6 +1,7 @@
 """A task's status follows its submissions, until the task is cancelled."""
 
 from django.db import transaction
+from django.utils import timezone
 
 from accounts.models import User
 from fieldwork.models import (
@@ -13,6 +14,7 @@ from fieldwork.models import (
     TaskStatus,
 )
 from history.services import save_with_history
+from notifications.services import publish_change
 
 TASK_STATUS_BY_REVIEW_STATUS: dict[str, TaskStatus] = {
     ReviewStatus.PENDING: TaskStatus.SUBMITTED,
@@ -47,14 +49,19 @@ def refresh_task_status(task: Task, *, actor: User) -> None:
     previous_status = task.status
     task.status = TASK_STATUS_BY_REVIEW_STATUS[submission.review_status]
     task.return_comment = submission.review_comment if task.status == TaskStatus.RETURNED else ""
-    action = "" if task.status == previous_status else "status_changed"
-    save_with_history(task, actor=actor, action=action)
+    is_changed = task.status != previous_status
+    if is_changed:
+        task.closed_at = timezone.now() if task.status == TaskStatus.APPROVED else None
+    save_with_history(task, actor=actor, action="status_changed" if is_changed else "")
+    publish_change(task)
 
 
 def cancel_task(task: Task, *, actor: User | None) -> None:
     task.status = TaskStatus.CANCELLED
     task.return_comment = ""
+    task.closed_at = timezone.now()
     save_with_history(task, actor=actor, action="cancelled")
+    publish_change(task)
 
 
 @transaction.atomic(savepoint=False)

@@ -13,8 +13,11 @@ from fieldwork.models import ACTIVE_TASK_STATUSES, Task, TaskStatus
 from fieldwork.services.references import resolve_template, resolve_work_scope
 from fieldwork.services.task_status import cancel_task
 from history.services import save_with_history
+from notifications.models import NotificationType
+from notifications.services import create_notifications, publish_change
 from projects.models import Package, Project
-from reports.models import OPEN_STATUSES, PublicReport
+from reports.models import PublicReport, ReportStatus
+from reports.status_changes import NEXT_STATUSES, apply_status_change, validate_report_is_open
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -49,14 +52,23 @@ def resolve_assignee(task: Task, *, actor: User, assignee_id: str) -> User:
     return assignee
 
 
-def lock_open_report(actor: User, report_id: str) -> PublicReport:
+def mark_report_assigned(actor: User, report_id: str) -> PublicReport:
+    """Record each step up to `assigned` that the report has not taken yet."""
     reports = PublicReport.objects.select_for_update(no_key=True)
     report = get_scoped_record(reports, actor, report_id, field="reportId")
-    if report.status not in OPEN_STATUSES:
-        raise ConflictError(
-            "task_report_closed", f"Report {report_id} is {report.status}", field="reportId"
-        )
+    validate_report_is_open(report)
+    while report.status in (ReportStatus.SUBMITTED, ReportStatus.ACKNOWLEDGED):
+        apply_status_change(report, status=NEXT_STATUSES[report.status], actor=actor)
     return report
+
+
+def notify_assignee(task: Task, *, actor: User) -> None:
+    if task.assignee_id != actor.id:
+        create_notifications(
+            recipient_keys=[build_user_key(task.assignee_id)],
+            type=NotificationType.TASK_ASSIGNED,
+            params={"task_id": task.id, "title": task.title},
+        )
 
 
 def create_task(*, actor: User, request: TaskRequest) -> tuple[Task, bool]:
@@ -79,7 +91,7 @@ def create_task(*, actor: User, request: TaskRequest) -> tuple[Task, bool]:
             asset_id=request.asset_id,
         )
         if request.report_id:
-            task.report = lock_open_report(actor, request.report_id)
+            task.report = mark_report_assigned(actor, request.report_id)
         if request.survey_template_id:
             task.survey_template = resolve_template(
                 actor, request.survey_template_id, "surveyTemplateId"
@@ -94,6 +106,8 @@ def create_task(*, actor: User, request: TaskRequest) -> tuple[Task, bool]:
         task.assignee = resolve_assignee(task, actor=actor, assignee_id=request.assignee_id)
         task.agency_id = str(actor.agency_id)
         save_with_history(task, actor=actor)
+        notify_assignee(task, actor=actor)
+        publish_change(task)
 
     return create_once(
         Task,
@@ -119,11 +133,15 @@ def update_task(
         raise ConflictError(
             "task_closed", f"Task {task_id} is {task.status}", params={"status": task.status}
         )
+    previous_assignee_key = build_user_key(task.assignee_id)
     if due_date is not None:
         task.due_date = due_date
         save_with_history(task, actor=actor)
     if assignee_id is not None and assignee_id != task.assignee_id:
+        task.previous_assignee_ids = sorted({*task.previous_assignee_ids, task.assignee_id})
         task.assignee = resolve_assignee(task, actor=actor, assignee_id=assignee_id)
         save_with_history(task, actor=actor, action="reassigned")
+        notify_assignee(task, actor=actor)
     if status == TaskStatus.CANCELLED:
         cancel_task(task, actor=actor)
+    publish_change(task, recipient_keys=[previous_assignee_key])

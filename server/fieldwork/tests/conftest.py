@@ -1,0 +1,32 @@
+import pytest
+
+from fieldwork.tests.factories import TaskFactory
+from projects.tests.factories import PackageFactory, SiteFactory
+from tests.clients import create_client
+
+
+@pytest.fixture
+def field_client(field_user):
+    return create_client(field_user)
+
+
+@pytest.fixture
+def supervisor_client(supervisor):
+    return create_client(supervisor)
+
+
+@pytest.fixture
+def site(agency):
+    return SiteFactory(project__agency=agency, name="Banani primary school")
+
+
+@pytest.fixture
+def package(site):
+    return PackageFactory(project=site.project)
+
+
+@pytest.fixture
+def task(field_user, site, package):
+    return TaskFactory(
+        agency=site.agency, assignee=field_user, project=site.project, package=package, site=site
+    )
