@@ -697,6 +697,36 @@ paths:
               schema:
                 $ref: '#/components/schemas/UnreadCount'
           description: ''
+  /offline/tasks:
+    get:
+      operationId: offline_tasks_list
+      description: The detail of the caller's active tasks, and of those closed in
+        the last 7 days.
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - offline
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskPage'
+          description: ''
   /programmes:
     get:
       operationId: programmes_list
@@ -1321,6 +1351,355 @@ paths:
               schema:
                 $ref: '#/components/schemas/StaffMemberPage'
           description: ''
+  /survey-responses:
+    get:
+      operationId: survey_responses_list
+      description: Survey responses, last captured first.
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: reviewStatus
+        schema:
+          type: array
+          items:
+            enum:
+            - pending
+            - returned
+            - approved
+            type: string
+            description: |-
+              * `pending` - pending
+              * `returned` - returned
+              * `approved` - approved
+            x-spec-enum-id: 420cfa54ae2866c9
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: taskId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      tags:
+      - survey-responses
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurveyResponseSummaryCursorPage'
+          description: ''
+    post:
+      operationId: survey_responses_create
+      description: Submit a response. A repeat of the same request answers 200 and
+        creates nothing.
+      parameters:
+      - in: header
+        name: deviceTime
+        schema:
+          type: string
+          format: date-time
+        description: The phone's clock at send time, for the clock_skew flag.
+      tags:
+      - survey-responses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SurveyResponseInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurveyResponse'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurveyResponse'
+          description: ''
+  /survey-responses/{id}:
+    get:
+      operationId: survey_responses_retrieve
+      description: The base of views that answer with a submission's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - survey-responses
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurveyResponse'
+          description: ''
+  /survey-templates:
+    get:
+      operationId: survey_templates_list
+      description: The current version of the agency's forms, and the ready-made ones.
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - survey-templates
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurveyTemplatePage'
+          description: ''
+  /task-counts:
+    get:
+      operationId: task_counts_retrieve
+      description: Counts of the tasks that the caller can list. Each count stops
+        at 1,000.
+      tags:
+      - task-counts
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskCounts'
+          description: ''
+  /tasks:
+    get:
+      operationId: tasks_list
+      description: Tasks by status, returned ones first. Field staff get only their
+        own.
+      parameters:
+      - in: query
+        name: assigneeId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: isOverdue
+        schema:
+          type: boolean
+          default: false
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: reportId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: status
+        schema:
+          type: array
+          items:
+            enum:
+            - open
+            - submitted
+            - returned
+            - approved
+            - cancelled
+            type: string
+            description: |-
+              * `open` - open
+              * `submitted` - submitted
+              * `returned` - returned
+              * `approved` - approved
+              * `cancelled` - cancelled
+            x-spec-enum-id: 2075f1dc2efe680c
+      tags:
+      - tasks
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TaskSummaryPage'
+          description: ''
+    post:
+      operationId: tasks_create
+      description: Create a task. A repeat of the same request answers 200 and creates
+        nothing.
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TaskInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+  /tasks/{id}:
+    get:
+      operationId: tasks_retrieve
+      description: The base of views that answer with the detail of tasks.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - tasks
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
+    patch:
+      operationId: tasks_partial_update
+      description: Reassign, reschedule or cancel a task that is neither approved
+        nor cancelled.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - tasks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTaskChangeRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Task'
+          description: ''
   /tenders:
     get:
       operationId: tenders_list
@@ -1577,6 +1956,152 @@ paths:
                 $ref: '#/components/schemas/Error'
         '204':
           description: No response body
+  /updates:
+    get:
+      operationId: updates_list
+      description: Field updates, last captured first.
+      parameters:
+      - in: query
+        name: assetId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: contractId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: packageId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: reviewStatus
+        schema:
+          type: array
+          items:
+            enum:
+            - pending
+            - returned
+            - approved
+            type: string
+            description: |-
+              * `pending` - pending
+              * `returned` - returned
+              * `approved` - approved
+            x-spec-enum-id: 420cfa54ae2866c9
+      - in: query
+        name: siteId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: taskId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      tags:
+      - updates
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FieldUpdateSummaryCursorPage'
+          description: ''
+    post:
+      operationId: updates_create
+      description: Submit an update. A repeat of the same request answers 200 and
+        creates nothing.
+      parameters:
+      - in: header
+        name: deviceTime
+        schema:
+          type: string
+          format: date-time
+        description: The phone's clock at send time, for the clock_skew flag.
+      tags:
+      - updates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FieldUpdateInputRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FieldUpdate'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FieldUpdate'
+          description: ''
+  /updates/{id}:
+    get:
+      operationId: updates_retrieve
+      description: The base of views that answer with a submission's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - updates
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FieldUpdate'
+          description: ''
 components:
   schemas:
     Agency:
@@ -1609,6 +2134,144 @@ components:
         next:
           type: integer
           nullable: true
+    AnsweredSurveyResponse:
+      type: object
+      description: Reads rows from `select_survey_responses`.
+      properties:
+        id:
+          type: string
+        taskId:
+          type: string
+          nullable: true
+        taskTitle:
+          type: string
+          nullable: true
+        projectId:
+          type: string
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        siteId:
+          type: string
+          nullable: true
+        siteName:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        assetName:
+          type: string
+          nullable: true
+        submitterId:
+          type: string
+        submitterName:
+          type: string
+        supersedesId:
+          type: string
+          nullable: true
+        capturedAt:
+          type: string
+          format: date-time
+        syncedAt:
+          type: string
+          format: date-time
+        flags:
+          type: array
+          items:
+            enum:
+            - off_site
+            - low_accuracy
+            - mock_location
+            - clock_skew
+            - duplicate_photo
+            - progress_decreased
+            - task_changed
+            type: string
+            description: |-
+              * `off_site` - off_site
+              * `low_accuracy` - low_accuracy
+              * `mock_location` - mock_location
+              * `clock_skew` - clock_skew
+              * `duplicate_photo` - duplicate_photo
+              * `progress_decreased` - progress_decreased
+              * `task_changed` - task_changed
+            x-spec-enum-id: c0be131eec4434c3
+        reviewStatus:
+          enum:
+          - pending
+          - returned
+          - approved
+          type: string
+          description: |-
+            * `pending` - pending
+            * `returned` - returned
+            * `approved` - approved
+          x-spec-enum-id: 420cfa54ae2866c9
+        reviewComment:
+          type: string
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        templateId:
+          type: string
+        templateTitle:
+          type: string
+        templateTitleBn:
+          type: string
+        thumbnailUrl:
+          type: string
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+        radiusM:
+          type: integer
+          nullable: true
+        answers:
+          type: object
+          description: By field key. A photo is a URL, a date is ISO 8601, a choice
+            is its option.
+          additionalProperties:
+            oneOf:
+            - type: string
+            - type: number
+            - $ref: '#/components/schemas/LocationFix'
+          readOnly: true
+      required:
+      - accuracyM
+      - answers
+      - assetId
+      - assetName
+      - capturedAt
+      - distanceM
+      - flags
+      - id
+      - projectId
+      - projectName
+      - radiusM
+      - reviewComment
+      - reviewStatus
+      - reviewedAt
+      - siteId
+      - siteName
+      - submitterId
+      - submitterName
+      - supersedesId
+      - syncedAt
+      - taskId
+      - taskTitle
+      - templateId
+      - templateTitle
+      - templateTitleBn
+      - thumbnailUrl
     Asset:
       type: object
       description: |-
@@ -2079,6 +2742,490 @@ components:
       - code
       - detail
       - fields
+    FieldUpdate:
+      type: object
+      description: Reads rows from `select_updates`.
+      properties:
+        id:
+          type: string
+        taskId:
+          type: string
+          nullable: true
+        taskTitle:
+          type: string
+          nullable: true
+        projectId:
+          type: string
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        siteId:
+          type: string
+          nullable: true
+        siteName:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        assetName:
+          type: string
+          nullable: true
+        submitterId:
+          type: string
+        submitterName:
+          type: string
+        supersedesId:
+          type: string
+          nullable: true
+        capturedAt:
+          type: string
+          format: date-time
+        syncedAt:
+          type: string
+          format: date-time
+        flags:
+          type: array
+          items:
+            enum:
+            - off_site
+            - low_accuracy
+            - mock_location
+            - clock_skew
+            - duplicate_photo
+            - progress_decreased
+            - task_changed
+            type: string
+            description: |-
+              * `off_site` - off_site
+              * `low_accuracy` - low_accuracy
+              * `mock_location` - mock_location
+              * `clock_skew` - clock_skew
+              * `duplicate_photo` - duplicate_photo
+              * `progress_decreased` - progress_decreased
+              * `task_changed` - task_changed
+            x-spec-enum-id: c0be131eec4434c3
+        reviewStatus:
+          enum:
+          - pending
+          - returned
+          - approved
+          type: string
+          description: |-
+            * `pending` - pending
+            * `returned` - returned
+            * `approved` - approved
+          x-spec-enum-id: 420cfa54ae2866c9
+        reviewComment:
+          type: string
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        packageId:
+          type: string
+          nullable: true
+        packageName:
+          type: string
+          nullable: true
+        photoUrl:
+          type: string
+        thumbnailUrl:
+          type: string
+        photoLat:
+          type: number
+          format: double
+        photoLng:
+          type: number
+          format: double
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        distanceM:
+          type: number
+          format: double
+        radiusM:
+          type: integer
+        progressPct:
+          type: integer
+        note:
+          type: string
+        componentId:
+          type: string
+          nullable: true
+        componentName:
+          type: string
+          nullable: true
+        condition:
+          enum:
+          - good
+          - fair
+          - poor
+          - broken
+          - null
+          type: string
+          description: |-
+            * `good` - good
+            * `fair` - fair
+            * `poor` - poor
+            * `broken` - broken
+          x-spec-enum-id: 97de5efd3b22918e
+          nullable: true
+          readOnly: true
+        reviewedByName:
+          type: string
+          nullable: true
+        reportId:
+          type: string
+          nullable: true
+        reportStatus:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          - null
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+          x-spec-enum-id: 05e131c87f9b0f9b
+          nullable: true
+        targetLat:
+          type: number
+          format: double
+        targetLng:
+          type: number
+          format: double
+        previousApprovedUpdate:
+          allOf:
+          - $ref: '#/components/schemas/FieldUpdateSummary'
+          nullable: true
+          readOnly: true
+      required:
+      - accuracyM
+      - assetId
+      - assetName
+      - capturedAt
+      - componentId
+      - componentName
+      - condition
+      - distanceM
+      - flags
+      - id
+      - note
+      - packageId
+      - packageName
+      - photoLat
+      - photoLng
+      - photoUrl
+      - previousApprovedUpdate
+      - progressPct
+      - projectId
+      - projectName
+      - radiusM
+      - reportId
+      - reportStatus
+      - reviewComment
+      - reviewStatus
+      - reviewedAt
+      - reviewedByName
+      - siteId
+      - siteName
+      - submitterId
+      - submitterName
+      - supersedesId
+      - syncedAt
+      - targetLat
+      - targetLng
+      - taskId
+      - taskTitle
+      - thumbnailUrl
+    FieldUpdateInputRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        taskId:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Decides the site and package.
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        siteId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        assetId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        supersedesId:
+          type: string
+          nullable: true
+          minLength: 1
+          description: The returned submission that this corrects.
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        capturedAt:
+          type: string
+          format: date-time
+        packageId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        photoUrl:
+          type: string
+          minLength: 1
+        photoLat:
+          type: number
+          format: double
+          maximum: 85.0
+          minimum: -85.0
+        photoLng:
+          type: number
+          format: double
+          maximum: 180.0
+          minimum: -180.0
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        isMocked:
+          type: boolean
+        progressPct:
+          type: integer
+          maximum: 100
+          minimum: 0
+        note:
+          type: string
+          maxLength: 1000
+        componentId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        condition:
+          enum:
+          - good
+          - fair
+          - poor
+          - broken
+          - null
+          type: string
+          x-spec-enum-id: 97de5efd3b22918e
+          nullable: true
+          description: |-
+            Of the component, or else of the asset. Approval applies it.
+
+            * `good` - good
+            * `fair` - fair
+            * `poor` - poor
+            * `broken` - broken
+      required:
+      - capturedAt
+      - id
+      - photoLat
+      - photoLng
+      - photoUrl
+      - progressPct
+    FieldUpdateSummary:
+      type: object
+      description: Reads rows from `select_updates`.
+      properties:
+        id:
+          type: string
+        taskId:
+          type: string
+          nullable: true
+        taskTitle:
+          type: string
+          nullable: true
+        projectId:
+          type: string
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        siteId:
+          type: string
+          nullable: true
+        siteName:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        assetName:
+          type: string
+          nullable: true
+        submitterId:
+          type: string
+        submitterName:
+          type: string
+        supersedesId:
+          type: string
+          nullable: true
+        capturedAt:
+          type: string
+          format: date-time
+        syncedAt:
+          type: string
+          format: date-time
+        flags:
+          type: array
+          items:
+            enum:
+            - off_site
+            - low_accuracy
+            - mock_location
+            - clock_skew
+            - duplicate_photo
+            - progress_decreased
+            - task_changed
+            type: string
+            description: |-
+              * `off_site` - off_site
+              * `low_accuracy` - low_accuracy
+              * `mock_location` - mock_location
+              * `clock_skew` - clock_skew
+              * `duplicate_photo` - duplicate_photo
+              * `progress_decreased` - progress_decreased
+              * `task_changed` - task_changed
+            x-spec-enum-id: c0be131eec4434c3
+        reviewStatus:
+          enum:
+          - pending
+          - returned
+          - approved
+          type: string
+          description: |-
+            * `pending` - pending
+            * `returned` - returned
+            * `approved` - approved
+          x-spec-enum-id: 420cfa54ae2866c9
+        reviewComment:
+          type: string
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        packageId:
+          type: string
+          nullable: true
+        packageName:
+          type: string
+          nullable: true
+        photoUrl:
+          type: string
+        thumbnailUrl:
+          type: string
+        photoLat:
+          type: number
+          format: double
+        photoLng:
+          type: number
+          format: double
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        distanceM:
+          type: number
+          format: double
+        radiusM:
+          type: integer
+        progressPct:
+          type: integer
+        note:
+          type: string
+        componentId:
+          type: string
+          nullable: true
+        componentName:
+          type: string
+          nullable: true
+        condition:
+          enum:
+          - good
+          - fair
+          - poor
+          - broken
+          - null
+          type: string
+          description: |-
+            * `good` - good
+            * `fair` - fair
+            * `poor` - poor
+            * `broken` - broken
+          x-spec-enum-id: 97de5efd3b22918e
+          nullable: true
+          readOnly: true
+      required:
+      - accuracyM
+      - assetId
+      - assetName
+      - capturedAt
+      - componentId
+      - componentName
+      - condition
+      - distanceM
+      - flags
+      - id
+      - note
+      - packageId
+      - packageName
+      - photoLat
+      - photoLng
+      - photoUrl
+      - progressPct
+      - projectId
+      - projectName
+      - radiusM
+      - reviewComment
+      - reviewStatus
+      - reviewedAt
+      - siteId
+      - siteName
+      - submitterId
+      - submitterName
+      - supersedesId
+      - syncedAt
+      - taskId
+      - taskTitle
+      - thumbnailUrl
+    FieldUpdateSummaryCursorPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldUpdateSummary'
+        next:
+          type: string
+          nullable: true
     FlagCount:
       type: object
       description: |-
@@ -2163,6 +3310,97 @@ components:
           type: string
           description: Required. Kept in the history, and not public.
           maxLength: 500
+    LocationFix:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 85.0
+          minimum: -85.0
+        lng:
+          type: number
+          format: double
+          maximum: 180.0
+          minimum: -180.0
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        isMocked:
+          type: boolean
+          default: false
+      required:
+      - lat
+      - lng
+    LocationFixRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 85.0
+          minimum: -85.0
+        lng:
+          type: number
+          format: double
+          maximum: 180.0
+          minimum: -180.0
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+        isMocked:
+          type: boolean
+          default: false
+      required:
+      - lat
+      - lng
+    LocationTarget:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        kind:
+          enum:
+          - site
+          - report
+          - asset
+          type: string
+          description: |-
+            * `site` - site
+            * `report` - report
+            * `asset` - asset
+          x-spec-enum-id: 792e29a07b90cbd8
+        name:
+          type: string
+          description: Empty for a report.
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        radiusM:
+          type: integer
+      required:
+      - kind
+      - lat
+      - lng
+      - name
+      - radiusM
     LoginRequest:
       type: object
       description: |-
@@ -2418,6 +3656,26 @@ components:
           nullable: true
           minLength: 1
           maxLength: 200
+    PatchedTaskChangeRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        assigneeId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        dueDate:
+          type: string
+          format: date
+        status:
+          enum:
+          - cancelled
+          type: string
+          description: '* `cancelled` - cancelled'
+          x-spec-enum-id: 88cee9bcde4bfc17
     Photo:
       type: object
       description: |-
@@ -2435,6 +3693,38 @@ components:
       - id
       - thumbnailUrl
       - url
+    PhotoStamp:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        capturedAt:
+          type: string
+          format: date-time
+        fix:
+          allOf:
+          - $ref: '#/components/schemas/LocationFix'
+          nullable: true
+      required:
+      - capturedAt
+    PhotoStampRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        capturedAt:
+          type: string
+          format: date-time
+        fix:
+          allOf:
+          - $ref: '#/components/schemas/LocationFixRequest'
+          nullable: true
+      required:
+      - capturedAt
     PhotoUploadRequest:
       type: object
       description: |-
@@ -3379,6 +4669,899 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/StaffMember'
+        next:
+          type: integer
+          nullable: true
+    SurveyField:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        key:
+          type: string
+        labelBn:
+          type: string
+        type:
+          enum:
+          - text
+          - number
+          - choice
+          - photo
+          - gps
+          - date
+          type: string
+          description: |-
+            * `text` - text
+            * `number` - number
+            * `choice` - choice
+            * `photo` - photo
+            * `gps` - gps
+            * `date` - date
+          x-spec-enum-id: b9997f4ac0504013
+        options:
+          type: array
+          items:
+            type: string
+        optionsBn:
+          type: array
+          items:
+            type: string
+        minValue:
+          type: number
+          format: double
+          nullable: true
+        maxValue:
+          type: number
+          format: double
+          nullable: true
+        label:
+          type: string
+        required:
+          type: boolean
+      required:
+      - key
+      - label
+      - labelBn
+      - maxValue
+      - minValue
+      - options
+      - optionsBn
+      - required
+      - type
+    SurveyResponse:
+      type: object
+      description: Reads rows from `select_survey_responses`.
+      properties:
+        id:
+          type: string
+        taskId:
+          type: string
+          nullable: true
+        taskTitle:
+          type: string
+          nullable: true
+        projectId:
+          type: string
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        siteId:
+          type: string
+          nullable: true
+        siteName:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        assetName:
+          type: string
+          nullable: true
+        submitterId:
+          type: string
+        submitterName:
+          type: string
+        supersedesId:
+          type: string
+          nullable: true
+        capturedAt:
+          type: string
+          format: date-time
+        syncedAt:
+          type: string
+          format: date-time
+        flags:
+          type: array
+          items:
+            enum:
+            - off_site
+            - low_accuracy
+            - mock_location
+            - clock_skew
+            - duplicate_photo
+            - progress_decreased
+            - task_changed
+            type: string
+            description: |-
+              * `off_site` - off_site
+              * `low_accuracy` - low_accuracy
+              * `mock_location` - mock_location
+              * `clock_skew` - clock_skew
+              * `duplicate_photo` - duplicate_photo
+              * `progress_decreased` - progress_decreased
+              * `task_changed` - task_changed
+            x-spec-enum-id: c0be131eec4434c3
+        reviewStatus:
+          enum:
+          - pending
+          - returned
+          - approved
+          type: string
+          description: |-
+            * `pending` - pending
+            * `returned` - returned
+            * `approved` - approved
+          x-spec-enum-id: 420cfa54ae2866c9
+        reviewComment:
+          type: string
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        templateId:
+          type: string
+        templateTitle:
+          type: string
+        templateTitleBn:
+          type: string
+        thumbnailUrl:
+          type: string
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+        radiusM:
+          type: integer
+          nullable: true
+        answers:
+          type: object
+          description: By field key. A photo is a URL, a date is ISO 8601, a choice
+            is its option.
+          additionalProperties:
+            oneOf:
+            - type: string
+            - type: number
+            - $ref: '#/components/schemas/LocationFix'
+          readOnly: true
+        reviewedByName:
+          type: string
+          nullable: true
+        reportId:
+          type: string
+          nullable: true
+        reportStatus:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          - null
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+          x-spec-enum-id: 05e131c87f9b0f9b
+          nullable: true
+        template:
+          $ref: '#/components/schemas/SurveyTemplate'
+        photoStamps:
+          type: object
+          additionalProperties:
+            $ref: '#/components/schemas/PhotoStamp'
+        lat:
+          type: number
+          format: double
+          nullable: true
+          description: The position farthest from the target.
+        lng:
+          type: number
+          format: double
+          nullable: true
+        targetLat:
+          type: number
+          format: double
+          nullable: true
+        targetLng:
+          type: number
+          format: double
+          nullable: true
+      required:
+      - accuracyM
+      - answers
+      - assetId
+      - assetName
+      - capturedAt
+      - distanceM
+      - flags
+      - id
+      - lat
+      - lng
+      - photoStamps
+      - projectId
+      - projectName
+      - radiusM
+      - reportId
+      - reportStatus
+      - reviewComment
+      - reviewStatus
+      - reviewedAt
+      - reviewedByName
+      - siteId
+      - siteName
+      - submitterId
+      - submitterName
+      - supersedesId
+      - syncedAt
+      - targetLat
+      - targetLng
+      - taskId
+      - taskTitle
+      - template
+      - templateId
+      - templateTitle
+      - templateTitleBn
+      - thumbnailUrl
+    SurveyResponseInputRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        taskId:
+          type: string
+          nullable: true
+          minLength: 1
+          description: Decides the site and package.
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        siteId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        assetId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        supersedesId:
+          type: string
+          nullable: true
+          minLength: 1
+          description: The returned submission that this corrects.
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        capturedAt:
+          type: string
+          format: date-time
+        templateId:
+          type: string
+          minLength: 1
+          description: The version that the answers were filled in.
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        answers:
+          type: object
+          description: By field key. A photo is a URL, a date is ISO 8601, a choice
+            is its option.
+          additionalProperties:
+            oneOf:
+            - type: string
+            - type: number
+            - $ref: '#/components/schemas/LocationFix'
+        photoStamps:
+          type: object
+          additionalProperties:
+            $ref: '#/components/schemas/PhotoStampRequest'
+      required:
+      - answers
+      - capturedAt
+      - id
+      - templateId
+    SurveyResponseSummary:
+      type: object
+      description: Reads rows from `select_survey_responses`.
+      properties:
+        id:
+          type: string
+        taskId:
+          type: string
+          nullable: true
+        taskTitle:
+          type: string
+          nullable: true
+        projectId:
+          type: string
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        siteId:
+          type: string
+          nullable: true
+        siteName:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        assetName:
+          type: string
+          nullable: true
+        submitterId:
+          type: string
+        submitterName:
+          type: string
+        supersedesId:
+          type: string
+          nullable: true
+        capturedAt:
+          type: string
+          format: date-time
+        syncedAt:
+          type: string
+          format: date-time
+        flags:
+          type: array
+          items:
+            enum:
+            - off_site
+            - low_accuracy
+            - mock_location
+            - clock_skew
+            - duplicate_photo
+            - progress_decreased
+            - task_changed
+            type: string
+            description: |-
+              * `off_site` - off_site
+              * `low_accuracy` - low_accuracy
+              * `mock_location` - mock_location
+              * `clock_skew` - clock_skew
+              * `duplicate_photo` - duplicate_photo
+              * `progress_decreased` - progress_decreased
+              * `task_changed` - task_changed
+            x-spec-enum-id: c0be131eec4434c3
+        reviewStatus:
+          enum:
+          - pending
+          - returned
+          - approved
+          type: string
+          description: |-
+            * `pending` - pending
+            * `returned` - returned
+            * `approved` - approved
+          x-spec-enum-id: 420cfa54ae2866c9
+        reviewComment:
+          type: string
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        templateId:
+          type: string
+        templateTitle:
+          type: string
+        templateTitleBn:
+          type: string
+        thumbnailUrl:
+          type: string
+          nullable: true
+        accuracyM:
+          type: number
+          format: double
+          nullable: true
+        distanceM:
+          type: number
+          format: double
+          nullable: true
+        radiusM:
+          type: integer
+          nullable: true
+      required:
+      - accuracyM
+      - assetId
+      - assetName
+      - capturedAt
+      - distanceM
+      - flags
+      - id
+      - projectId
+      - projectName
+      - radiusM
+      - reviewComment
+      - reviewStatus
+      - reviewedAt
+      - siteId
+      - siteName
+      - submitterId
+      - submitterName
+      - supersedesId
+      - syncedAt
+      - taskId
+      - taskTitle
+      - templateId
+      - templateTitle
+      - templateTitleBn
+      - thumbnailUrl
+    SurveyResponseSummaryCursorPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SurveyResponseSummary'
+        next:
+          type: string
+          nullable: true
+    SurveyTemplate:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        agencyId:
+          type: string
+          nullable: true
+          description: Null for a ready-made form.
+        seriesId:
+          type: string
+        version:
+          type: integer
+        title:
+          type: string
+        titleBn:
+          type: string
+        fields:
+          type: array
+          items:
+            $ref: '#/components/schemas/SurveyField'
+      required:
+      - agencyId
+      - fields
+      - id
+      - seriesId
+      - title
+      - titleBn
+      - version
+    SurveyTemplatePage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SurveyTemplate'
+        next:
+          type: integer
+          nullable: true
+    Task:
+      type: object
+      description: Reads rows from `select_task_details`, and `latest_templates` from
+        the context.
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        status:
+          enum:
+          - open
+          - submitted
+          - returned
+          - approved
+          - cancelled
+          type: string
+          description: |-
+            * `open` - open
+            * `submitted` - submitted
+            * `returned` - returned
+            * `approved` - approved
+            * `cancelled` - cancelled
+          x-spec-enum-id: 2075f1dc2efe680c
+        dueDate:
+          type: string
+          format: date
+        returnComment:
+          type: string
+        assigneeId:
+          type: string
+        assigneeName:
+          type: string
+        projectId:
+          type: string
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        packageId:
+          type: string
+          nullable: true
+        packageName:
+          type: string
+          nullable: true
+        siteId:
+          type: string
+          nullable: true
+        reportId:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        surveyTemplateId:
+          type: string
+          nullable: true
+        target:
+          allOf:
+          - $ref: '#/components/schemas/LocationTarget'
+          nullable: true
+        createdBy:
+          type: string
+        createdByName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        packageProgressPct:
+          type: integer
+          nullable: true
+        report:
+          allOf:
+          - $ref: '#/components/schemas/TaskReport'
+          nullable: true
+        asset:
+          allOf:
+          - $ref: '#/components/schemas/TaskAsset'
+          nullable: true
+        surveyTemplate:
+          allOf:
+          - $ref: '#/components/schemas/SurveyTemplate'
+          nullable: true
+          readOnly: true
+          description: The latest version.
+        updates:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldUpdateSummary'
+        surveyResponses:
+          type: array
+          items:
+            $ref: '#/components/schemas/AnsweredSurveyResponse'
+      required:
+      - asset
+      - assetId
+      - assigneeId
+      - assigneeName
+      - createdAt
+      - createdBy
+      - createdByName
+      - dueDate
+      - id
+      - packageId
+      - packageName
+      - packageProgressPct
+      - projectId
+      - projectName
+      - report
+      - reportId
+      - returnComment
+      - siteId
+      - status
+      - surveyResponses
+      - surveyTemplate
+      - surveyTemplateId
+      - target
+      - title
+      - updates
+    TaskAsset:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+        components:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskComponent'
+      required:
+      - components
+      - id
+      - name
+    TaskComponent:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        name:
+          type: string
+      required:
+      - id
+      - name
+    TaskCounts:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        returned:
+          type: integer
+        open:
+          type: integer
+        submitted:
+          type: integer
+        overdue:
+          type: integer
+      required:
+      - open
+      - overdue
+      - returned
+      - submitted
+    TaskInputRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        assigneeId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        dueDate:
+          type: string
+          format: date
+        projectId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        packageId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        siteId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        reportId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        assetId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        surveyTemplateId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      required:
+      - assigneeId
+      - dueDate
+      - title
+    TaskPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Task'
+        next:
+          type: integer
+          nullable: true
+    TaskReport:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        category:
+          enum:
+          - pothole
+          - broken_road
+          - blocked_drain
+          - waterlogging
+          - water_supply
+          - footpath
+          - streetlight
+          - sanitation
+          - other
+          type: string
+          description: |-
+            * `pothole` - pothole
+            * `broken_road` - broken_road
+            * `blocked_drain` - blocked_drain
+            * `waterlogging` - waterlogging
+            * `water_supply` - water_supply
+            * `footpath` - footpath
+            * `streetlight` - streetlight
+            * `sanitation` - sanitation
+            * `other` - other
+          x-spec-enum-id: 8d81e215dbc89b5f
+        status:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          - fixed
+          - rejected
+          - duplicate
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+            * `fixed` - fixed
+            * `rejected` - rejected
+            * `duplicate` - duplicate
+          x-spec-enum-id: 05e131c87f9b0f9b
+        description:
+          type: string
+        thumbnailUrl:
+          type: string
+          nullable: true
+      required:
+      - category
+      - description
+      - id
+      - status
+      - thumbnailUrl
+    TaskSummary:
+      type: object
+      description: Reads rows from `select_task_summaries`.
+      properties:
+        id:
+          type: string
+        title:
+          type: string
+        status:
+          enum:
+          - open
+          - submitted
+          - returned
+          - approved
+          - cancelled
+          type: string
+          description: |-
+            * `open` - open
+            * `submitted` - submitted
+            * `returned` - returned
+            * `approved` - approved
+            * `cancelled` - cancelled
+          x-spec-enum-id: 2075f1dc2efe680c
+        dueDate:
+          type: string
+          format: date
+        returnComment:
+          type: string
+        assigneeId:
+          type: string
+        assigneeName:
+          type: string
+        projectId:
+          type: string
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        packageId:
+          type: string
+          nullable: true
+        packageName:
+          type: string
+          nullable: true
+        siteId:
+          type: string
+          nullable: true
+        reportId:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        surveyTemplateId:
+          type: string
+          nullable: true
+        target:
+          allOf:
+          - $ref: '#/components/schemas/LocationTarget'
+          nullable: true
+      required:
+      - assetId
+      - assigneeId
+      - assigneeName
+      - dueDate
+      - id
+      - packageId
+      - packageName
+      - projectId
+      - projectName
+      - reportId
+      - returnComment
+      - siteId
+      - status
+      - surveyTemplateId
+      - target
+      - title
+    TaskSummaryPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TaskSummary'
         next:
           type: integer
           nullable: true
