@@ -12,4 +12,5 @@ urlpatterns = [
     path("survey-responses", submissions.SurveyResponseListView.as_view()),
     path("survey-responses/<slug:id>", submissions.SurveyResponseDetailView.as_view()),
     path("offline/tasks", offline.OfflineTaskListView.as_view()),
+    path("offline/assets", offline.OfflineAssetListView.as_view()),
 ]

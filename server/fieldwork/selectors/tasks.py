@@ -34,20 +34,16 @@ def select_task_summaries() -> QuerySet[Task]:
     )
 
 
-def select_task_details(user: User) -> QuerySet[Task]:
-    """Unscoped tasks, with the submissions that `user` may read."""
+def add_task_details(tasks: QuerySet[Task], user: User) -> QuerySet[Task]:
+    """Load what `TaskSerializer` reads, with only the submissions that `user` may read."""
     updates = scope_queryset(select_updates(), user)[:RECENT_SUBMISSION_COUNT]
     answered_responses = select_survey_responses().prefetch_related("template__survey_fields")
     responses = scope_queryset(answered_responses, user)[:RECENT_SUBMISSION_COUNT]
     components = Component.objects.filter(is_archived=False).order_by("name")
-    return (
-        select_task_summaries()
-        .select_related("created_by", "survey_template")
-        .prefetch_related(
-            Prefetch("fieldupdates", updates, to_attr="recent_updates"),
-            Prefetch("surveyresponses", responses, to_attr="recent_survey_responses"),
-            Prefetch("asset__components", components),
-        )
+    return tasks.select_related("created_by", "survey_template").prefetch_related(
+        Prefetch("fieldupdates", updates, to_attr="recent_updates"),
+        Prefetch("surveyresponses", responses, to_attr="recent_survey_responses"),
+        Prefetch("asset__components", components),
     )
 
 
@@ -78,5 +74,5 @@ def count_tasks(user: User) -> dict[str, int]:
 
 def select_offline_tasks(user: User) -> QuerySet[Task]:
     is_recently_closed = Q(closed_at__gte=timezone.now() - OFFLINE_CLOSED_TASK_AGE)
-    own_tasks = scope_queryset(select_task_details(user), user).filter(assignee=user)
+    own_tasks = filter_tasks(user, assignee_id=user.id)
     return own_tasks.filter(build_status_filter(ACTIVE_TASK_STATUSES) | is_recently_closed)

@@ -98,7 +98,7 @@ class TaskAssetSerializer(ApiSerializer):
 
 
 class TaskSerializer(TaskSummarySerializer):
-    """Reads rows from `select_task_details`, and `latest_templates` from the context."""
+    """Reads rows from `add_task_details`, and `latest_templates` from the context."""
 
     created_by = serializers.CharField(source="created_by_id")
     created_by_name = serializers.CharField(source="created_by.name")

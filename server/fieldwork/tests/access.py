@@ -39,4 +39,5 @@ ROUTE_ACCESS = {
     "POST /survey-responses": RouteAccess(WRITING_STAFF),
     "GET /survey-responses/{id}": build_detail_access(SurveyResponseFactory),
     "GET /offline/tasks": build_list_access(TaskFactory),
+    "GET /offline/assets": RouteAccess(ALL_STAFF),
 }

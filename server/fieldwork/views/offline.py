@@ -4,15 +4,23 @@ from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from accounts.api_view import ApiView
 from accounts.permissions import allow_staff
+from assets.serializers import AssetSerializer
 from core.pagination import PagePagination
-from fieldwork.selectors.tasks import select_offline_tasks
+from fieldwork.selectors.asset_register import select_register_assets
+from fieldwork.selectors.tasks import add_task_details, select_offline_tasks
 from fieldwork.serializers.tasks import TaskSerializer
 from fieldwork.views.tasks import TaskView
 
 
 class OfflineTaskPagination(PagePagination):
     page_size = 100
+
+
+class OfflineAssetPagination(PagePagination):
+    # A page must download within the app's 20 s timeout on a 2G connection.
+    page_size = 500
 
 
 class OfflineTaskListView(TaskView):
@@ -22,5 +30,17 @@ class OfflineTaskListView(TaskView):
     @extend_schema(responses=TaskSerializer(many=True))
     def get(self, request: Request) -> Response:
         """The detail of the caller's active tasks, and of those closed in the last 7 days."""
-        tasks = self.paginate_queryset(select_offline_tasks(self.user)) or []
-        return self.get_paginated_response(self.serialize_tasks(tasks))
+        tasks = add_task_details(select_offline_tasks(self.user), self.user)
+        return self.get_paginated_response(
+            self.serialize_tasks(self.paginate_queryset(tasks) or [])
+        )
+
+
+class OfflineAssetListView(ApiView):
+    access_rules = {"GET": allow_staff}
+    pagination_class = OfflineAssetPagination
+
+    @extend_schema(responses=AssetSerializer(many=True))
+    def get(self, request: Request) -> Response:
+        """Up to 5,000 of the agency's assets within 5 km of the caller's tasks, nearest first."""
+        return self.build_page_response(AssetSerializer, select_register_assets(self.user))

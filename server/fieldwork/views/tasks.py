@@ -10,7 +10,12 @@ from accounts.permissions import allow_staff, allow_supervisors
 from accounts.scoping import get_scoped_record
 from fieldwork.models import Task
 from fieldwork.selectors.survey_templates import find_latest_templates
-from fieldwork.selectors.tasks import count_tasks, filter_tasks, select_task_details
+from fieldwork.selectors.tasks import (
+    add_task_details,
+    count_tasks,
+    filter_tasks,
+    select_task_summaries,
+)
 from fieldwork.serializers.tasks import (
     TaskChangeSerializer,
     TaskCountsSerializer,
@@ -32,7 +37,8 @@ class TaskView(ApiView):
         return TaskSerializer(tasks, many=True, context=context).data
 
     def build_task_response(self, task_id: str, *, is_created: bool = False) -> Response:
-        task = get_scoped_record(select_task_details(self.user), self.user, task_id)
+        tasks = add_task_details(select_task_summaries(), self.user)
+        task = get_scoped_record(tasks, self.user, task_id)
         return Response(self.serialize_tasks([task])[0], status=201 if is_created else 200)
 
 
