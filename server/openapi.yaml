@@ -697,6 +697,36 @@ paths:
               schema:
                 $ref: '#/components/schemas/UnreadCount'
           description: ''
+  /offline/assets:
+    get:
+      operationId: offline_assets_list
+      description: Up to 5,000 of the agency's assets within 5 km of the caller's
+        tasks, nearest first.
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - offline
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AssetPage'
+          description: ''
   /offline/tasks:
     get:
       operationId: offline_tasks_list
@@ -2419,6 +2449,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/AssetMatch'
+        next:
+          type: integer
+          nullable: true
+    AssetPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Asset'
         next:
           type: integer
           nullable: true
@@ -5174,7 +5217,7 @@ components:
           nullable: true
     Task:
       type: object
-      description: Reads rows from `select_task_details`, and `latest_templates` from
+      description: Reads rows from `add_task_details`, and `latest_templates` from
         the context.
       properties:
         id:
