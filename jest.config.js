@@ -45,6 +45,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first render in a file loads, and on a cold cache transforms, React Native's lazy modules.
   testTimeout: 60_000,
+  // Each test file leaks its copy of React Native into the worker.
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     {
       ...sharedConfig,

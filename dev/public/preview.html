@@ -37,6 +37,10 @@
       * {
         scrollbar-width: none;
       }
+      [data-testid="scanner-view"] {
+        background: url("/camera.svg") center / cover;
+        background-blend-mode: screen;
+      }
       /* A phone draws no focus ring around a text input. */
       input,
       textarea {

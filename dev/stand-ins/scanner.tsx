@@ -21,7 +21,7 @@ export function createScannerStandIn(): ScannerStandIn {
       listeners.add(onScan);
       return () => void listeners.delete(onScan);
     }, [isActive, onScan]);
-    const backgroundColor = isTorchOn ? "#6b6a5e" : "#33382f";
+    const backgroundColor = isTorchOn ? "#444" : "#000";
     return <View testID="scanner-view" style={[{ backgroundColor }, style]} />;
   }
 

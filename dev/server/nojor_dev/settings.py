@@ -18,7 +18,7 @@ from config.settings import INSTALLED_APPS, MIDDLEWARE, REDIS_URL  # noqa: E402
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "nojor_dev"]
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 WHITENOISE_USE_FINDERS = True
-STATIC_ROOT = None  # type: ignore[assignment]
+STATIC_ROOT = None
 
 # The browser preview runs on another origin than the API.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]

@@ -183,6 +183,6 @@ def draw_yard(canvas: Canvas) -> None:
     ground.fill_polygon(ground.create_outline(165, 46, roughness=0), "#d2b583")
     canvas.scatter_ellipses((200, 246), (125, 28), ["#b99a68", "#e2cb9f"], 70, 2.2)
     for _ in range(9):
-        for x in (canvas.rng.uniform(0, 50), canvas.rng.uniform(350, WIDTH)):
-            y = canvas.rng.uniform(185, HEIGHT)
-            draw_grass(canvas.place(x, y, y / 220))
+        for grass_x in (canvas.rng.uniform(0, 50), canvas.rng.uniform(350, WIDTH)):
+            grass_y = canvas.rng.uniform(185, HEIGHT)
+            draw_grass(canvas.place(grass_x, grass_y, grass_y / 220))

@@ -58,7 +58,8 @@ def draw_blocked_drain(canvas: Canvas, progress_pct: int) -> None:
 
 def draw_drain_works(canvas: Canvas, progress_pct: int) -> None:
     draw_roadside(canvas)
-    draw_heap(canvas.place(270, 164, 1.5 - progress_pct / 100), SOIL)
+    if progress_pct < 100:
+        draw_heap(canvas.place(270, 164, 1.5 - progress_pct / 100), SOIL)
     draw_trench(canvas, SOIL, darken(SOIL, 0.12))
     draw_rubble(canvas.place(200, 208), 195, 9, lighten(SOIL, 0.2), 40)
     column_count = min(34, round(progress_pct * 0.5))
