@@ -74,7 +74,9 @@ describe("Acceptance check 3", () => {
     await app.restart({ name: "Outbox" });
 
     expect(await screen.findByText("Done")).toBeOnTheScreen();
-    expect([server.getRequests("POST /reports").length, server.reports.records.size]).toEqual([2, 1]);
+    expect([server.getRequests("POST /reports").length, server.reports.records.size]).toEqual([
+      2, 1,
+    ]);
   });
 });
 

@@ -5,7 +5,6 @@ import { Timeline, type TimelineStep } from "@/components/ui/Timeline";
 import { OPEN_REPORT_STATUSES, STATUS_TONES } from "@/constants/statuses";
 import type { Report } from "@/hooks/queries/reports";
 import { useFormatter } from "@/hooks/use-formatter";
-import { useLocalizedText } from "@/hooks/use-localized-text";
 import { useStrings } from "@/hooks/use-strings";
 
 const STATUS_CHAIN: Report["status"][] = [...OPEN_REPORT_STATUSES, "fixed"];
@@ -17,10 +16,9 @@ function listRemainingStatuses(status: Report["status"]) {
 
 export function ReportTimeline({ report }: { report: Report }) {
   const strings = useStrings();
-  const { formatDateTime } = useFormatter();
-  const localize = useLocalizedText();
+  const { formatDateTime, selectTranslation } = useFormatter();
   const getAgencyName = (agency: Report["agency"]) =>
-    agency ? localize(agency.name, agency.nameBn) : strings.report.noAgency;
+    agency ? selectTranslation(agency.name, agency.nameBn) : strings.report.noAgency;
 
   const completionPhoto = report.completionPhotoUrl && (
     <PhotoPager

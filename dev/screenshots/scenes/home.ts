@@ -20,7 +20,9 @@ defineScene("no-match", {}, async ({ page, faults }) => {
   await expect(page.getByText("Nothing matches")).toBeVisible();
 });
 
-defineScene("status-filter", {}, ({ page }) => page.getByRole("button", { name: "Status" }).click());
+defineScene("status-filter", {}, ({ page }) =>
+  page.getByRole("button", { name: "Status" }).click(),
+);
 
 defineScene("error", { faults: (faults) => faults.fail(FEED, 500) }, async ({ page }) => {
   await expect(page.getByRole("button", { name: "Retry" })).toBeVisible();

@@ -62,7 +62,10 @@ defineScene("detail-photo-viewer", {}, async (phone) => {
 });
 
 defineScene("detail-loading", { faults: (faults) => faults.hold(DETAIL) }, (phone) =>
-  phone.page.getByRole("button", { name: /school gate/ }).first().click(),
+  phone.page
+    .getByRole("button", { name: /school gate/ })
+    .first()
+    .click(),
 );
 
 defineScene("detail-not-found", {}, async (phone) => {
