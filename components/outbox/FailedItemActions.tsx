@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { IconButton } from "@/components/ui/IconButton";
 import { showErrorToast, showToast } from "@/components/ui/Toast";
+import { SPACING } from "@/constants/theme";
 import { useServices } from "@/context/AppProvider";
 import { useStrings } from "@/hooks/use-strings";
 import type { OutboxItem } from "@/services/outbox/item";
@@ -45,29 +47,32 @@ export function FailedItemActions({ item, onDiscarded }: FailedItemActionsProps)
 
   return (
     <>
-      <ButtonRow>
+      <View style={styles.row}>
         <Button
           isCompact
           icon="refresh"
           label={common.retry}
           isDisabled={edit.isPending}
+          style={styles.button}
           onPress={() => void outbox.retry(item.id)}
         />
-        <Button
-          isCompact
-          variant="secondary"
-          label={common.edit}
-          isLoading={edit.isPending}
-          onPress={() => edit.mutate()}
-        />
-        <Button
-          isCompact
-          variant="secondary"
-          label={common.discard}
-          isDisabled={edit.isPending}
-          onPress={() => setIsConfirming(true)}
-        />
-      </ButtonRow>
+        <View style={styles.secondaryActions}>
+          <Button
+            isCompact
+            variant="secondary"
+            label={common.edit}
+            isLoading={edit.isPending}
+            style={styles.button}
+            onPress={() => edit.mutate()}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            label={common.discard}
+            isDisabled={edit.isPending}
+            onPress={() => setIsConfirming(true)}
+          />
+        </View>
+      </View>
       <ConfirmSheet
         isDestructive
         isOpen={isConfirming}
@@ -84,3 +89,16 @@ export function FailedItemActions({ item, onDiscarded }: FailedItemActionsProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
+  // Grouped, so that Discard never wraps onto a line of its own.
+  secondaryActions: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    maxWidth: "100%",
+  },
+  button: { flexGrow: 1, flexShrink: 1, maxWidth: "100%" },
+});

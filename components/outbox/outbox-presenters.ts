@@ -5,6 +5,7 @@ import type { Strings } from "@/constants/i18n";
 import type { IconName } from "@/constants/icons";
 import type { OutboxItem } from "@/services/outbox/item";
 import type { OutboxKindName } from "@/services/outbox/kinds";
+import type { RootParamList } from "@/types/navigation";
 
 interface OutboxPresentation {
   title: string;
@@ -17,6 +18,13 @@ interface OutboxPresentation {
   editAction: NavigationAction;
 }
 
+function createNavigateAction<Name extends keyof RootParamList>(
+  name: Name,
+  params: RootParamList[Name],
+) {
+  return CommonActions.navigate(name, params);
+}
+
 const PRESENTERS: {
   [Kind in OutboxKindName]: (item: OutboxItem<Kind>, strings: Strings) => OutboxPresentation;
 } = {
@@ -24,8 +32,8 @@ const PRESENTERS: {
     title: outbox.formatReportTitle(categories[payload.category]),
     detail: payload.description,
     icon: CATEGORY_ICONS[payload.category],
-    openAction: CommonActions.navigate("ReportDetail", { reportId: id }),
-    editAction: CommonActions.navigate("NewReport", { editedItemId: id }),
+    openAction: createNavigateAction("ReportDetail", { reportId: id }),
+    editAction: createNavigateAction("NewReport", { editedItemId: id }),
   }),
 };
 

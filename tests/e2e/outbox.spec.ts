@@ -26,7 +26,7 @@ test("a report survives an offline restart and a lost response", async ({ openPh
   await phone.restart();
   await phone.openScreen("Outbox");
 
-  await expect(phone.page.getByText("Done")).toBeVisible();
+  await expect(phone.page.getByText("Done", { exact: true })).toBeVisible();
   const { data } = await (await createApi()).GET("/reports/{id}", { params: { path: { id } } });
   expect(data?.timeline).toHaveLength(1);
 });

@@ -108,6 +108,14 @@ describe("a failed item", () => {
     expect(await screen.findByText("Done")).toBeOnTheScreen();
   });
 
+  test("Edit opens its form with its content", async () => {
+    await renderFailedItem();
+
+    fireEvent.press(await screen.findByRole("button", { name: "Edit" }));
+
+    expect(await screen.findByDisplayValue("Deep pothole at the gate")).toBeOnTheScreen();
+  });
+
   test("Edit marks it done when it had arrived", async () => {
     const { server } = await renderFailedItem();
     server.reports.add({ id: "report-a" });

@@ -16,7 +16,7 @@ defineScene("empty", FIELD_STAFF, (phone) => phone.openScreen("Outbox"));
 defineScene("items", FIELD_STAFF, async (phone) => {
   await phone.openScreen("Outbox");
   await queueReport(phone, { category: "footpath", description: "Broken slabs by the market" });
-  await expect(phone.page.getByText("Done")).toBeVisible();
+  await expect(phone.page.getByText("Done", { exact: true })).toBeVisible();
   await queueRefusedReport(phone);
   await expect(phone.page.getByText("1 item could not be sent")).not.toBeInViewport();
   phone.faults.hold("POST /reports");
