@@ -1,0 +1,22 @@
+import type * as en from "@/constants/i18n/en/map";
+
+export const map: typeof en.map = {
+  layers: { reports: "রিপোর্ট", assets: "স্থাপনা", sites: "সাইট", projects: "প্রকল্প" },
+  site: "সাইট",
+  project: "প্রকল্প",
+  myLocation: "আমার অবস্থানে যান",
+  locationDeniedTitle: "নজরের জন্য লোকেশন বন্ধ আছে",
+  locationUnavailable: "আপনার অবস্থান পাওয়া যায়নি",
+  loading: "ম্যাপ লোড হচ্ছে…",
+  loadError: "এই এলাকার তথ্য আনা যায়নি",
+  offlineMessage: "শুধু এই ফোনে অপেক্ষায় থাকা রিপোর্ট দেখানো হচ্ছে।",
+  emptyTitle: "এখানে দেখানোর মতো কিছু নেই",
+  emptyMessage: "ম্যাপ সরান বা ছোট করে দেখুন।",
+  noLayers: "কী দেখবেন, ওপরে বেছে নিন",
+  open: "খুলুন ›",
+  previous: "আগেরটি",
+  next: "পরেরটি",
+  formatCluster: (count) => `এখানে ${count}টি`,
+  formatAtLocation: (position) => `এই জায়গায় ${position}`,
+  formatProgress: (percent) => `${percent} শেষ`,
+};

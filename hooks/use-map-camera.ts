@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useWindowDimensions } from "react-native";
+
+import { DEFAULT_MAP_CENTER } from "@/constants/map";
+import type { Coordinates, MapViewHandle } from "@/platform/map-view";
+import { calculateDistanceM } from "@/utils/distance";
+import { buildRegion, getRequestBounds, getZoom } from "@/utils/map-viewport";
+
+export const NEIGHBOURHOOD_ZOOM = 15;
+/** A map adjusts its first region slightly; a greater distance is the user's own pan. */
+const MIN_PAN_DISTANCE_M = 100;
+
+/** The viewport of a full-screen map, which opens on `center` or moves there once it is known. */
+export function useMapCamera(center: Coordinates | null) {
+  const size = useWindowDimensions();
+  const mapRef = useRef<MapViewHandle>(null);
+  const [region, setRegion] = useState(() =>
+    buildRegion(center ?? DEFAULT_MAP_CENTER, NEIGHBOURHOOD_ZOOM, size),
+  );
+
+  function moveTo(position: Coordinates, zoom: number) {
+    mapRef.current?.animateToRegion(buildRegion(position, zoom, size));
+  }
+
+  const leaveDefaultCenter = useEffectEvent((position: Coordinates) => {
+    const hasPanned = calculateDistanceM(region, DEFAULT_MAP_CENTER) > MIN_PAN_DISTANCE_M;
+    if (!hasPanned) moveTo(position, NEIGHBOURHOOD_ZOOM);
+  });
+  useEffect(() => {
+    if (center) leaveDefaultCenter(center);
+  }, [center]);
+
+  const bounds = getRequestBounds(region);
+  return { mapRef, region, setRegion, bounds, zoom: getZoom(region, size), moveTo };
+}
