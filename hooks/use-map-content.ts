@@ -36,7 +36,8 @@ export function useMapContent(bounds: Bounds, layers: MapLayer[]) {
 
   const clusterIndex = useMemo(() => {
     // An unsent report is about to be a submitted one.
-    const isUnsentShown = layers.includes("reports") && [null, "submitted"].includes(filters.status);
+    const isUnsentShown =
+      layers.includes("reports") && [null, "submitted"].includes(filters.status);
     // The server already has an unsent report if only its response was lost.
     const sentKeys = new Set(points.filter(isPin).map(getPinKey));
     const unsentPins = (isUnsentShown ? unsentReports : [])

@@ -1,5 +1,7 @@
 import type { RouteGroup } from "@/app/navigation/route-group";
 
+import { assetRoutes } from "./routes/assets";
+import { mapRoutes } from "./routes/map";
 import { outboxRoutes } from "./routes/outbox";
 import { reportRoutes } from "./routes/reports";
 import { settingsRoutes } from "./routes/settings";
@@ -8,6 +10,8 @@ import { settingsRoutes } from "./routes/settings";
 export const ROUTE_GROUPS: RouteGroup[] = [
   // One line for each feature area.
   reportRoutes,
+  mapRoutes,
+  assetRoutes,
   outboxRoutes,
   settingsRoutes,
 ];

@@ -22,7 +22,10 @@ export function AssetIssues({ asset }: { asset: Asset }) {
   const unsentReports = useUnsentItems("report")
     .filter(({ payload }) => payload.assetId === asset.id)
     .filter((item) => !sentReports.some(({ id }) => id === item.id))
-    .map((item) => ({ ...toReportPreview(item, photoFiles), componentId: item.payload.componentId }));
+    .map((item) => ({
+      ...toReportPreview(item, photoFiles),
+      componentId: item.payload.componentId,
+    }));
   const reports = [...unsentReports, ...sentReports];
   const isCountKnown = query.isSuccess && !query.hasNextPage && reports.length > 0;
 
@@ -58,7 +61,7 @@ export function AssetIssues({ asset }: { asset: Asset }) {
           variant="text"
           label={strings.asset.showMore}
           isLoading={query.isFetchingNextPage}
-          onPress={query.loadMore}
+          onPress={() => void query.fetchNextPage()}
         />
       )}
     </Section>

@@ -55,7 +55,9 @@ function BasicPreviewRow({ pin, origin }: PinPreviewRowProps) {
       )}
       stripeTone={tone}
       leading={<IconTile icon={icon} tone={tone} size={THUMBNAIL_SIZE} />}
-      footer={status ? <StatusChip status={status} /> : <Chip label={strings.map.site} tone={tone} />}
+      footer={
+        status ? <StatusChip status={status} /> : <Chip label={strings.map.site} tone={tone} />
+      }
       footerText={strings.map.open}
       onPress={() => openPin(pin)}
     />
@@ -75,7 +77,9 @@ function ReportPreviewRow({ pin, origin }: PinPreviewRowProps<ReportPin>) {
     <ReportRow
       report={report}
       origin={origin}
-      detail={followerCount ? strings.report.formatFollowerCount(formatNumber(followerCount)) : null}
+      detail={
+        followerCount ? strings.report.formatFollowerCount(formatNumber(followerCount)) : null
+      }
       footerText={strings.map.open}
       onPress={() => openPin(pin)}
     />

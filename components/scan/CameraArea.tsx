@@ -49,5 +49,7 @@ export function CameraArea({ onScan }: { onScan: (content: string) => void }) {
       />
     );
   }
-  return <Viewfinder isActive={isFocused} onScan={onScan} onError={() => setHasCameraError(true)} />;
+  return (
+    <Viewfinder isActive={isFocused} onScan={onScan} onError={() => setHasCameraError(true)} />
+  );
 }

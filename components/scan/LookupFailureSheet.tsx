@@ -23,7 +23,12 @@ export function LookupFailureSheet({ code, error, onRetry, onClose }: LookupFail
   if (hasErrorStatus(error, 404)) {
     return (
       <Sheet isOpen title={scan.notRegisteredTitle} onClose={onClose}>
-        <Notice tone="amber" icon="qrcode-remove" title={code} message={scan.notRegisteredMessage} />
+        <Notice
+          tone="amber"
+          icon="qrcode-remove"
+          title={code}
+          message={scan.notRegisteredMessage}
+        />
         <Button icon="qrcode-scan" label={scan.scanAgain} onPress={onClose} />
         <Button
           variant="secondary"

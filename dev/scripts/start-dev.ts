@@ -22,6 +22,7 @@ console.log(`
   Browser preview  http://localhost:${METRO_PORT}/phone.html
   API              ${apiUrl}
   Back office      http://localhost:${API_PORT}/admin/
+  Demo QR codes    http://localhost:${API_PORT}/dev/qr-codes
   Demo logins      dev/accounts.json
 `);
 

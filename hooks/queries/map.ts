@@ -74,7 +74,9 @@ export function useLoadClusterPins(layers: MapLayer[], filters: ReportFilters) {
       const radius = CLUSTER_RADIUS_DEGREES;
       const bbox = [lng - radius, lat - radius, lng + radius, lat + radius].join(",");
       const query = { bbox, layer: layers, isWeighted: false, ...toFilterQuery(filters) };
-      return listMapPoints(await getData(api.GET("/map/pins", { params: { query } }))).filter(isPin);
+      return listMapPoints(await getData(api.GET("/map/pins", { params: { query } }))).filter(
+        isPin,
+      );
     },
   });
 }

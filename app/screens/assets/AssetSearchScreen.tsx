@@ -54,7 +54,6 @@ export function AssetSearchScreen({ navigation }: ScreenProps<"AssetSearch">) {
             />
           )}
           skeleton={<RowsSkeleton leadingSize={44} />}
-          offlineMessage={query.isFromRegister ? assetSearch.savedAssetsOnly : undefined}
           empty={{
             icon: "magnify-close",
             tone: "grey",

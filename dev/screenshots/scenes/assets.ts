@@ -29,7 +29,11 @@ defineScene("detail-no-issues", {}, async (phone) => {
   await phone.openScreen("AssetDetail", { assetId: "demo-asset-bangla" });
   await expectText(phone, "No open issues");
 });
-defineScene("detail-loading", { faults: (faults) => faults.hold("GET /assets/{id}") }, openTubewell);
+defineScene(
+  "detail-loading",
+  { faults: (faults) => faults.hold("GET /assets/{id}") },
+  openTubewell,
+);
 defineScene("detail-offline", {}, async (phone) => {
   await openTubewell(phone);
   await expectText(phone, "Tubewell handle is broken");
@@ -38,7 +42,10 @@ defineScene("detail-offline", {}, async (phone) => {
 });
 
 defineScene("scan", {}, (phone) => phone.openScreen("Scan"));
-defineScene("scan-ask", { camera: "undetermined" }, (phone) => phone.openScreen("Scan"));
+defineScene("scan-ask", {}, async (phone) => {
+  await phone.control(({ scanner }) => scanner.permission.setState("undetermined"));
+  await phone.openScreen("Scan");
+});
 defineScene("scan-denied", { camera: "blocked" }, (phone) => phone.openScreen("Scan"));
 defineScene("scan-typing", {}, async (phone) => {
   await phone.openScreen("Scan");

@@ -16,6 +16,7 @@ from config.settings import *  # noqa: E402, F403
 from config.settings import INSTALLED_APPS, MIDDLEWARE, REDIS_URL  # noqa: E402
 
 INSTALLED_APPS = [*INSTALLED_APPS, "corsheaders", "nojor_dev"]
+ROOT_URLCONF = "nojor_dev.urls"
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 WHITENOISE_USE_FINDERS = True
 STATIC_ROOT = None

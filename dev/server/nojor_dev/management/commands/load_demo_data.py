@@ -13,6 +13,7 @@ AREAS = (
     # One line for each area.
     "accounts",
     "projects",
+    "assets",
     "reports",
 )
 
