@@ -1,0 +1,34 @@
+{% extends "admin/base.html" %}
+{% load static %}
+
+{% block title %}{{ title|default:"Access denied" }} · Nojor{% endblock %}
+
+{% block responsive %}
+  {{ block.super }}
+  <link rel="stylesheet" href="{% static 'backoffice/theme.css' %}">
+  <link rel="stylesheet" href="{% static 'backoffice/layout.css' %}">
+  <link rel="stylesheet" href="{% static 'backoffice/components.css' %}">
+  <link rel="icon" href="{% static 'backoffice/icon.svg' %}">
+{% endblock %}
+
+{% block branding %}
+  <a class="brand" href="{% url 'admin:index' %}">
+    <img src="{% static 'backoffice/icon.svg' %}" alt="">
+    <span><strong>Nojor</strong>{{ user.agency|default:"Back office" }}</span>
+  </a>
+{% endblock %}
+
+{% block welcome-msg %}
+  <strong>{{ user.name }}</strong>
+  {% if user.is_read_only %}<span class="chip grey">View only</span>{% endif %}
+{% endblock %}
+
+{% block userlinks %}
+  <a href="{% url 'admin:password_change' %}">Change password</a>
+  <form id="logout-form" method="post" action="{% url 'admin:logout' %}">
+    {% csrf_token %}<button type="submit">Log out</button>
+  </form>
+  {% include "admin/color_theme_toggle.html" %}
+{% endblock %}
+
+{% block nav-breadcrumbs %}{% endblock %}
