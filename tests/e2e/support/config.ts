@@ -5,22 +5,23 @@ import path from "node:path";
 import { ROOT_DIRECTORY } from "@/dev/scripts/django";
 import { TEST_API_URL, TEST_METRO_URL } from "@/dev/scripts/test-stack";
 
+// The headless shell comes first: it has no browser UI to start for each phone.
+const EXECUTABLE_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser"];
+
 function findChromium(): string {
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? "")
-      .split(path.delimiter)
-      .flatMap((directory: string) =>
-        ["chromium", "chromium-browser"].map((name) => path.join(directory, name)),
-      )
-      .find(existsSync);
+    EXECUTABLE_NAMES.flatMap((name) =>
+      directories.map((directory) => path.join(directory, name)),
+    ).find(existsSync);
   if (!executablePath) throw new Error("Chromium is not on PATH: install it or set CHROMIUM_PATH.");
   return executablePath;
 }
 
 export const launchOptions = {
   executablePath: findChromium(),
-  args: ["--disable-gpu", "--disable-quic"],
+  args: ["--disable-gpu", "--disable-quic", "--font-render-hinting=none"],
 };
 
 /** Starts the script, unless `npm run stack` already serves `url`. */
