@@ -1,0 +1,88 @@
+import type { ComponentProps } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Chip } from "@/components/ui/Chip";
+import { Row } from "@/components/ui/Row";
+import { StatusChip } from "@/components/ui/StatusChip";
+import { Thumbnail } from "@/components/ui/Thumbnail";
+import { REVIEW_FLAG_STYLES } from "@/constants/review-flags";
+import { SPACING } from "@/constants/theme";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useStrings } from "@/hooks/use-strings";
+import type { Schemas } from "@/types/api";
+import type { ReviewFlag, UpdateSummary } from "@/types/fieldwork";
+import { joinMetadata } from "@/utils/text";
+
+export const SUBMISSION_THUMBNAIL_SIZE = 56;
+
+type RowOverrides = Partial<ComponentProps<typeof Row>>;
+type ResponseSummary = Schemas["SurveyResponseSummary"];
+
+export function ReviewFlagChips({ flags }: { flags: ReviewFlag[] }) {
+  const { reviewFlags } = useStrings();
+  if (flags.length === 0) return null;
+  return (
+    <View style={styles.chips}>
+      {flags.map((flag) => (
+        <Chip key={flag} label={reviewFlags[flag].title} {...REVIEW_FLAG_STYLES[flag]} />
+      ))}
+    </View>
+  );
+}
+
+interface SubmissionRowProps extends RowOverrides {
+  title: string;
+  submission: UpdateSummary | ResponseSummary;
+}
+
+/** A thumbnail is too small to carry a stamp, so the stamp is the row's subtitle. */
+function SubmissionRow({ submission, children, ...rowProps }: SubmissionRowProps) {
+  const { submissions } = useStrings();
+  const { formatDateTime } = useFormatter();
+  const isOnSite = submission.distanceM !== null && !submission.flags.includes("off_site");
+  return (
+    <Row
+      subtitle={joinMetadata(
+        formatDateTime(submission.capturedAt),
+        submission.submitterName,
+        isOnSite && submissions.onSite,
+      )}
+      leading={
+        <Thumbnail
+          source={submission.thumbnailUrl}
+          fallbackIcon="clipboard-text-outline"
+          size={SUBMISSION_THUMBNAIL_SIZE}
+        />
+      }
+      trailing={<StatusChip status={submission.reviewStatus} />}
+      {...rowProps}
+    >
+      <ReviewFlagChips flags={submission.flags} />
+      {children}
+    </Row>
+  );
+}
+
+export function UpdateRow({ update, ...rowProps }: { update: UpdateSummary } & RowOverrides) {
+  const { statuses } = useStrings();
+  const { formatPercent } = useFormatter();
+  const { packageName, componentName, assetName, taskTitle, siteName, condition } = update;
+  const title = joinMetadata(
+    packageName ?? componentName ?? assetName ?? taskTitle ?? siteName,
+    condition && !packageName ? statuses[condition] : formatPercent(update.progressPct),
+  );
+  return <SubmissionRow submission={update} title={title} {...rowProps} />;
+}
+
+export function SurveyResponseRow({
+  response,
+  ...rowProps
+}: { response: ResponseSummary } & RowOverrides) {
+  const { selectTranslation } = useFormatter();
+  const title = selectTranslation(response.templateTitle, response.templateTitleBn);
+  return <SubmissionRow submission={response} title={title} {...rowProps} />;
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
+});

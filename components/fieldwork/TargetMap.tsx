@@ -1,0 +1,84 @@
+import { StyleSheet, View } from "react-native";
+
+import { MapPin } from "@/components/ui/MapPin";
+import { RADII } from "@/constants/theme";
+import { useAdapters } from "@/context/AppProvider";
+import { useStrings } from "@/hooks/use-strings";
+import { useTheme } from "@/hooks/use-theme";
+import type { Coordinates, MapMarker, MapRegion } from "@/platform/map-view";
+import { calculateDistanceM } from "@/utils/distance";
+
+const METERS_PER_DEGREE = 111_195;
+/** Leaves room for a pin, which is drawn above its position. */
+const REGION_PADDING_RATIO = 1.5;
+const CIRCLE_FILL_ALPHA_HEX = "29";
+
+interface TargetMapProps {
+  target: Coordinates & { radiusM: number };
+  /** Where a photo was taken. */
+  capture?: Coordinates;
+}
+
+function fitRegion({ target, capture = target }: TargetMapProps): MapRegion {
+  const radiusDegrees = target.radiusM / METERS_PER_DEGREE;
+  const [lat, latDelta] = fitAxis(target.lat, capture.lat, radiusDegrees);
+  const [lng, lngDelta] = fitAxis(target.lng, capture.lng, radiusDegrees);
+  return { lat, lng, latDelta, lngDelta };
+}
+
+function fitAxis(center: number, point: number, radius: number) {
+  const minimum = Math.min(center - radius, point);
+  const maximum = Math.max(center + radius, point);
+  return [(minimum + maximum) / 2, (maximum - minimum) * REGION_PADDING_RATIO] as const;
+}
+
+/** A still map of the work location with its radius, and optionally the capture point. */
+export function TargetMap({ target, capture }: TargetMapProps) {
+  const { MapView } = useAdapters();
+  const { submissions } = useStrings();
+  const { isDark, tones } = useTheme();
+  const region = fitRegion({ target, capture });
+  const isOffSite = capture !== undefined && calculateDistanceM(capture, target) > target.radiusM;
+  const captureTone = isOffSite ? "red" : "blue";
+
+  const markers: MapMarker[] = [
+    { id: "target", position: target, content: <MapPin icon="flag" tone="green" /> },
+  ];
+  if (capture) {
+    const content = <MapPin icon="camera" tone={captureTone} />;
+    markers.push({ id: "capture", position: capture, content, zIndex: 1 });
+  }
+
+  return (
+    <View style={styles.frame}>
+      <MapView
+        key={Object.values(region).join()}
+        isStatic
+        isDark={isDark}
+        accessibilityLabel={submissions.mapLabel}
+        initialRegion={region}
+        markers={markers}
+        circles={[
+          {
+            id: "radius",
+            center: target,
+            radiusM: target.radiusM,
+            strokeColor: tones.green.text,
+            fillColor: tones.green.text + CIRCLE_FILL_ALPHA_HEX,
+          },
+        ]}
+        lines={
+          capture && [
+            { id: "offset", points: [target, capture], color: tones[captureTone].text, isDashed: true },
+          ]
+        }
+        style={styles.map}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden", borderRadius: RADII.card },
+  map: { height: 170 },
+});
