@@ -1,13 +1,15 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { TaskFilters } from "@/types/fieldwork";
+
 /** Screens that are a tab for some role. Open one with `useOpenTab`. */
 export interface TabParams {
   Home: undefined;
   Map: undefined;
   Scan: undefined;
   MyReports: undefined;
-  Tasks: undefined;
+  Tasks: TaskFilters | undefined;
   Review: undefined;
   Programmes: undefined;
   Outbox: undefined;

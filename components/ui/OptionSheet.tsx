@@ -27,6 +27,8 @@ interface OptionListProps<Value> {
   onSelect: (value: Value) => void;
   /** For options that the server searches: reports the text and turns local filtering off. */
   onSearch?: (text: string) => void;
+  /** Replaces "Nothing matches", such as while the options load. */
+  emptyMessage?: string;
 }
 
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
@@ -40,7 +42,7 @@ function filterOptions<Value>(options: readonly Option<Value>[], searchText: str
   );
 }
 
-function OptionList<Value>({ options, value, onSelect, onSearch }: OptionListProps<Value>) {
+function OptionList<Value>({ options, value, onSelect, onSearch, emptyMessage }: OptionListProps<Value>) {
   const { common, states } = useStrings();
   const { colors } = useTheme();
   const [searchText, setSearchText] = useState("");
@@ -79,7 +81,7 @@ function OptionList<Value>({ options, value, onSelect, onSearch }: OptionListPro
           />
         ))}
       </RowGroup>
-      {matches.length === 0 && <Text color="textMuted">{states.noMatchTitle}</Text>}
+      {matches.length === 0 && <Text color="textMuted">{emptyMessage ?? states.noMatchTitle}</Text>}
       {matches.length > MAX_VISIBLE_OPTION_COUNT && (
         <Text color="textMuted">{states.searchForMore}</Text>
       )}
