@@ -69,7 +69,12 @@ export function TargetMap({ target, capture }: TargetMapProps) {
         ]}
         lines={
           capture && [
-            { id: "offset", points: [target, capture], color: tones[captureTone].text, isDashed: true },
+            {
+              id: "offset",
+              points: [target, capture],
+              color: tones[captureTone].text,
+              isDashed: true,
+            },
           ]
         }
         style={styles.map}

@@ -42,7 +42,13 @@ function filterOptions<Value>(options: readonly Option<Value>[], searchText: str
   );
 }
 
-function OptionList<Value>({ options, value, onSelect, onSearch, emptyMessage }: OptionListProps<Value>) {
+function OptionList<Value>({
+  options,
+  value,
+  onSelect,
+  onSearch,
+  emptyMessage,
+}: OptionListProps<Value>) {
   const { common, states } = useStrings();
   const { colors } = useTheme();
   const [searchText, setSearchText] = useState("");

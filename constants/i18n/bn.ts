@@ -1,10 +1,12 @@
 import { asset, assetSearch, assetTypes, scan } from "./bn/assets";
 import { common, commonErrors, states, units } from "./bn/common";
+import { fieldUpdate, fieldworkErrors, reviewFlags, submissions, survey } from "./bn/fieldwork";
 import { categories, statuses, tabs } from "./bn/labels";
 import { map } from "./bn/map";
 import { more, privacy } from "./bn/more";
 import { outbox, outboxErrors } from "./bn/outbox";
 import { feed, myReports, newReport, report } from "./bn/reports";
+import { taskDetail, taskForm, tasks } from "./bn/tasks";
 import type { Strings } from "./en";
 
 export const bn: Strings = {
@@ -14,6 +16,7 @@ export const bn: Strings = {
   categories,
   common,
   feed,
+  fieldUpdate,
   map,
   more,
   myReports,
@@ -22,12 +25,19 @@ export const bn: Strings = {
   privacy,
   report,
   scan,
+  reviewFlags,
   states,
   statuses,
+  submissions,
+  survey,
   tabs,
+  taskDetail,
+  taskForm,
+  tasks,
   units,
   errors: {
     ...commonErrors,
+    ...fieldworkErrors,
     ...outboxErrors,
   },
 };

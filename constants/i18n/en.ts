@@ -1,10 +1,12 @@
 import { asset, assetSearch, assetTypes, scan } from "./en/assets";
 import { common, commonErrors, states, units } from "./en/common";
+import { fieldUpdate, fieldworkErrors, reviewFlags, submissions, survey } from "./en/fieldwork";
 import { categories, statuses, tabs } from "./en/labels";
 import { map } from "./en/map";
 import { more, privacy } from "./en/more";
 import { outbox, outboxErrors } from "./en/outbox";
 import { feed, myReports, newReport, report } from "./en/reports";
+import { taskDetail, taskForm, tasks } from "./en/tasks";
 
 export const en = {
   asset,
@@ -13,6 +15,7 @@ export const en = {
   categories,
   common,
   feed,
+  fieldUpdate,
   map,
   more,
   myReports,
@@ -21,13 +24,20 @@ export const en = {
   privacy,
   report,
   scan,
+  reviewFlags,
   states,
   statuses,
+  submissions,
+  survey,
   tabs,
+  taskDetail,
+  taskForm,
+  tasks,
   units,
   /** Keyed by API error code. */
   errors: {
     ...commonErrors,
+    ...fieldworkErrors,
     ...outboxErrors,
   },
 };

@@ -3,7 +3,10 @@ import type { ReviewFlag } from "@/types/fieldwork";
 
 export const reviewFlags: Record<ReviewFlag, { title: string; message: string }> = {
   off_site: { title: "Off-site", message: "Taken outside the site." },
-  low_accuracy: { title: "Weak GPS", message: "The phone could not say how exact its position was." },
+  low_accuracy: {
+    title: "Weak GPS",
+    message: "The phone could not say how exact its position was.",
+  },
   mock_location: {
     title: "Simulated location",
     message: "The phone said that an app, not GPS, gave this position.",
