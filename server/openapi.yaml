@@ -1330,6 +1330,94 @@ paths:
               schema:
                 $ref: '#/components/schemas/TriageDetail'
           description: ''
+  /review/counts:
+    get:
+      operationId: review_counts_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      tags:
+      - review
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SubmissionCounts'
+          description: ''
+  /review/submissions:
+    get:
+      operationId: review_submissions_list
+      description: Field updates and survey responses in one list; pending ones come
+        oldest first.
+      parameters:
+      - name: cursor
+        in: query
+        required: false
+        schema:
+          type: string
+      - in: query
+        name: isFlagged
+        schema:
+          type: boolean
+          default: false
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: reviewStatus
+        schema:
+          enum:
+          - pending
+          - returned
+          - approved
+          type: string
+          x-spec-enum-id: 420cfa54ae2866c9
+          default: pending
+          minLength: 1
+        description: |-
+          * `pending` - pending
+          * `returned` - returned
+          * `approved` - approved
+      - in: query
+        name: type
+        schema:
+          enum:
+          - field_update
+          - survey_response
+          type: string
+          x-spec-enum-id: b5c3d0bcdbf7e272
+          minLength: 1
+        description: |-
+          * `field_update` - field_update
+          * `survey_response` - survey_response
+      tags:
+      - review
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QueuedSubmissionPage'
+          description: ''
   /staff:
     get:
       operationId: staff_list
@@ -1500,6 +1588,97 @@ paths:
         required: true
       tags:
       - survey-responses
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurveyResponse'
+          description: ''
+  /survey-responses/{id}/approve:
+    post:
+      operationId: survey_responses_approve_create
+      description: The base of views that answer with a submission's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - survey-responses
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurveyResponse'
+          description: ''
+  /survey-responses/{id}/reopen:
+    post:
+      operationId: survey_responses_reopen_create
+      description: The base of views that answer with a submission's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - survey-responses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReopenRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SurveyResponse'
+          description: ''
+  /survey-responses/{id}/return:
+    post:
+      operationId: survey_responses_return_create
+      description: The base of views that answer with a submission's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - survey-responses
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReturnRequest'
       security:
       - jwtAuth: []
       responses:
@@ -2132,6 +2311,98 @@ paths:
               schema:
                 $ref: '#/components/schemas/FieldUpdate'
           description: ''
+  /updates/{id}/approve:
+    post:
+      operationId: updates_approve_create
+      description: The base of views that answer with a submission's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - updates
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FieldUpdate'
+          description: ''
+  /updates/{id}/reopen:
+    post:
+      operationId: updates_reopen_create
+      description: Withdraw an approval. Progress is recalculated, and verified bills
+        return to draft.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - updates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReopenRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FieldUpdate'
+          description: ''
+  /updates/{id}/return:
+    post:
+      operationId: updates_return_create
+      description: The base of views that answer with a submission's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - updates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReturnRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FieldUpdate'
+          description: ''
 components:
   schemas:
     Agency:
@@ -2567,10 +2838,6 @@ components:
           nullable: true
           minLength: 1
           pattern: ^[A-Za-z0-9_-]{1,64}$
-        note:
-          type: string
-          description: Shown on the public timeline.
-          maxLength: 500
         expectedStatus:
           enum:
           - submitted
@@ -4098,6 +4365,151 @@ components:
         next:
           type: string
           nullable: true
+    QueuedSubmission:
+      type: object
+      description: A field update or a survey response. The fields of the other type
+        are null.
+      properties:
+        id:
+          type: string
+        taskId:
+          type: string
+          nullable: true
+        taskTitle:
+          type: string
+          nullable: true
+        projectId:
+          type: string
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        siteId:
+          type: string
+          nullable: true
+        siteName:
+          type: string
+          nullable: true
+        assetId:
+          type: string
+          nullable: true
+        assetName:
+          type: string
+          nullable: true
+        submitterId:
+          type: string
+        submitterName:
+          type: string
+        supersedesId:
+          type: string
+          nullable: true
+        capturedAt:
+          type: string
+          format: date-time
+        syncedAt:
+          type: string
+          format: date-time
+        flags:
+          type: array
+          items:
+            enum:
+            - off_site
+            - low_accuracy
+            - mock_location
+            - clock_skew
+            - duplicate_photo
+            - progress_decreased
+            - task_changed
+            type: string
+            description: |-
+              * `off_site` - off_site
+              * `low_accuracy` - low_accuracy
+              * `mock_location` - mock_location
+              * `clock_skew` - clock_skew
+              * `duplicate_photo` - duplicate_photo
+              * `progress_decreased` - progress_decreased
+              * `task_changed` - task_changed
+            x-spec-enum-id: c0be131eec4434c3
+        reviewStatus:
+          enum:
+          - pending
+          - returned
+          - approved
+          type: string
+          description: |-
+            * `pending` - pending
+            * `returned` - returned
+            * `approved` - approved
+          x-spec-enum-id: 420cfa54ae2866c9
+        reviewComment:
+          type: string
+        reviewedAt:
+          type: string
+          format: date-time
+          nullable: true
+        type:
+          enum:
+          - field_update
+          - survey_response
+          type: string
+          description: |-
+            * `field_update` - field_update
+            * `survey_response` - survey_response
+          x-spec-enum-id: b5c3d0bcdbf7e272
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          nullable: true
+        packageName:
+          type: string
+          nullable: true
+        progressPct:
+          type: integer
+          nullable: true
+        templateTitle:
+          type: string
+          nullable: true
+        templateTitleBn:
+          type: string
+          nullable: true
+      required:
+      - assetId
+      - assetName
+      - capturedAt
+      - flags
+      - id
+      - packageName
+      - progressPct
+      - projectId
+      - projectName
+      - reviewComment
+      - reviewStatus
+      - reviewedAt
+      - siteId
+      - siteName
+      - submitterId
+      - submitterName
+      - supersedesId
+      - syncedAt
+      - taskId
+      - taskTitle
+      - templateTitle
+      - templateTitleBn
+      - thumbnailUrl
+      - type
+    QueuedSubmissionPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/QueuedSubmission'
+        next:
+          type: string
+          nullable: true
     RefreshRequest:
       type: object
       description: |-
@@ -4111,6 +4523,17 @@ components:
           maxLength: 1000
       required:
       - refresh
+    ReopenRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        reason:
+          type: string
+          description: Required. Kept in the history.
+          maxLength: 500
     Report:
       type: object
       description: |-
@@ -4566,6 +4989,17 @@ components:
         next:
           type: integer
           nullable: true
+    ReturnRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        comment:
+          type: string
+          description: Required. Tells the submitter what to correct.
+          maxLength: 500
     SingleStatusChangeRequest:
       type: object
       description: |-
@@ -4715,6 +5149,28 @@ components:
         next:
           type: integer
           nullable: true
+    SubmissionCounts:
+      type: object
+      description: Pending submissions that the caller may decide. A count stops at
+        its maximum.
+      properties:
+        pending:
+          type: integer
+          maximum: 1000
+        fieldUpdate:
+          type: integer
+          maximum: 1000
+        surveyResponse:
+          type: integer
+          maximum: 1000
+        flagged:
+          type: integer
+          maximum: 1000
+      required:
+      - fieldUpdate
+      - flagged
+      - pending
+      - surveyResponse
     SurveyField:
       type: object
       description: |-

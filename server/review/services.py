@@ -10,7 +10,7 @@ from accounts.models import User
 from accounts.scoping import get_scoped_record
 from billing.reopening import apply_update_reopening
 from core.errors import AccessDeniedError, ConflictError
-from core.required_text import require_text
+from core.notes import require_text
 from fieldwork.models import FieldUpdate, ReviewStatus, SurveyResponse
 from fieldwork.services.task_status import lock_task, refresh_task_status
 from history.services import get_entity_type, save_with_history

@@ -3,7 +3,7 @@
 from django.db import transaction
 
 from accounts.models import User
-from core.required_text import require_text
+from core.notes import require_text
 from history.services import save_with_history
 from photos.models import Photo, PhotoVisibility
 from reports.events import publish_report_change

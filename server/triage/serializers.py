@@ -1,20 +1,13 @@
 from rest_framework import serializers
 
+from core.notes import build_note_field
 from core.queues import MAX_COUNT
 from core.serializers import ApiSerializer, IdField, NormalizedTextField
 from photos.serializers import PhotoUrlField
 from reports.models import FlagReason, ReportStatus
 from reports.serializers import ReportFilterSerializer, ReportSummarySerializer
 
-MAX_NOTE_LENGTH = 500
 MAX_BULK_REPORTS = 100
-
-
-def build_note_field(help_text: str) -> NormalizedTextField:
-    """A blank value passes, so that a missing reason gets its own error code from the service."""
-    return NormalizedTextField(
-        required=False, allow_blank=True, max_length=MAX_NOTE_LENGTH, help_text=help_text
-    )
 
 
 class StatusChangeSerializer(ApiSerializer):
@@ -46,7 +39,6 @@ class AssignmentSerializer(ApiSerializer):
     site_id = IdField(required=False, allow_null=True)
     asset_id = IdField(required=False, allow_null=True)
     survey_template_id = IdField(required=False, allow_null=True)
-    note = build_note_field("Shown on the public timeline.")
     expected_status = serializers.ChoiceField(
         ReportStatus.values,
         required=False,

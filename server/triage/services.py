@@ -8,7 +8,7 @@ from django.utils import timezone
 
 from accounts.models import Agency, User
 from core.errors import AccessDeniedError, InvalidInputError
-from core.required_text import require_text
+from core.notes import require_text
 from fieldwork.models import TaskStatus
 from fieldwork.services.task_status import cancel_report_tasks
 from fieldwork.services.tasks import TaskRequest, create_task
@@ -88,27 +88,19 @@ def start_assigned_report(report_id: str, change: StatusChange, *, assignee: Use
 
 
 @transaction.atomic
-def assign_report(
-    request: TaskRequest, *, actor: User, note: str = "", expected_status: str | None = None
-) -> bool:
-    """Create a task for `request.report_id`, and return False for a repeated request.
+def assign_report(request: TaskRequest, *, actor: User, expected_status: str | None = None) -> None:
+    """Claim `request.report_id` and create its task, which moves the report to `assigned`.
 
     A report that is already assigned gains another task and keeps its status. `expected_status`
     prevents that when two supervisors assign one report at the same time.
     """
     report = claim_report(str(request.report_id), agency_id=str(actor.agency_id), actor=actor)
     _, is_created = create_task(actor=actor, request=request)
-    if not is_created:
-        return False
-    if expected_status not in (None, report.status):
+    # `report` holds the status from before the task. A repeated request is not a conflict.
+    if is_created and expected_status not in (None, report.status):
         raise build_report_conflict(
             "report_changed", f"expectedStatus is {expected_status}, got {report.status}", report
         )
-    if report.status == ReportStatus.SUBMITTED:
-        apply_status_change(report, status=ReportStatus.ACKNOWLEDGED, actor=actor)
-    if report.status == ReportStatus.ACKNOWLEDGED:
-        apply_status_change(report, status=ReportStatus.ASSIGNED, actor=actor, note=note)
-    return True
 
 
 def resolve_transfer_target(target_agency_id: str, *, agency_id: str) -> Agency:

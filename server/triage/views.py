@@ -52,13 +52,9 @@ class AssignView(TriageActionView):
     def post(self, request: Request, id: str) -> Response:
         """Create a task for a report, and move the report to assigned."""
         body = self.parse_body(serializers.AssignmentSerializer)
-        note = body.pop("note", "")
         expected_status = body.pop("expected_status", None)
         services.assign_report(
-            TaskRequest(**body, report_id=id),
-            actor=self.user,
-            note=note,
-            expected_status=expected_status,
+            TaskRequest(**body, report_id=id), actor=self.user, expected_status=expected_status
         )
         return self.build_report_response(id)
 
