@@ -39,7 +39,9 @@ class PaymentRecord(AgencyOwnedModel, ClientCreatedModel):
         "contract_id",
         "amount",
         "progress_pct",
+        "update_ids",
         "status",
+        "verified_limit",
         "paid_date",
         "payment_reference",
         "is_flagged",
@@ -58,6 +60,14 @@ class PaymentRecord(AgencyOwnedModel, ClientCreatedModel):
 
     def __str__(self) -> str:
         return self.bill_no
+
+    @property
+    def update_ids(self) -> list[str]:
+        return sorted(self.updates.values_list("id", flat=True))
+
+    @property
+    def verified_limit(self) -> str | None:
+        return str(self.verified_figures["limit"]) if self.verified_figures else None
 
     @classmethod
     def get_contractor_filter(cls, user: User) -> Q:

@@ -4,6 +4,7 @@ from accounts.models import User
 from billing.models import PaymentStatus
 from fieldwork.models import FieldUpdate
 from history.services import save_with_history
+from notifications.services import publish_change
 from projects.models import Contract
 
 
@@ -29,3 +30,4 @@ def apply_update_reopening(*, update: FieldUpdate, actor: User, reason: str) -> 
             bill.verified_at = bill.verified_by = bill.verified_figures = None
             bill.override_reason = ""
             save_with_history(bill, actor=actor, action="returned_to_draft", reason=reason)
+        publish_change(bill)

@@ -4,6 +4,7 @@ from django.db import transaction
 
 from accounts.models import User
 from history.services import save_with_history
+from notifications.services import publish_change
 from projects.models import Package, Project
 
 
@@ -21,3 +22,4 @@ def recalculate_project_progress(*, project_id: str, actor: User | None) -> None
     if progress_pct != project.progress_pct:
         project.progress_pct = progress_pct
         save_with_history(project, actor=actor, action="progress_changed")
+    publish_change(project)
