@@ -1,6 +1,7 @@
 import unicodedata
 
 BANGLA_TO_ASCII_DIGITS = str.maketrans("০১২৩৪৫৬৭৮৯", "0123456789")
+ASCII_TO_BANGLA_DIGITS = str.maketrans("0123456789", "০১২৩৪৫৬৭৮৯")
 
 
 def normalize_text(text: str) -> str:
@@ -10,6 +11,10 @@ def normalize_text(text: str) -> str:
 
 def convert_digits_to_ascii(text: str) -> str:
     return text.translate(BANGLA_TO_ASCII_DIGITS)
+
+
+def convert_digits_to_bangla(text: str) -> str:
+    return text.translate(ASCII_TO_BANGLA_DIGITS)
 
 
 def convert_to_camel_case(snake_case_name: str) -> str:

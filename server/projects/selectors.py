@@ -1,8 +1,16 @@
-from django.db.models import Prefetch, QuerySet
+from django.db.models import Prefetch, Q, QuerySet
 
 from accounts.models import User
 from accounts.scoping import get_scoped_record, scope_queryset
+from core.text import convert_digits_to_ascii, convert_digits_to_bangla
 from projects.models import Package, Programme, Project, Site, Tender
+
+
+def build_search_filter(search_text: str, *columns: str) -> Q:
+    """Matches part of any of `columns`, in either case and either digit script."""
+    spellings = {convert_digits_to_ascii(search_text), convert_digits_to_bangla(search_text)}
+    lookups = [(f"{column}__icontains", text) for column in columns for text in spellings]
+    return Q(*lookups, _connector=Q.OR)
 
 
 def select_programmes(user: User) -> QuerySet[Programme]:
@@ -10,12 +18,12 @@ def select_programmes(user: User) -> QuerySet[Programme]:
 
 
 def select_projects(user: User, *, programme_id: str = "", q: str = "") -> QuerySet[Project]:
-    """Projects by programme and then by name; `q` matches part of the name."""
+    """Projects by programme and then by name; `q` matches the name or the external reference."""
     projects = scope_queryset(Project.objects.filter(is_archived=False), user)
     if programme_id:
         projects = projects.filter(programme_id=programme_id)
     if q:
-        projects = projects.filter(name__icontains=q)
+        projects = projects.filter(build_search_filter(q, "name", "external_ref"))
     return projects.select_related("programme").order_by(
         "programme__name", "programme_id", "name", "id"
     )

@@ -88,6 +88,12 @@ class PublicReport(BaseModel, ClientCreatedModel, LocatedModel):
             GistIndex(fields=["point", "created_epoch"], name="report_nearby"),
             models.Index(fields=["category", "status"], name="report_by_category"),
             models.Index(fields=["agency", "status", "created_at"], name="report_by_agency"),
+            models.Index(
+                fields=["agency", "closed_at"],
+                include=["created_at"],
+                condition=Q(status=ReportStatus.FIXED),
+                name="report_fixed",
+            ),
             # `agency IS NULL` cannot read `report_by_agency` in `created_at` order.
             models.Index(
                 fields=["status", "created_at"], condition=Q(agency=None), name="report_unrouted"

@@ -1,0 +1,91 @@
+"""Each test holds one transaction open until the other waits for a lock, so the race is certain."""
+
+import time
+from threading import Event
+
+import pytest
+from django.db import connection, transaction
+
+from billing.services import verify_bill
+from billing.tests.factories import BillFactory, create_approved_update
+from core.errors import ConflictError
+from fieldwork.models import FieldUpdate
+from review.services import reopen_submission
+from tests.concurrency import run_concurrently
+
+pytestmark = pytest.mark.django_db(transaction=True)
+
+TIMEOUT_SECONDS = 10
+
+
+def is_blocking_another_transaction():
+    with connection.cursor() as cursor:
+        cursor.execute(
+            "SELECT 1 FROM pg_locks"
+            " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+        )
+        return cursor.fetchone() is not None
+
+
+def run_overlapping(first_write, second_write):
+    """Start `second_write` before `first_write` commits. Return its refusal's code, or None."""
+    first_written, second_finished = Event(), Event()
+
+    def run_first():
+        with transaction.atomic():
+            first_write()
+            first_written.set()
+            deadline = time.monotonic() + TIMEOUT_SECONDS
+            while not second_finished.wait(0.01) and not is_blocking_another_transaction():
+                assert time.monotonic() < deadline
+
+    def run_second():
+        assert first_written.wait(TIMEOUT_SECONDS)
+        try:
+            second_write()
+        except ConflictError as error:
+            return error.code
+        finally:
+            second_finished.set()
+
+    return run_concurrently(run_first, run_second)[1]
+
+
+@pytest.fixture
+def update(contract):
+    """Earns 400,000 taka."""
+    return create_approved_update(contract, 40)
+
+
+def test_two_bills_that_fit_only_separately_are_not_both_verified(manager, contract, update):
+    first, second = BillFactory.create_batch(2, contract=contract, updates=[update], amount=300_000)
+
+    refusal_code = run_overlapping(
+        lambda: verify_bill(actor=manager, bill_id=first.id),
+        lambda: verify_bill(actor=manager, bill_id=second.id),
+    )
+
+    assert refusal_code == "amount_exceeds_limit"
+
+
+def test_verification_during_a_reopening_is_refused(manager, contract, update):
+    bill = BillFactory(contract=contract, updates=[update])
+
+    refusal_code = run_overlapping(
+        lambda: reopen_submission(FieldUpdate, update.id, reviewer=manager, reason="Wrong site"),
+        lambda: verify_bill(actor=manager, bill_id=bill.id),
+    )
+
+    assert refusal_code == "update_not_approved"
+
+
+def test_reopening_during_a_verification_returns_the_bill_to_draft(manager, contract, update):
+    bill = BillFactory(contract=contract, updates=[update])
+
+    run_overlapping(
+        lambda: verify_bill(actor=manager, bill_id=bill.id),
+        lambda: reopen_submission(FieldUpdate, update.id, reviewer=manager, reason="Wrong site"),
+    )
+
+    bill.refresh_from_db()
+    assert bill.status == "draft"
