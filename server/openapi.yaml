@@ -241,6 +241,75 @@ paths:
               schema:
                 $ref: '#/components/schemas/Tokens'
           description: ''
+  /contracts:
+    get:
+      operationId: contracts_list
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: q
+        schema:
+          type: string
+          maxLength: 200
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ContractPage'
+          description: ''
+  /contracts/{id}:
+    get:
+      operationId: contracts_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Contract'
+          description: ''
   /health:
     get:
       operationId: health_retrieve
@@ -261,6 +330,96 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Health'
+          description: ''
+  /history:
+    get:
+      operationId: history_list
+      description: The agency's history, newest first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: entityId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: entityType
+        schema:
+          enum:
+          - agency
+          - asset
+          - component
+          - contract
+          - field_update
+          - package
+          - payment_record
+          - programme
+          - project
+          - public_report
+          - site
+          - survey_response
+          - survey_template
+          - task
+          - tender
+          - user
+          type: string
+          x-spec-enum-id: af33d22a046ed16c
+          minLength: 1
+        description: |-
+          * `agency` - agency
+          * `asset` - asset
+          * `component` - component
+          * `contract` - contract
+          * `field_update` - field_update
+          * `package` - package
+          * `payment_record` - payment_record
+          * `programme` - programme
+          * `project` - project
+          * `public_report` - public_report
+          * `site` - site
+          * `survey_response` - survey_response
+          * `survey_template` - survey_template
+          * `task` - task
+          * `tender` - tender
+          * `user` - user
+      - in: query
+        name: fromDate
+        schema:
+          type: string
+          format: date
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: toDate
+        schema:
+          type: string
+          format: date
+      tags:
+      - history
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/HistoryEntryCursorPage'
           description: ''
   /map/pins:
     get:
@@ -757,6 +916,300 @@ paths:
               schema:
                 $ref: '#/components/schemas/TaskPage'
           description: ''
+  /overview:
+    get:
+      operationId: overview_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      tags:
+      - overview
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Overview'
+          description: ''
+  /payments:
+    get:
+      operationId: payments_list
+      description: Bills, newest first.
+      parameters:
+      - in: query
+        name: contractId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
+        name: status
+        schema:
+          enum:
+          - draft
+          - verified
+          - paid
+          type: string
+          x-spec-enum-id: 890f135e7c87cef9
+          minLength: 1
+        description: |-
+          * `draft` - draft
+          * `verified` - verified
+          * `paid` - paid
+      tags:
+      - payments
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaymentSummaryCursorPage'
+          description: ''
+    post:
+      operationId: payments_create
+      description: Create a draft. A repeat of the same request answers 200 and creates
+        nothing.
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PaymentDraftRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+  /payments/{id}:
+    get:
+      operationId: payments_retrieve
+      description: The base of views that answer with a bill's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - payments
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+    patch:
+      operationId: payments_partial_update
+      description: The base of views that answer with a bill's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPaymentChangeRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+    delete:
+      operationId: payments_destroy
+      description: The base of views that answer with a bill's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - payments
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '204':
+          description: No response body
+  /payments/{id}/evidence-link:
+    get:
+      operationId: payments_evidence_link_retrieve
+      description: A link to the bill's printable evidence page, valid for five minutes.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: language
+        schema:
+          enum:
+          - en
+          - bn
+          type: string
+          x-spec-enum-id: 69a4ce086269a58d
+          default: en
+          minLength: 1
+        description: |-
+          * `en` - en
+          * `bn` - bn
+      tags:
+      - payments
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EvidenceLink'
+          description: ''
+  /payments/{id}/pay:
+    post:
+      operationId: payments_pay_create
+      description: Record that the bill was paid elsewhere. No money moves.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PayoutRequest'
+        required: true
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
+  /payments/{id}/verify:
+    post:
+      operationId: payments_verify_create
+      description: The base of views that answer with a bill's detail.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - payments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerificationRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Payment'
+          description: ''
   /programmes:
     get:
       operationId: programmes_list
@@ -855,6 +1308,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Project'
+          description: ''
+  /projects/{id}/totals:
+    get:
+      operationId: projects_totals_retrieve
+      description: 'The base of the API''s views: access rules, the caller, input
+        parsing and responses.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - projects
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProjectTotals'
           description: ''
   /reports:
     get:
@@ -2863,6 +3344,88 @@ components:
       - assigneeId
       - dueDate
       - title
+    BillFigures:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        contractValue:
+          type: string
+          format: decimal
+        highestProgressPct:
+          type: integer
+        earlierAmount:
+          type: string
+          format: decimal
+        limit:
+          type: string
+          format: decimal
+        meanProgressPct:
+          type: number
+          format: double
+        meanLimit:
+          type: string
+          format: decimal
+      required:
+      - contractValue
+      - earlierAmount
+      - highestProgressPct
+      - limit
+      - meanLimit
+      - meanProgressPct
+    BillRefusal:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        code:
+          enum:
+          - bill_has_no_updates
+          - update_outside_contract
+          - update_not_approved
+          - claim_exceeds_progress
+          - amount_exceeds_limit
+          - amount_exceeds_mean_limit
+          type: string
+          description: |-
+            * `bill_has_no_updates` - bill_has_no_updates
+            * `update_outside_contract` - update_outside_contract
+            * `update_not_approved` - update_not_approved
+            * `claim_exceeds_progress` - claim_exceeds_progress
+            * `amount_exceeds_limit` - amount_exceeds_limit
+            * `amount_exceeds_mean_limit` - amount_exceeds_mean_limit
+          x-spec-enum-id: 3ef30014d6e2298d
+        updateIds:
+          type: array
+          items:
+            type: string
+      required:
+      - code
+      - updateIds
+    BilledAmounts:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        contractValue:
+          type: string
+          format: decimal
+        verifiedAmount:
+          type: string
+          format: decimal
+        paidAmount:
+          type: string
+          format: decimal
+      required:
+      - contractValue
+      - paidAmount
+      - verifiedAmount
     BulkStatusChangeRequest:
       type: object
       description: |-
@@ -3013,6 +3576,67 @@ components:
       - condition
       - id
       - name
+    Contract:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        projectId:
+          type: string
+        projectName:
+          type: string
+        number:
+          type: string
+        contractor:
+          type: string
+        value:
+          type: string
+          format: decimal
+        signedDate:
+          type: string
+          format: date
+        isArchived:
+          type: boolean
+        verifiedAmount:
+          type: string
+          format: decimal
+          description: Bills that are verified and not yet paid.
+        paidAmount:
+          type: string
+          format: decimal
+        packages:
+          type: array
+          items:
+            $ref: '#/components/schemas/Package'
+      required:
+      - contractor
+      - id
+      - isArchived
+      - number
+      - packages
+      - paidAmount
+      - projectId
+      - projectName
+      - signedDate
+      - value
+      - verifiedAmount
+    ContractPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Contract'
+        next:
+          type: integer
+          nullable: true
     DeviceRecords:
       type: object
       description: |-
@@ -3052,6 +3676,17 @@ components:
       - code
       - detail
       - fields
+    EvidenceLink:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        url:
+          type: string
+      required:
+      - url
     FieldUpdate:
       type: object
       description: Reads rows from `select_updates`.
@@ -3620,6 +4255,280 @@ components:
           type: string
           description: Required. Kept in the history, and not public.
           maxLength: 500
+    HistoryEntry:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: integer
+        entityType:
+          enum:
+          - agency
+          - asset
+          - component
+          - contract
+          - field_update
+          - package
+          - payment_record
+          - programme
+          - project
+          - public_report
+          - site
+          - survey_response
+          - survey_template
+          - task
+          - tender
+          - user
+          type: string
+          description: |-
+            * `agency` - agency
+            * `asset` - asset
+            * `component` - component
+            * `contract` - contract
+            * `field_update` - field_update
+            * `package` - package
+            * `payment_record` - payment_record
+            * `programme` - programme
+            * `project` - project
+            * `public_report` - public_report
+            * `site` - site
+            * `survey_response` - survey_response
+            * `survey_template` - survey_template
+            * `task` - task
+            * `tender` - tender
+            * `user` - user
+          x-spec-enum-id: af33d22a046ed16c
+        entityId:
+          type: string
+        projectId:
+          type: string
+          nullable: true
+        actorId:
+          type: string
+          nullable: true
+        action:
+          enum:
+          - access_changed
+          - approved
+          - boundary_changed
+          - cancelled
+          - claimed
+          - created
+          - deactivated
+          - deleted
+          - flagged
+          - flags_dismissed
+          - followed
+          - hidden
+          - paid
+          - password_changed
+          - progress_changed
+          - published
+          - reassigned
+          - reopened
+          - returned
+          - returned_to_draft
+          - status_changed
+          - transferred
+          - unfollowed
+          - updated
+          - verified
+          type: string
+          description: |-
+            * `access_changed` - access_changed
+            * `approved` - approved
+            * `boundary_changed` - boundary_changed
+            * `cancelled` - cancelled
+            * `claimed` - claimed
+            * `created` - created
+            * `deactivated` - deactivated
+            * `deleted` - deleted
+            * `flagged` - flagged
+            * `flags_dismissed` - flags_dismissed
+            * `followed` - followed
+            * `hidden` - hidden
+            * `paid` - paid
+            * `password_changed` - password_changed
+            * `progress_changed` - progress_changed
+            * `published` - published
+            * `reassigned` - reassigned
+            * `reopened` - reopened
+            * `returned` - returned
+            * `returned_to_draft` - returned_to_draft
+            * `status_changed` - status_changed
+            * `transferred` - transferred
+            * `unfollowed` - unfollowed
+            * `updated` - updated
+            * `verified` - verified
+          x-spec-enum-id: c3fd5038e5fa8e05
+        before:
+          type: object
+          additionalProperties: {}
+          nullable: true
+        after:
+          type: object
+          additionalProperties: {}
+          nullable: true
+        reason:
+          type: string
+        at:
+          type: string
+          format: date-time
+        changedFields:
+          type: array
+          items:
+            enum:
+            - status
+            - reviewStatus
+            - name
+            - nameBn
+            - title
+            - titleBn
+            - username
+            - role
+            - number
+            - reference
+            - billNo
+            - qrCode
+            - category
+            - categories
+            - type
+            - condition
+            - contractor
+            - value
+            - amount
+            - verifiedLimit
+            - progressPct
+            - agencyId
+            - assetId
+            - assigneeId
+            - componentId
+            - contractId
+            - contractorUserIds
+            - duplicateOfId
+            - packageId
+            - previousReportId
+            - programmeId
+            - reportId
+            - siteId
+            - taskId
+            - templateId
+            - updateIds
+            - flags
+            - flagCount
+            - followerCount
+            - startDate
+            - signedDate
+            - openDate
+            - closeDate
+            - dueDate
+            - paidDate
+            - paymentReference
+            - lat
+            - lng
+            - radiusM
+            - externalRef
+            - version
+            - isActive
+            - isArchived
+            - isContractor
+            - isFlagged
+            - isHidden
+            - isReadOnly
+            type: string
+            description: |-
+              * `status` - status
+              * `reviewStatus` - reviewStatus
+              * `name` - name
+              * `nameBn` - nameBn
+              * `title` - title
+              * `titleBn` - titleBn
+              * `username` - username
+              * `role` - role
+              * `number` - number
+              * `reference` - reference
+              * `billNo` - billNo
+              * `qrCode` - qrCode
+              * `category` - category
+              * `categories` - categories
+              * `type` - type
+              * `condition` - condition
+              * `contractor` - contractor
+              * `value` - value
+              * `amount` - amount
+              * `verifiedLimit` - verifiedLimit
+              * `progressPct` - progressPct
+              * `agencyId` - agencyId
+              * `assetId` - assetId
+              * `assigneeId` - assigneeId
+              * `componentId` - componentId
+              * `contractId` - contractId
+              * `contractorUserIds` - contractorUserIds
+              * `duplicateOfId` - duplicateOfId
+              * `packageId` - packageId
+              * `previousReportId` - previousReportId
+              * `programmeId` - programmeId
+              * `reportId` - reportId
+              * `siteId` - siteId
+              * `taskId` - taskId
+              * `templateId` - templateId
+              * `updateIds` - updateIds
+              * `flags` - flags
+              * `flagCount` - flagCount
+              * `followerCount` - followerCount
+              * `startDate` - startDate
+              * `signedDate` - signedDate
+              * `openDate` - openDate
+              * `closeDate` - closeDate
+              * `dueDate` - dueDate
+              * `paidDate` - paidDate
+              * `paymentReference` - paymentReference
+              * `lat` - lat
+              * `lng` - lng
+              * `radiusM` - radiusM
+              * `externalRef` - externalRef
+              * `version` - version
+              * `isActive` - isActive
+              * `isArchived` - isArchived
+              * `isContractor` - isContractor
+              * `isFlagged` - isFlagged
+              * `isHidden` - isHidden
+              * `isReadOnly` - isReadOnly
+            x-spec-enum-id: 551545d9ea1405d9
+        names:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecordName'
+          description: The actor, the entity, and the records in the changed fields.
+      required:
+      - action
+      - actorId
+      - after
+      - at
+      - before
+      - changedFields
+      - entityId
+      - entityType
+      - id
+      - names
+      - projectId
+      - reason
+    HistoryEntryCursorPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/HistoryEntry'
+        next:
+          type: string
+          nullable: true
     LocationFix:
       type: object
       description: |-
@@ -3902,6 +4811,42 @@ components:
       - submissionType
       - taskId
       - title
+    Overview:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        openReports:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusCount'
+          description: The agency's own and unrouted ones.
+        medianDaysToFix:
+          type: number
+          format: double
+          nullable: true
+        fixSampleCount:
+          type: integer
+          description: The reports that the median is of.
+        fixWindowDays:
+          type: integer
+        pendingReviewCount:
+          type: integer
+        overdueTaskCount:
+          type: integer
+        countLimit:
+          type: integer
+          description: A count of this size means at least as many.
+      required:
+      - countLimit
+      - fixSampleCount
+      - fixWindowDays
+      - medianDaysToFix
+      - openReports
+      - overdueTaskCount
+      - pendingReviewCount
     Package:
       type: object
       description: |-
@@ -3926,6 +4871,25 @@ components:
       - name
       - progressPct
       - projectId
+    PackageReviews:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        approvedAt:
+          type: string
+          format: date-time
+          nullable: true
+        pendingCount:
+          type: integer
+      required:
+      - approvedAt
+      - id
+      - pendingCount
     PasswordChangeRequest:
       type: object
       description: |-
@@ -3944,6 +4908,32 @@ components:
       required:
       - currentPassword
       - newPassword
+    PatchedPaymentChangeRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        billNo:
+          type: string
+          minLength: 1
+          maxLength: 50
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        progressPct:
+          type: integer
+          maximum: 100
+          minimum: 0
+        updateIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[A-Za-z0-9_-]{1,64}$
+          maxItems: 100
     PatchedProfileUpdateRequest:
       type: object
       description: |-
@@ -3986,6 +4976,231 @@ components:
           type: string
           description: '* `cancelled` - cancelled'
           x-spec-enum-id: 88cee9bcde4bfc17
+    Payment:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        projectId:
+          type: string
+        projectName:
+          type: string
+        contractId:
+          type: string
+        contractNumber:
+          type: string
+        contractor:
+          type: string
+        billNo:
+          type: string
+        amount:
+          type: string
+          format: decimal
+        progressPct:
+          type: integer
+        status:
+          enum:
+          - draft
+          - verified
+          - paid
+          type: string
+          description: |-
+            * `draft` - draft
+            * `verified` - verified
+            * `paid` - paid
+          x-spec-enum-id: 890f135e7c87cef9
+        isFlagged:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        paidDate:
+          type: string
+          format: date
+          nullable: true
+        updateIds:
+          type: array
+          items:
+            type: string
+        updates:
+          type: array
+          items:
+            $ref: '#/components/schemas/FieldUpdateSummary'
+        figures:
+          allOf:
+          - $ref: '#/components/schemas/BillFigures'
+          description: Current for a draft; otherwise as verified.
+        refusal:
+          allOf:
+          - $ref: '#/components/schemas/BillRefusal'
+          nullable: true
+          description: Why a draft would be refused now.
+        verifiedAt:
+          type: string
+          format: date-time
+          nullable: true
+        verifiedByName:
+          type: string
+          nullable: true
+        overrideReason:
+          type: string
+        reference:
+          type: string
+      required:
+      - amount
+      - billNo
+      - contractId
+      - contractNumber
+      - contractor
+      - createdAt
+      - figures
+      - id
+      - isFlagged
+      - overrideReason
+      - paidDate
+      - progressPct
+      - projectId
+      - projectName
+      - reference
+      - refusal
+      - status
+      - updateIds
+      - updates
+      - verifiedAt
+      - verifiedByName
+    PaymentDraftRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        contractId:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        billNo:
+          type: string
+          minLength: 1
+          maxLength: 50
+        amount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+        progressPct:
+          type: integer
+          maximum: 100
+          minimum: 0
+        updateIds:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            pattern: ^[A-Za-z0-9_-]{1,64}$
+          maxItems: 100
+      required:
+      - amount
+      - billNo
+      - contractId
+      - progressPct
+    PaymentSummary:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        projectId:
+          type: string
+        projectName:
+          type: string
+        contractId:
+          type: string
+        contractNumber:
+          type: string
+        contractor:
+          type: string
+        billNo:
+          type: string
+        amount:
+          type: string
+          format: decimal
+        progressPct:
+          type: integer
+        status:
+          enum:
+          - draft
+          - verified
+          - paid
+          type: string
+          description: |-
+            * `draft` - draft
+            * `verified` - verified
+            * `paid` - paid
+          x-spec-enum-id: 890f135e7c87cef9
+        isFlagged:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        paidDate:
+          type: string
+          format: date
+          nullable: true
+      required:
+      - amount
+      - billNo
+      - contractId
+      - contractNumber
+      - contractor
+      - createdAt
+      - id
+      - isFlagged
+      - paidDate
+      - progressPct
+      - projectId
+      - projectName
+      - status
+    PaymentSummaryCursorPage:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PaymentSummary'
+        next:
+          type: string
+          nullable: true
+    PayoutRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        paidDate:
+          type: string
+          format: date
+        reference:
+          type: string
+          minLength: 1
+          maxLength: 100
+      required:
+      - paidDate
+      - reference
     Photo:
       type: object
       description: |-
@@ -4085,6 +5300,22 @@ components:
         next:
           type: integer
           nullable: true
+    ProgressPoint:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        date:
+          type: string
+          format: date
+        progressPct:
+          type: number
+          format: double
+      required:
+      - date
+      - progressPct
     Project:
       type: object
       description: |-
@@ -4239,6 +5470,30 @@ components:
         next:
           type: integer
           nullable: true
+    ProjectTotals:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        progress:
+          type: array
+          items:
+            $ref: '#/components/schemas/ProgressPoint'
+        packages:
+          type: array
+          items:
+            $ref: '#/components/schemas/PackageReviews'
+        amounts:
+          allOf:
+          - $ref: '#/components/schemas/BilledAmounts'
+          nullable: true
+          description: Null unless bills are readable.
+      required:
+      - amounts
+      - packages
+      - progress
     QueuedReport:
       type: object
       description: |-
@@ -4510,6 +5765,67 @@ components:
         next:
           type: string
           nullable: true
+    RecordName:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: string
+        entityType:
+          enum:
+          - agency
+          - asset
+          - component
+          - contract
+          - field_update
+          - package
+          - payment_record
+          - programme
+          - project
+          - public_report
+          - site
+          - survey_response
+          - survey_template
+          - task
+          - tender
+          - user
+          type: string
+          description: |-
+            * `agency` - agency
+            * `asset` - asset
+            * `component` - component
+            * `contract` - contract
+            * `field_update` - field_update
+            * `package` - package
+            * `payment_record` - payment_record
+            * `programme` - programme
+            * `project` - project
+            * `public_report` - public_report
+            * `site` - site
+            * `survey_response` - survey_response
+            * `survey_template` - survey_template
+            * `task` - task
+            * `tender` - tender
+            * `user` - user
+          x-spec-enum-id: af33d22a046ed16c
+        name:
+          type: string
+          description: For a report, its category.
+        nameBn:
+          type: string
+        progressPct:
+          type: integer
+          nullable: true
+          description: Set for a field update.
+      required:
+      - entityType
+      - id
+      - name
+      - nameBn
+      - progressPct
     RefreshRequest:
       type: object
       description: |-
@@ -5149,6 +6465,31 @@ components:
         next:
           type: integer
           nullable: true
+    StatusCount:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        status:
+          enum:
+          - submitted
+          - acknowledged
+          - assigned
+          - in_progress
+          type: string
+          description: |-
+            * `submitted` - submitted
+            * `acknowledged` - acknowledged
+            * `assigned` - assigned
+            * `in_progress` - in_progress
+          x-spec-enum-id: a14ebb229d64a2e0
+        count:
+          type: integer
+      required:
+      - count
+      - status
     SubmissionCounts:
       type: object
       description: Pending submissions that the caller may decide. A count stops at
@@ -6287,6 +7628,23 @@ components:
       - phone
       - role
       - username
+    VerificationRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        reason:
+          type: string
+          description: Required for an amount above the limit at the contract's mean
+            progress.
+          maxLength: 500
+        expectedAmount:
+          type: string
+          format: decimal
+          pattern: ^-?\d{0,14}(?:\.\d{0,2})?$
+          description: Verification is refused if the bill's amount differs.
     WeightedPoint:
       type: object
       description: The records of one layer in one grid cell, at their mean location.
