@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from "react";
 import { BackHandler, Keyboard, View } from "react-native";
@@ -27,6 +28,15 @@ function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
   );
+}
+
+// The library's own background and handle are sliders with English labels to a screen reader.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
 }
 
 function OpenSheet({ onClose, title, children }: PropsWithChildren<SheetProps>) {
@@ -54,12 +64,14 @@ function OpenSheet({ onClose, title, children }: PropsWithChildren<SheetProps>) 
       onDismiss={() => modalRef.current && onClose()}
       stackBehavior="push"
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       topInset={insets.top + SPACING.lg}
       bottomInset={keyboardHeight}
       animationConfigs={SHEET_SPRING}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -91,10 +103,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
   background: {
     borderTopLeftRadius: RADII.header,
     borderTopRightRadius: RADII.header,
-    borderRadius: 0,
+    pointerEvents: "none",
     backgroundColor: colors.background,
   },
-  handle: { width: 36, backgroundColor: colors.inputBorder },
+  handle: {
+    width: 36,
+    height: 4,
+    margin: 10,
+    alignSelf: "center",
+    borderRadius: RADII.full,
+    backgroundColor: colors.inputBorder,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   title: { flex: 1 },

@@ -6,6 +6,7 @@ import { ReportDetailLayout } from "@/components/reports/detail/ReportDetailLayo
 import { ReportTimeline } from "@/components/reports/detail/ReportTimeline";
 import { Button } from "@/components/ui/Button";
 import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
+import { OPEN_REPORT_STATUSES } from "@/constants/statuses";
 import type { QueryState } from "@/hooks/queries/query-state";
 import type { Report } from "@/hooks/queries/reports";
 import { useStrings } from "@/hooks/use-strings";
@@ -15,6 +16,7 @@ export function SentReportDetail({ report, query }: { report: Report; query: Que
   const navigation = useNavigation();
   const strings = useStrings();
   const canWrite = !useCurrentUser()?.isReadOnly;
+  const isOpen = OPEN_REPORT_STATUSES.some((status) => status === report.status);
 
   function reportAgain() {
     const { id, category, description, lat, lng } = report;
@@ -25,7 +27,7 @@ export function SentReportDetail({ report, query }: { report: Report; query: Que
     <ReportDetailLayout report={report} onRefresh={query.refetch}>
       <StaleDataNotice query={query} />
       <RelatedRecords report={report} />
-      {canWrite && report.status !== "duplicate" && <FollowButton report={report} />}
+      {canWrite && (isOpen || report.isFollowing) && <FollowButton report={report} />}
       <ReportTimeline report={report} />
       {canWrite && report.status === "fixed" && (
         <Button
