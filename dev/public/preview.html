@@ -41,6 +41,10 @@
         background: url("/camera.svg") center / cover;
         background-blend-mode: screen;
       }
+      /* Leaflet raises every SVG, which would cover the icon of a pin. */
+      .leaflet-map-pane .leaflet-marker-icon svg {
+        z-index: auto;
+      }
       /* A phone draws no focus ring around a text input. */
       input,
       textarea {

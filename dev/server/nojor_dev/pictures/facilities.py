@@ -134,7 +134,7 @@ def draw_sanitation(canvas: Canvas, progress_pct: int) -> None:
 
 
 def draw_latrine_works(canvas: Canvas, progress_pct: int) -> None:
-    if progress_pct == 100:
+    if progress_pct in (0, 100):
         draw_sanitation(canvas, progress_pct)
         return
     draw_yard(canvas)

@@ -57,6 +57,9 @@ def draw_blocked_drain(canvas: Canvas, progress_pct: int) -> None:
 
 
 def draw_drain_works(canvas: Canvas, progress_pct: int) -> None:
+    if progress_pct == 0:
+        draw_blocked_drain(canvas, progress_pct)
+        return
     draw_roadside(canvas)
     if progress_pct < 100:
         draw_heap(canvas.place(270, 164, 1.5 - progress_pct / 100), SOIL)
