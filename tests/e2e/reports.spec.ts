@@ -58,7 +58,7 @@ test("Acceptance check 2: an anonymous report appears in its detail, the feed an
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page.getByRole("button", { name: DESCRIPTION })).toContainText("Submitted");
   await page.getByRole("tab", { name: "Map" }).click();
-  await page.getByRole("button", { name: /^Pothole.*Submitted/ }).click();
+  await page.getByRole("button", { name: "Pothole · Submitted", exact: true }).click();
   await expect(page.getByRole("button", { name: DESCRIPTION })).toBeVisible();
 });
 
@@ -76,7 +76,7 @@ test("Acceptance check 3: an offline report is queued, survives a restart and ar
   await expect(page.getByText("Queued")).toBeVisible();
   await phone.setOnline(true);
 
-  await expect(page.getByText("Done")).toBeVisible();
+  await expect(page.getByText("Done", { exact: true })).toBeVisible();
   expect(await countReports(TOWNS.khulna)).toBe(1);
 });
 
@@ -92,7 +92,7 @@ test("Acceptance check 3: a response dropped after the commit creates no duplica
   await phone.restart();
   await phone.openScreen("Outbox");
 
-  await expect(phone.page.getByText("Done")).toBeVisible();
+  await expect(phone.page.getByText("Done", { exact: true })).toBeVisible();
   expect(await countReports(TOWNS.rajshahi)).toBe(1);
 });
 
