@@ -1,4 +1,5 @@
 import { startApp } from "@/app/start-app";
+import { webSockets } from "@/platform/sockets";
 import { getAppServices } from "@/services/app-services";
 
 import { createPreviewControls } from "./preview-controls";
@@ -23,6 +24,7 @@ async function startPreview(parameters: URLSearchParams): Promise<void> {
     MapView,
     DatePicker,
     photoFiles,
+    sockets: webSockets,
     textFiles: createTextFiles(),
     secureStore: createSecureStore(),
     network: createNetwork(parameters.get("api") ?? DEFAULT_API_URL),

@@ -9,14 +9,18 @@ export function usePermission(permission: Permission) {
   const { reportError } = useServices();
   const [state, setState] = useState<PermissionState | null>(null);
 
+  const refresh = useCallback(
+    () => void permission.getState().then(setState, reportError),
+    [permission, reportError],
+  );
+
   useEffect(() => {
-    const readState = () => void permission.getState().then(setState, reportError);
-    readState();
+    refresh();
     const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") readState();
+      if (appState === "active") refresh();
     });
     return () => subscription.remove();
-  }, [permission, reportError]);
+  }, [refresh]);
 
   const request = useCallback(async () => {
     const nextState = await permission.request();
@@ -24,5 +28,5 @@ export function usePermission(permission: Permission) {
     return nextState;
   }, [permission]);
 
-  return { state, request };
+  return { state, request, refresh };
 }

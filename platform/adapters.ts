@@ -5,8 +5,10 @@ import type { LocalNotifications } from "./local-notifications";
 import type { MapViewComponent } from "./map-view";
 import type { Network } from "./network";
 import type { PhotoFiles } from "./photo-files";
+import type { PushService } from "./push-service";
 import type { Scanner } from "./scanner";
 import type { SecureStore } from "./secure-store";
+import type { Sockets } from "./sockets";
 import type { SystemActions } from "./system-actions";
 import type { TextFiles } from "./text-files";
 
@@ -16,6 +18,7 @@ export interface PlatformAdapters {
   DatePicker: DatePickerComponent;
   scanner: Scanner;
   network: Network;
+  sockets: Sockets;
   photoFiles: PhotoFiles;
   textFiles: TextFiles;
   secureStore: SecureStore;
@@ -23,4 +26,6 @@ export interface PlatformAdapters {
   crashReporter: CrashReporter;
   backgroundTask: BackgroundTask;
   system: SystemActions;
+  /** Extends or replaces the built-in push service. */
+  wrapPushService?: (service: PushService) => PushService;
 }

@@ -14,6 +14,7 @@ export interface LocalNotifications {
   /** Creates or renames the Android channel. Call it before `permission.request` and `show`. */
   configureChannel(name: string): Promise<void>;
   show(notification: LocalNotification): Promise<void>;
+  dismissAll(): Promise<void>;
   /** Also reports, once, the tap that launched the app. Returns the unsubscribe function. */
   onTap(listener: (url: string) => void): () => void;
 }

@@ -6,9 +6,12 @@ export interface PushMessage {
   url: string;
 }
 
+/** A background task stays alive until the returned promise settles. */
+export type PushListener = (message: PushMessage) => void | Promise<void>;
+
 export interface PushService {
   /** Resolves to the push token, or to null when registration is refused. */
   register(): Promise<string | null>;
   /** Returns the unsubscribe function. */
-  onMessage(listener: (message: PushMessage) => void): () => void;
+  onMessage(listener: PushListener): () => void;
 }

@@ -12,7 +12,10 @@ import { systemClock } from "./outbox/clock";
 import { createOutbox } from "./outbox/outbox";
 import { createOutboxTransport } from "./outbox/transport";
 import { createPhotoCapture } from "./photo-capture";
+import { createInboxPushService } from "./push/inbox-push-service";
+import { createPush } from "./push/push";
 import { createQueryClient, createQueryPersistence } from "./query-client";
+import { createRealtimeClient } from "./realtime/client";
 import { createSession } from "./session";
 
 function createAppServices(adapters: PlatformAdapters) {
@@ -34,6 +37,15 @@ function createAppServices(adapters: PlatformAdapters) {
     createId,
     reportError,
   });
+  const realtime = createRealtimeClient({
+    sockets: adapters.sockets,
+    apiUrl: network.apiUrl,
+    session,
+    refreshTokens: apiClient.refreshTokens,
+  });
+  const pushDependencies = { apiClient, session, localNotifications: adapters.localNotifications };
+  const inboxPushService = createInboxPushService(pushDependencies);
+  const pushService = adapters.wrapPushService?.(inboxPushService) ?? inboxPushService;
 
   return {
     adapters,
@@ -44,6 +56,9 @@ function createAppServices(adapters: PlatformAdapters) {
     outbox,
     drafts: createDrafts({ keyValueStore: AsyncStorage, outbox, createId, reportError }),
     photoCapture: createPhotoCapture(photoFiles),
+    realtime,
+    inboxPushService,
+    push: createPush({ ...pushDependencies, pushService, reportError }),
     reportError,
   };
 }

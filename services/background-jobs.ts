@@ -1,12 +1,17 @@
+import { loadPreferences } from "@/stores/preferences";
+
 import type { AppServices } from "./app-services";
 import { refreshConnectivity } from "./connectivity";
 
 type BackgroundJob = (services: AppServices) => Promise<void>;
 
-const BACKGROUND_JOBS: BackgroundJob[] = [({ outbox }) => outbox.sync()];
+const BACKGROUND_JOBS: BackgroundJob[] = [
+  ({ outbox }) => outbox.sync(),
+  ({ inboxPushService }) => inboxPushService.fetchMessages(),
+];
 
 /** Runs with no React tree. One job's failure does not stop the others. */
 export async function runBackgroundJobs(services: AppServices): Promise<void> {
-  await Promise.all([services.session.hydrate(), refreshConnectivity()]);
+  await Promise.all([services.session.hydrate(), refreshConnectivity(), loadPreferences()]);
   await Promise.all(BACKGROUND_JOBS.map((job) => job(services).catch(services.reportError)));
 }

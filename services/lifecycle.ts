@@ -5,6 +5,8 @@ import { sessionStore } from "@/stores/session";
 
 import type { AppServices } from "./app-services";
 import { refreshConnectivity, watchConnectivity } from "./connectivity";
+import { startLiveUpdates } from "./realtime/live-updates";
+import { clearUserMedia } from "./user-media";
 
 /** Reads what the first screen needs from the phone, with no network. Never rejects. */
 export async function restoreAppState(services: AppServices): Promise<void> {
@@ -57,6 +59,7 @@ function watchUser({ adapters, session, outbox, queryPersistence, reportError }:
     if (user?.id === previousState.user?.id) return;
     stopPersistence();
     queryPersistence.clear().catch(reportError);
+    if (previousState.user) clearUserMedia(adapters).catch(reportError);
     stopPersistence = queryPersistence.subscribe(session.getUserId());
     reportRole();
     void outbox.sync({ ignoresBackoff: true });
@@ -67,6 +70,11 @@ function watchUser({ adapters, session, outbox, queryPersistence, reportError }:
 /** Starts what runs while the app has a UI. Call it after `restoreAppState`. Returns the stop function. */
 export function startForegroundServices(services: AppServices): () => void {
   services.adapters.backgroundTask.schedule().catch(services.reportError);
-  const stopFunctions = [...startSyncTriggers(services), ...watchUser(services)];
+  const stopFunctions = [
+    ...startSyncTriggers(services),
+    ...watchUser(services),
+    startLiveUpdates(services),
+    services.outbox.onSettled((items) => void services.push.registerSentReports(items)),
+  ];
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -2,6 +2,8 @@ import type { RouteGroup } from "@/app/navigation/route-group";
 
 import { assetRoutes } from "./routes/assets";
 import { mapRoutes } from "./routes/map";
+import { accountRoutes } from "./routes/account";
+import { notificationRoutes } from "./routes/notifications";
 import { outboxRoutes } from "./routes/outbox";
 import { reportRoutes } from "./routes/reports";
 import { settingsRoutes } from "./routes/settings";
@@ -9,6 +11,8 @@ import { settingsRoutes } from "./routes/settings";
 /** The order is the order of the groups' rows on More. */
 export const ROUTE_GROUPS: RouteGroup[] = [
   // One line for each feature area.
+  accountRoutes,
+  notificationRoutes,
   reportRoutes,
   mapRoutes,
   assetRoutes,

@@ -1,4 +1,5 @@
 import { LanguageSwitch } from "@/components/app/LanguageSwitch";
+import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { UnsentNotice } from "@/components/outbox/UnsentNotice";
 import { HeaderCard } from "@/components/ui/HeaderCard";
 import { FEED_RADIUS_M } from "@/constants/limits";
@@ -15,7 +16,12 @@ export function FeedHeader({ isAreaChosen }: { isAreaChosen: boolean }) {
         title={isAreaChosen ? feed.chosenAreaTitle : feed.title}
         subtitle={feed.formatSubtitle(formatDistance(FEED_RADIUS_M))}
         subtitleIcon={isAreaChosen ? "map-marker" : "crosshairs-gps"}
-        actions={<LanguageSwitch />}
+        actions={
+          <>
+            <LanguageSwitch />
+            <NotificationBell variant="onBrand" />
+          </>
+        }
       />
       <UnsentNotice />
     </>

@@ -1,9 +1,11 @@
 import { asset, assetSearch, assetTypes, scan } from "./bn/assets";
+import { account, accountErrors, signIn } from "./bn/account";
 import { common, commonErrors, states, units } from "./bn/common";
 import { fieldUpdate, fieldworkErrors, reviewFlags, submissions, survey } from "./bn/fieldwork";
 import { categories, statuses, tabs } from "./bn/labels";
 import { map } from "./bn/map";
 import { more, privacy } from "./bn/more";
+import { notifications } from "./bn/notifications";
 import { outbox, outboxErrors } from "./bn/outbox";
 import { feed, myReports, newReport, report } from "./bn/reports";
 import { taskDetail, taskForm, tasks } from "./bn/tasks";
@@ -13,6 +15,7 @@ export const bn: Strings = {
   asset,
   assetSearch,
   assetTypes,
+  account,
   categories,
   common,
   feed,
@@ -21,11 +24,13 @@ export const bn: Strings = {
   more,
   myReports,
   newReport,
+  notifications,
   outbox,
   privacy,
   report,
   scan,
   reviewFlags,
+  signIn,
   states,
   statuses,
   submissions,
@@ -38,6 +43,7 @@ export const bn: Strings = {
   errors: {
     ...commonErrors,
     ...fieldworkErrors,
+    ...accountErrors,
     ...outboxErrors,
   },
 };

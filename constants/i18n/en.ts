@@ -1,9 +1,11 @@
 import { asset, assetSearch, assetTypes, scan } from "./en/assets";
+import { account, accountErrors, signIn } from "./en/account";
 import { common, commonErrors, states, units } from "./en/common";
 import { fieldUpdate, fieldworkErrors, reviewFlags, submissions, survey } from "./en/fieldwork";
 import { categories, statuses, tabs } from "./en/labels";
 import { map } from "./en/map";
 import { more, privacy } from "./en/more";
+import { notifications } from "./en/notifications";
 import { outbox, outboxErrors } from "./en/outbox";
 import { feed, myReports, newReport, report } from "./en/reports";
 import { taskDetail, taskForm, tasks } from "./en/tasks";
@@ -12,6 +14,7 @@ export const en = {
   asset,
   assetSearch,
   assetTypes,
+  account,
   categories,
   common,
   feed,
@@ -20,11 +23,13 @@ export const en = {
   more,
   myReports,
   newReport,
+  notifications,
   outbox,
   privacy,
   report,
   scan,
   reviewFlags,
+  signIn,
   states,
   statuses,
   submissions,
@@ -38,6 +43,7 @@ export const en = {
   errors: {
     ...commonErrors,
     ...fieldworkErrors,
+    ...accountErrors,
     ...outboxErrors,
   },
 };

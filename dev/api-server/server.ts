@@ -6,6 +6,7 @@ import { HttpError, type RecordedRequest } from "./http";
 import { createRouter } from "./router";
 import { addAuthRoutes } from "./routes/auth";
 import { addMediaRoutes } from "./routes/media";
+import { addNotificationRoutes } from "./routes/notifications";
 import { addReportRoutes } from "./routes/reports";
 
 /** An API that stores and returns records, and applies no business rules. */
@@ -14,6 +15,7 @@ export function createApiServer(apiUrl = "http://api.test") {
   const auth = addAuthRoutes(addRoute);
   const media = addMediaRoutes(addRoute, apiUrl);
   const reports = addReportRoutes(addRoute, media);
+  const notifications = addNotificationRoutes(addRoute);
   const requests: RecordedRequest[] = [];
   const faults = new Set<{ endpoint: string; fault: Fault; remainingCount: number }>();
   let isReachable = true;
@@ -66,6 +68,7 @@ export function createApiServer(apiUrl = "http://api.test") {
     auth,
     addUser: auth.addUser,
     media,
+    notifications,
     reports,
 
     /** `endpoint` is a method and a concrete path, such as "POST /reports", or "*". */

@@ -44,6 +44,9 @@
       <button type="button" onclick="phone.nojorPreview.backgroundTask.run()">
         Run the background task
       </button>
+      <button type="button" onclick="phone.nojorPreview.pushFake.emitReportFixed()">
+        Emit a "report fixed" push
+      </button>
       <label>QR code <input name="code" size="12" /></label>
       <button>Show the code to the scanner</button>
     </form>

@@ -4,27 +4,36 @@ import type { LocalNotification, LocalNotifications } from "@/platform/local-not
 import type { SystemActions } from "@/platform/system-actions";
 
 import { createPermissionStandIn, type PermissionStandIn } from "./permission";
+import { createPushFake } from "./push";
 import { createScannerStandIn } from "./scanner";
 
 interface LocalNotificationsStandIn extends LocalNotifications {
   permission: PermissionStandIn;
   shown: LocalNotification[];
+  /** A tap with no listener is the one that launches the app. */
   tap(url: string): void;
 }
 
 function createLocalNotificationsStandIn(): LocalNotificationsStandIn {
   const tapListeners = new Set<(url: string) => void>();
   const shown: LocalNotification[] = [];
+  let launchUrl: string | null = null;
   return {
     permission: createPermissionStandIn("undetermined"),
     shown,
     configureChannel: async () => {},
     show: async (notification) => void shown.push(notification),
+    dismissAll: async () => void shown.splice(0),
     onTap(listener) {
       tapListeners.add(listener);
+      if (launchUrl) listener(launchUrl);
+      launchUrl = null;
       return () => void tapListeners.delete(listener);
     },
-    tap: (url) => tapListeners.forEach((listener) => listener(url)),
+    tap(url) {
+      if (tapListeners.size === 0) launchUrl = url;
+      tapListeners.forEach((listener) => listener(url));
+    },
   };
 }
 
@@ -69,7 +78,10 @@ function createBackgroundTaskStandIn(): BackgroundTask & { run(): Promise<void> 
 
 /** The stand-ins that Jest and the browser preview share. Tests drive and inspect them. */
 export function createRecordingAdapters() {
+  const pushFake = createPushFake();
   return {
+    pushFake,
+    wrapPushService: pushFake.wrapService,
     scanner: createScannerStandIn(),
     localNotifications: createLocalNotificationsStandIn(),
     system: createSystemActionsStandIn(),

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from "react";
 
 import { DUPLICATE_RADIUS_M, FEED_RADIUS_M } from "@/constants/limits";
 import { OPEN_REPORT_STATUSES } from "@/constants/statuses";
-import { useApi } from "@/context/AppProvider";
+import { useApi, useServices } from "@/context/AppProvider";
 import { PERSISTED_QUERY, usePagedQuery } from "@/hooks/queries/query-options";
 import type { Coordinates } from "@/platform/map-view";
 import { getData } from "@/services/api/response";
@@ -102,13 +102,14 @@ export function useCachedReportSummary(reportId: string): ReportSummary | undefi
 
 export function useSetFollowing(reportId: string) {
   const api = useApi();
+  const { push } = useServices();
   const queryClient = useQueryClient();
   const params = { path: { id: reportId } };
   return useMutation({
-    mutationFn: (isFollowing: boolean) =>
+    mutationFn: async (isFollowing: boolean) =>
       getData(
         isFollowing
-          ? api.PUT("/reports/{id}/follow", { params, body: {} })
+          ? api.PUT("/reports/{id}/follow", { params, body: { pushToken: await push.register() } })
           : api.DELETE("/reports/{id}/follow", { params }),
       ),
     onSuccess(report) {

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import type { PlatformAdapters } from "@/platform/adapters";
 import { createPermission } from "@/platform/permission";
+import { webSockets } from "@/platform/sockets";
 import { nativeBackgroundTask } from "./background-task";
 import { getNativeConfig } from "./config";
 import { createNativeCrashReporter } from "./crash-reporter";
@@ -30,6 +31,7 @@ export const nativeAdapters: PlatformAdapters = {
     ),
   },
   network: createNativeNetwork(apiUrl),
+  sockets: webSockets,
   photoFiles: nativePhotoFiles,
   textFiles: nativeTextFiles,
   secureStore: nativeSecureStore,

@@ -38,6 +38,8 @@ export function createNativeLocalNotifications(): LocalNotifications {
       });
     },
 
+    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+
     onTap(listener) {
       const handleResponse = (response: Notifications.NotificationResponse) => {
         Notifications.clearLastNotificationResponse();

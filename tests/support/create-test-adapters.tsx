@@ -2,6 +2,7 @@ import { useImperativeHandle, useState } from "react";
 import { Pressable, View } from "react-native";
 
 import { createRecordingAdapters } from "@/dev/stand-ins/recording-adapters";
+import { createSocketsStandIn } from "@/dev/stand-ins/sockets";
 import type { PlatformAdapters } from "@/platform/adapters";
 import type { DatePickerProps } from "@/platform/date-picker";
 import type { MapViewProps } from "@/platform/map-view";
@@ -63,6 +64,7 @@ export function createTestAdapters(network: Network) {
     MapView,
     DatePicker,
     network,
+    sockets: createSocketsStandIn(),
     photoFiles: createPhotoFiles(),
     textFiles: { read: files.get, write: files.set, delete: files.delete },
     secureStore: createStringStore(),

@@ -2,6 +2,11 @@ import { HttpError } from "@/dev/api-server/http";
 import type { AddRoute } from "@/dev/api-server/router";
 import type { User } from "@/types/api";
 
+function getSignedInUser({ user }: { user: User | null }): User {
+  if (!user) throw new HttpError(401, "not_authenticated");
+  return user;
+}
+
 export function addAuthRoutes(addRoute: AddRoute) {
   const usersByAccessToken = new Map<string, User>();
   const usersByRefreshToken = new Map<string, User>();
@@ -29,6 +34,11 @@ export function addAuthRoutes(addRoute: AddRoute) {
     if (!user) throw new HttpError(401, "invalid_token");
     return issueTokens(user);
   });
+
+  addRoute("POST", "/auth/logout", ({ body }) => void usersByRefreshToken.delete(body.refresh));
+  addRoute("GET", "/me", getSignedInUser);
+  addRoute("PATCH", "/me", getSignedInUser);
+  addRoute("GET", "/me/device-records", () => ({ reportCount: 0, followCount: 0 }));
 
   return {
     issueTokens,

@@ -1,0 +1,77 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+
+import { CredentialsForm } from "@/components/account/CredentialsForm";
+import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Notice } from "@/components/ui/Notice";
+import { showToast } from "@/components/ui/Toast";
+import { useRequestCode, useSignInWithCode, type DeviceRecords } from "@/hooks/queries/account";
+import { useStrings } from "@/hooks/use-strings";
+import { createCodeSchema } from "@/utils/account-forms";
+
+interface CodeFormProps {
+  email: string;
+  onChangeEmail: () => void;
+  onSignedIn: (deviceRecords: DeviceRecords | null) => void;
+}
+
+export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps) {
+  const strings = useStrings();
+  const { signIn } = strings;
+  const verification = useSignInWithCode();
+  const resend = useRequestCode();
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(createCodeSchema(strings)),
+    defaultValues: { code: "" },
+  });
+
+  const submitForm = handleSubmit(({ code }) => {
+    if (verification.isPending) return;
+    resend.reset();
+    verification.mutate({ email, code }, { onSuccess: onSignedIn });
+  });
+
+  function resendCode() {
+    verification.reset();
+    reset();
+    resend.mutate(email, { onSuccess: () => showToast("success", signIn.codeResent) });
+  }
+
+  return (
+    <CredentialsForm
+      submitLabel={signIn.title}
+      onSubmit={submitForm}
+      isSubmitting={verification.isPending}
+      error={verification.error ?? resend.error}
+    >
+      <Notice
+        tone="blue"
+        icon="email-check"
+        title={signIn.checkEmail}
+        message={signIn.formatCodeSent(email)}
+      />
+      <FormTextField
+        control={control}
+        name="code"
+        label={signIn.code}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        returnKeyType="go"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <ButtonRow>
+        <Button
+          variant="text"
+          isCompact
+          label={signIn.resendCode}
+          isLoading={resend.isPending}
+          onPress={resendCode}
+        />
+        <Button variant="text" isCompact label={signIn.changeEmail} onPress={onChangeEmail} />
+      </ButtonRow>
+    </CredentialsForm>
+  );
+}

@@ -1,0 +1,64 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+
+import { CredentialsForm } from "@/components/account/CredentialsForm";
+import { Button } from "@/components/ui/Button";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Text } from "@/components/ui/Text";
+import { useRequestCode } from "@/hooks/queries/account";
+import { useStrings } from "@/hooks/use-strings";
+import { createEmailSchema } from "@/utils/account-forms";
+
+interface EmailFormProps {
+  header: ReactNode;
+  initialEmail: string;
+  onCodeRequested: (email: string) => void;
+}
+
+export function EmailForm({ header, initialEmail, onCodeRequested }: EmailFormProps) {
+  const strings = useStrings();
+  const { signIn, privacy } = strings;
+  const navigation = useNavigation();
+  const mutation = useRequestCode();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(createEmailSchema(strings)),
+    defaultValues: { email: initialEmail },
+  });
+  const submitForm = handleSubmit(({ email }) => {
+    // The keyboard's key stays enabled, and a second request would replace the first code.
+    if (!mutation.isPending) mutation.mutate(email, { onSuccess: () => onCodeRequested(email) });
+  });
+  return (
+    <CredentialsForm
+      submitLabel={signIn.sendCode}
+      onSubmit={submitForm}
+      isSubmitting={mutation.isPending}
+      error={mutation.error}
+    >
+      {header}
+      <FormTextField
+        control={control}
+        name="email"
+        label={signIn.email}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoComplete="email"
+        returnKeyType="send"
+        onSubmitEditing={() => void submitForm()}
+      />
+      <Text variant="label" color="textMuted">
+        {signIn.citizenHelp}
+      </Text>
+      <Button
+        variant="text"
+        isCompact
+        icon="shield-lock"
+        label={privacy.title}
+        onPress={() => navigation.navigate("Privacy")}
+      />
+    </CredentialsForm>
+  );
+}

@@ -1,0 +1,30 @@
+import { Chip } from "@/components/ui/Chip";
+import { IconTile } from "@/components/ui/IconTile";
+import { Row } from "@/components/ui/Row";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useLanguage } from "@/hooks/use-language";
+import { useStrings } from "@/hooks/use-strings";
+import { describeNotification, type InboxNotification } from "@/utils/notifications";
+import { joinMetadata } from "@/utils/text";
+
+interface NotificationRowProps {
+  notification: InboxNotification;
+  onPress: () => void;
+}
+
+export function NotificationRow({ notification, onPress }: NotificationRowProps) {
+  const strings = useStrings();
+  const { formatAge } = useFormatter();
+  const { title, body, icon, tone } = describeNotification(notification, strings, useLanguage());
+  const isUnread = !notification.isRead;
+  return (
+    <Row
+      title={title}
+      subtitle={joinMetadata(body, formatAge(notification.createdAt))}
+      stripeTone={isUnread ? tone : undefined}
+      leading={<IconTile icon={icon} tone={tone} />}
+      trailing={isUnread && <Chip label={strings.notifications.unread} tone="amber" />}
+      onPress={onPress}
+    />
+  );
+}

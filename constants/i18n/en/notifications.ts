@@ -1,0 +1,47 @@
+export const notifications = {
+  title: "Notifications",
+  channelName: "Reports and tasks",
+  formatBellLabel: (unreadCount: number) => `Notifications, ${unreadCount} unread`,
+  unread: "New",
+  earlier: "Earlier",
+  markAllRead: "Mark all as read",
+  emptyTitle: "No notifications yet",
+  citizenEmpty: {
+    message: "Send or follow a report, and you will hear about each step until it is fixed.",
+    action: "See nearby reports",
+  },
+  staffEmpty: {
+    message: "New tasks and decisions on your work appear here.",
+    action: "See tasks",
+  },
+  alertsOffTitle: "Alerts are off",
+  alertsOffMessage: "You will see news only when you open the app.",
+  turnOn: "Turn on",
+  formatReport: (category: string) => `${category} report that you follow`,
+  reportStatuses: {
+    submitted: "Report received",
+    acknowledged: "The agency has seen the report",
+    assigned: "A crew has been assigned",
+    in_progress: "Work has started",
+    fixed: "Report fixed",
+    rejected: "Report rejected",
+    duplicate: "Report marked as a duplicate",
+  },
+  merged: "Joined with another report",
+  mergedBody: "It is the same problem, so you now follow that one",
+  formatTransferred: (agencyName: string) => `Passed to ${agencyName}`,
+  taskAssigned: "New task for you",
+  submissions: {
+    field_update: {
+      submission_approved: "Update approved",
+      submission_returned: "Update returned for correction",
+      submission_reopened: "Update reopened for review",
+    },
+    survey_response: {
+      submission_approved: "Survey approved",
+      submission_returned: "Survey returned for correction",
+      submission_reopened: "Survey reopened for review",
+    },
+  },
+  unknown: "There is news for you",
+};

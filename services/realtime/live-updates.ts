@@ -1,0 +1,42 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+
+import type { AppServices } from "@/services/app-services";
+import { sessionStore } from "@/stores/session";
+
+import type { RealtimeEvent } from "./client";
+import { createQueryInvalidator } from "./invalidation";
+
+/** Keeps a socket open as the current user while the phone is online. Returns the stop function. */
+export function startLiveUpdates(services: AppServices): () => void {
+  const { realtime, queryClient, inboxPushService, reportError } = services;
+  const invalidator = createQueryInvalidator(queryClient);
+
+  function applyConnectivity() {
+    if (onlineManager.isOnline()) realtime.connect();
+    else realtime.disconnect();
+  }
+
+  function handleEvent(event: RealtimeEvent) {
+    if (event.type === "change") return invalidator.invalidateEntityType(event.entityType);
+    if (event.type === "notification") {
+      // The change event that came with the notification is lost if Redis was down.
+      ["notification", "public_report", "task"].forEach(invalidator.invalidateEntityType);
+    } else if (event.isReconnect) {
+      void queryClient.invalidateQueries({}, { cancelRefetch: false });
+    }
+    inboxPushService.fetchMessages().catch(reportError);
+  }
+
+  const stopFunctions = [
+    realtime.subscribe(handleEvent),
+    onlineManager.subscribe(applyConnectivity),
+    focusManager.subscribe((isFocused) => isFocused && realtime.retryNow()),
+    sessionStore.subscribe(({ user }, previousState) => {
+      if (user?.id !== previousState.user?.id) applyConnectivity();
+    }),
+    realtime.disconnect,
+    invalidator.cancel,
+  ];
+  applyConnectivity();
+  return () => stopFunctions.forEach((stop) => stop());
+}
