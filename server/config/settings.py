@@ -6,6 +6,7 @@ from typing import Any
 
 import django_stubs_ext
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 # Makes Django's generic classes subscriptable at run time, as the type annotations require.
 django_stubs_ext.monkeypatch()
@@ -13,9 +14,22 @@ django_stubs_ext.monkeypatch()
 env = environ.Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
 
+env.read_env(BASE_DIR / ".env")
+
+MIN_SECRET_KEY_LENGTH = 50
 SECRET_KEY = env.str("SECRET_KEY")
+if len(SECRET_KEY) < MIN_SECRET_KEY_LENGTH:
+    raise ImproperlyConfigured(
+        f"SECRET_KEY must have at least {MIN_SECRET_KEY_LENGTH} characters, got {len(SECRET_KEY)}"
+    )
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 REDIS_URL = env.str("REDIS_URL")
+
+# The reverse proxy ends TLS, and overwrites this header on every request.
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = True
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = SECURE_HSTS_PRELOAD = True
 
 INSTALLED_APPS = [
     # First, so that its templates override those of the Django admin.
@@ -79,6 +93,7 @@ TEMPLATES = [
     },
 ]
 
+STATEMENT_TIMEOUT_MS = env.int("STATEMENT_TIMEOUT_MS", default=0)
 DATABASES: dict[str, dict[str, Any]] = {
     "default": {
         **env.db("DATABASE_URL", engine="django.contrib.gis.db.backends.postgis"),
@@ -88,7 +103,7 @@ DATABASES: dict[str, dict[str, Any]] = {
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
     # JIT compilation takes longer than any query of this application.
-    options="-c jit=off",
+    options=f"-c jit=off -c statement_timeout={STATEMENT_TIMEOUT_MS}",
 )
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -117,6 +132,30 @@ TIME_ZONE = env.str("TIME_ZONE", default="Asia/Dhaka")
 STATIC_URL = "/static/"
 STATIC_ROOT = env.str("STATIC_ROOT", default=str(BASE_DIR / "staticfiles"))
 MEDIA_ROOT = env.str("MEDIA_ROOT")
+STORAGES: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": env.str(
+            "STORAGE_BACKEND", default="django.core.files.storage.FileSystemStorage"
+        ),
+        "OPTIONS": env.json("STORAGE_OPTIONS", default={}),
+    },
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "core.logs.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        },
+    },
+    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["stderr"], "level": "WARNING"},
+    # The proxy's access log already has every 4xx response.
+    "loggers": {"django.request": {"level": "ERROR"}},
+}
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.SessionTokenAuthentication"],
@@ -147,6 +186,7 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
 }
 CELERY_BROKER_URL = REDIS_URL
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # A request that enqueues a task gives up on an unresponsive Redis after one short attempt.
 CELERY_BROKER_TRANSPORT_OPTIONS = {
     "max_retries": 0,
@@ -173,6 +213,10 @@ CELERY_BEAT_SCHEDULE = {
     "delete-expired-notifications": {
         "task": "notifications.tasks.delete_expired_notifications",
         "schedule": timedelta(hours=1),
+    },
+    "delete-expired-admin-sessions": {
+        "task": "core.tasks.delete_expired_admin_sessions",
+        "schedule": timedelta(days=1),
     },
     "delete-expired-photos": {
         "task": "photos.tasks.delete_expired_photos",

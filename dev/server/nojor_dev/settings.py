@@ -20,6 +20,9 @@ ROOT_URLCONF = "nojor_dev.urls"
 EMAIL_BACKEND = "django.core.mail.backends.console.EmailBackend"
 WHITENOISE_USE_FINDERS = True
 STATIC_ROOT = None
+SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = False
+# The warning about GDAL before 3.9 concerns a server that others can reach.
+SILENCED_SYSTEM_CHECKS = ["gis.W001"]
 
 # The browser preview runs on another origin than the API.
 MIDDLEWARE = ["corsheaders.middleware.CorsMiddleware", *MIDDLEWARE]
@@ -31,11 +34,3 @@ if not REDIS_URL:
     CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
     CELERY_BROKER_URL = "memory://"
     CELERY_TASK_ALWAYS_EAGER = True
-
-# Without DEBUG, Django prints no traceback for a failed request.
-LOGGING = {
-    "version": 1,
-    "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler", "level": "ERROR"}},
-    "loggers": {"django.request": {"handlers": ["console"], "propagate": False}},
-}
