@@ -9,12 +9,10 @@ from assets.codes import generate_asset_code
 from assets.models import Asset, Component
 from core.errors import ConflictError, InvalidInputError
 from core.text import normalize_text
-from history.models import HistoryEntry
-from history.services import Actor, build_history_entry, save_with_history, take_snapshot
+from history.services import Actor, save_all_with_history, save_with_history
 
 RecordT = TypeVar("RecordT", Asset, Component)
 
-BATCH_SIZE = 1000
 # Validating a relation costs one query per record, and the database enforces it anyway.
 RELATION_FIELDS = ("agency", "site", "asset")
 
@@ -33,45 +31,12 @@ def prepare_record(record: Asset | Component) -> None:
         raise InvalidInputError("invalid_input", f"{record.name!r}: {error}") from error
 
 
-def write_records(model: type[RecordT], records: Sequence[RecordT], actor: Actor | None) -> None:
-    new_records = [record for record in records if record._state.adding]
-    existing_ids = [record.id for record in records if not record._state.adding]
-    stored_records = model.objects.filter(pk__in=existing_ids).order_by("id")
-    snapshots = {
-        record.id: take_snapshot(record) for record in stored_records.select_for_update(no_key=True)
-    }
-    changed_records = [
-        record
-        for record in records
-        if record.id in snapshots and take_snapshot(record) != snapshots[record.id]
-    ]
-    written_records = changed_records + new_records
-    model.objects.bulk_create(
-        written_records,
-        batch_size=BATCH_SIZE,
-        update_conflicts=True,
-        unique_fields=["id"],
-        update_fields=model.history_fields,
-    )
-    entries = [
-        build_history_entry(
-            record,
-            actor=actor,
-            action="updated" if record.id in snapshots else "created",
-            before=snapshots.get(record.id),
-            after=take_snapshot(record),
-        )
-        for record in written_records
-    ]
-    HistoryEntry.objects.bulk_create(entries, batch_size=BATCH_SIZE)
-
-
 def save_records(model: type[RecordT], records: Sequence[RecordT], actor: Actor | None) -> None:
     for record in records:
         prepare_record(record)
     try:
         with transaction.atomic():
-            write_records(model, records, actor)
+            save_all_with_history(model, records, actor=actor)
     except IntegrityError as error:
         raise ConflictError("asset_conflict", str(error)) from error
 

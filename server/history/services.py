@@ -1,4 +1,5 @@
-from typing import Any, Protocol
+from collections.abc import Sequence
+from typing import Any, Protocol, TypeVar
 
 from django.db import transaction
 from django.utils.text import camel_case_to_spaces
@@ -8,6 +9,9 @@ from core.text import convert_to_camel_case
 from history.models import HistoryEntry
 
 Snapshot = dict[str, Any]
+RecordT = TypeVar("RecordT", bound=BaseModel)
+
+BATCH_SIZE = 1000
 
 
 class Actor(Protocol):
@@ -66,6 +70,50 @@ def save_with_history(
         build_history_entry(
             record, actor=actor, action=action, before=before, after=after, reason=reason
         ).save()
+
+
+@transaction.atomic(savepoint=False)
+def save_all_with_history(
+    model: type[RecordT],
+    records: Sequence[RecordT],
+    *,
+    actor: Actor | None,
+    extra_fields: Sequence[str] = (),
+) -> None:
+    """Create or update `records` in a few queries per batch, skipping the unchanged ones.
+
+    An update writes only the model's `history_fields` and `extra_fields`.
+    """
+    field_names = [*model.history_fields, *extra_fields]
+    existing_ids = [record.id for record in records if not record._state.adding]
+    rows = model._default_manager.filter(pk__in=existing_ids).order_by("id")
+    stored_records = {row.id: row for row in rows.select_for_update(no_key=True)}
+    changed_records = [
+        record
+        for record in records
+        if (stored := stored_records.get(record.id))
+        and any(getattr(record, name) != getattr(stored, name) for name in field_names)
+    ]
+    written_records = changed_records + [record for record in records if record._state.adding]
+    model._default_manager.bulk_create(
+        written_records,
+        batch_size=BATCH_SIZE,
+        update_conflicts=True,
+        unique_fields=["id"],
+        update_fields=field_names,
+    )
+    snapshots = {record.id: take_snapshot(stored_records[record.id]) for record in changed_records}
+    entries = [
+        build_history_entry(
+            record,
+            actor=actor,
+            action="updated" if record.id in snapshots else "created",
+            before=snapshots.get(record.id),
+            after=take_snapshot(record),
+        )
+        for record in written_records
+    ]
+    HistoryEntry.objects.bulk_create(entries, batch_size=BATCH_SIZE)
 
 
 @transaction.atomic(savepoint=False)
