@@ -8,6 +8,7 @@ import { createId } from "@/utils/id";
 import { createApiClient } from "./api/client";
 import { configureConnectivity, isOnline } from "./connectivity";
 import { createDrafts } from "./drafts";
+import { createOfflineDataset } from "./offline-dataset";
 import { systemClock } from "./outbox/clock";
 import { createOutbox } from "./outbox/outbox";
 import { createOutboxTransport } from "./outbox/transport";
@@ -17,6 +18,11 @@ import { createPush } from "./push/push";
 import { createQueryClient, createQueryPersistence } from "./query-client";
 import { createRealtimeClient } from "./realtime/client";
 import { createSession } from "./session";
+
+function getStaffId(): string | null {
+  const { user } = sessionStore.getState();
+  return user?.agencyId ? user.id : null;
+}
 
 function createAppServices(adapters: PlatformAdapters) {
   const { network, photoFiles, textFiles, secureStore, crashReporter } = adapters;
@@ -55,6 +61,13 @@ function createAppServices(adapters: PlatformAdapters) {
     queryPersistence: createQueryPersistence(queryClient, textFiles),
     outbox,
     drafts: createDrafts({ keyValueStore: AsyncStorage, outbox, createId, reportError }),
+    offlineDataset: createOfflineDataset({
+      apiClient,
+      queryClient,
+      textFiles,
+      getStaffId,
+      reportError,
+    }),
     photoCapture: createPhotoCapture(photoFiles),
     realtime,
     inboxPushService,

@@ -7,6 +7,7 @@ type BackgroundJob = (services: AppServices) => Promise<void>;
 
 const BACKGROUND_JOBS: BackgroundJob[] = [
   ({ outbox }) => outbox.sync(),
+  ({ offlineDataset }) => offlineDataset.refresh(),
   ({ inboxPushService }) => inboxPushService.fetchMessages(),
 ];
 

@@ -10,11 +10,13 @@ import { clearUserMedia } from "./user-media";
 
 /** Reads what the first screen needs from the phone, with no network. Never rejects. */
 export async function restoreAppState(services: AppServices): Promise<void> {
-  const { session, queryPersistence, outbox, reportError } = services;
+  const { session, queryPersistence, offlineDataset, outbox, reportError } = services;
   await Promise.all([
     session
       .hydrate()
-      .then(() => queryPersistence.restore(session.getUserId()))
+      .then(() =>
+        Promise.all([queryPersistence.restore(session.getUserId()), offlineDataset.restore()]),
+      )
       .catch(reportError),
     outbox.load().catch(reportError),
     refreshConnectivity().catch(reportError),
@@ -49,7 +51,8 @@ function startSyncTriggers(services: AppServices) {
   ];
 }
 
-function watchUser({ adapters, session, outbox, queryPersistence, reportError }: AppServices) {
+function watchUser(services: AppServices) {
+  const { adapters, session, outbox, offlineDataset, queryPersistence, reportError } = services;
   const reportRole = () =>
     adapters.crashReporter.setRole(sessionStore.getState().user?.role ?? "anonymous");
   let stopPersistence = queryPersistence.subscribe(session.getUserId());
@@ -59,6 +62,7 @@ function watchUser({ adapters, session, outbox, queryPersistence, reportError }:
     if (user?.id === previousState.user?.id) return;
     stopPersistence();
     queryPersistence.clear().catch(reportError);
+    if (previousState.user) offlineDataset.clear().catch(reportError);
     if (previousState.user) clearUserMedia(adapters).catch(reportError);
     stopPersistence = queryPersistence.subscribe(session.getUserId());
     reportRole();

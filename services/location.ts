@@ -36,16 +36,32 @@ export async function getLastKnownFix(): Promise<LocationFix | null> {
   return location && toLocationFix(location);
 }
 
+export function isFixFresh({ timestamp }: LocationFix): boolean {
+  return Date.now() - timestamp <= MAX_FIX_AGE_MS;
+}
+
+/**
+ * A fix can carry satellite time, so every fix looks old on a phone whose clock runs ahead. A
+ * second, uncached fix with a later time proves that the receiver is live.
+ */
+async function requestLiveFix(): Promise<LocationFix | null> {
+  const accuracy = Location.Accuracy.High;
+  const fix = toLocationFix(await Location.getCurrentPositionAsync({ accuracy }));
+  if (isFixFresh(fix)) return fix;
+  const nextLocation = await Location.getCurrentPositionAsync({ accuracy, timeInterval: 0 });
+  if (nextLocation.timestamp <= fix.timestamp) return null;
+  return { ...toLocationFix(nextLocation), timestamp: Date.now() };
+}
+
 /** Resolves to a fix at most 60 s old, or to null after 20 s or when location is off or denied. */
 export async function getFreshFix(): Promise<LocationFix | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const location = await Promise.race([
-    Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }).catch(() => null),
+  const fix = await Promise.race([
+    requestLiveFix().catch(() => null),
     new Promise<null>((resolve) => {
       timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
     }),
   ]);
   clearTimeout(timer);
-  const isFresh = location && Date.now() - location.timestamp <= MAX_FIX_AGE_MS;
-  return isFresh ? toLocationFix(location) : null;
+  return fix;
 }

@@ -1,6 +1,7 @@
 import type { RouteGroup } from "@/app/navigation/route-group";
 
 import { assetRoutes } from "./routes/assets";
+import { fieldworkRoutes } from "./routes/fieldwork";
 import { mapRoutes } from "./routes/map";
 import { accountRoutes } from "./routes/account";
 import { notificationRoutes } from "./routes/notifications";
@@ -14,6 +15,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   accountRoutes,
   notificationRoutes,
   reportRoutes,
+  fieldworkRoutes,
   mapRoutes,
   assetRoutes,
   outboxRoutes,

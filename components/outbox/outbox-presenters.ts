@@ -5,6 +5,7 @@ import type { Strings } from "@/constants/i18n";
 import type { IconName } from "@/constants/icons";
 import type { OutboxItem } from "@/services/outbox/item";
 import type { OutboxKindName } from "@/services/outbox/kinds";
+import type { WorkSubject } from "@/types/fieldwork";
 import type { RootParamList } from "@/types/navigation";
 
 interface OutboxPresentation {
@@ -25,6 +26,11 @@ function createNavigateAction<Name extends keyof RootParamList>(
   return CommonActions.navigate(name, params);
 }
 
+function createSubjectAction({ taskId, asset }: WorkSubject) {
+  if (taskId) return createNavigateAction("TaskDetail", { taskId });
+  return asset ? createNavigateAction("AssetDetail", { assetId: asset.id }) : undefined;
+}
+
 const PRESENTERS: {
   [Kind in OutboxKindName]: (item: OutboxItem<Kind>, strings: Strings) => OutboxPresentation;
 } = {
@@ -34,6 +40,20 @@ const PRESENTERS: {
     icon: CATEGORY_ICONS[payload.category],
     openAction: createNavigateAction("ReportDetail", { reportId: id }),
     editAction: createNavigateAction("NewReport", { editedItemId: id }),
+  }),
+  field_update: ({ id, payload }, { fieldUpdate }) => ({
+    title: fieldUpdate.title,
+    detail: payload.subject.title,
+    icon: "camera",
+    openAction: createSubjectAction(payload.subject),
+    editAction: createNavigateAction("FieldUpdate", { editedItemId: id }),
+  }),
+  survey_response: ({ id, payload }, { survey }) => ({
+    title: survey.title,
+    detail: payload.subject.title,
+    icon: "clipboard-text-outline",
+    openAction: createSubjectAction(payload.subject),
+    editAction: createNavigateAction("SurveyFill", { editedItemId: id }),
   }),
 };
 

@@ -24,6 +24,8 @@ interface RecordFieldProps extends FieldProps, RecordInputProps {
   options: Option<string>[] | undefined;
   /** Makes the field optional, and names the option that clears it. */
   noneLabel?: string;
+  /** Shown in place of options that are fetched only after a search. */
+  prompt?: string;
   onSearch?: (text: string) => void;
 }
 
@@ -32,6 +34,7 @@ export function RecordField({
   query,
   options = [],
   noneLabel,
+  prompt,
   value,
   onChange,
   onSearch,
@@ -69,7 +72,7 @@ export function RecordField({
         onClose={() => setIsOpen(false)}
         title={label}
         options={noneLabel ? [{ value: null, label: noneLabel }, ...options] : options}
-        emptyMessage={phase === "loading" ? strings.common.loading : loadError}
+        emptyMessage={prompt ?? (phase === "loading" ? strings.common.loading : loadError)}
         value={value?.id ?? null}
         onSearch={onSearch}
         onSelect={selectOption}

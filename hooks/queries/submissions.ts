@@ -41,3 +41,13 @@ export function useSurveyResponse(id: string) {
     ...PERSISTED_QUERY,
   });
 }
+
+export function useAssetSurveyResponses(assetId: string) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: ["survey-responses", "list", assetId],
+    fetchPage: (cursor: string | undefined, signal) =>
+      api.GET("/survey-responses", { params: { query: { assetId, cursor } }, signal }),
+    isPersisted: true,
+  });
+}

@@ -3,8 +3,10 @@ import { useQueryClient } from "@tanstack/react-query";
 import { AssetComponents } from "@/components/assets/AssetComponents";
 import { AssetHeader } from "@/components/assets/AssetHeader";
 import { AssetIssues } from "@/components/assets/AssetIssues";
+import { AssetFieldWork } from "@/components/fieldwork/AssetFieldWork";
 import { MapSnippet } from "@/components/map/MapSnippet";
 import { Button } from "@/components/ui/Button";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
@@ -13,6 +15,7 @@ import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import { ASSET_CATEGORIES, ASSET_ICONS } from "@/constants/assets";
 import { assetKeys, useAsset, type Asset } from "@/hooks/queries/assets";
 import { useStrings } from "@/hooks/use-strings";
+import { useCurrentUser } from "@/stores/session";
 import type { Schemas } from "@/types/api";
 import type { ScreenProps } from "@/types/navigation";
 
@@ -27,6 +30,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<"AssetDetai
   const { assetId } = route.params;
   const strings = useStrings();
   const queryClient = useQueryClient();
+  const user = useCurrentUser();
   const query = useAsset(assetId);
 
   function openNewReport({ id, name, lat, lng, type }: Asset, component?: Schemas["Component"]) {
@@ -35,6 +39,29 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<"AssetDetai
       component: component && { id: component.id, name: component.name },
       category: ASSET_CATEGORIES[type],
     });
+  }
+
+  const isAgencyAsset = (asset: Asset) => asset.agencyId === user?.agencyId;
+
+  function renderActions(asset: Asset) {
+    if (user?.isReadOnly) return null;
+    return (
+      <ButtonRow>
+        <Button
+          variant={isAgencyAsset(asset) ? "secondary" : "primary"}
+          icon="plus"
+          label={strings.asset.reportIssue}
+          onPress={() => openNewReport(asset)}
+        />
+        {isAgencyAsset(asset) && (
+          <Button
+            icon="camera"
+            label={strings.fieldUpdate.add}
+            onPress={() => navigation.navigate("FieldUpdate", { assetId })}
+          />
+        )}
+      </ButtonRow>
+    );
   }
 
   const refreshAsset = () =>
@@ -47,16 +74,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<"AssetDetai
     <Screen title={strings.asset.title}>
       <QueryView query={query} skeleton={SKELETON}>
         {(asset) => (
-          <ScrollContent
-            onRefresh={refreshAsset}
-            footer={
-              <Button
-                icon="plus"
-                label={strings.asset.reportIssue}
-                onPress={() => openNewReport(asset)}
-              />
-            }
-          >
+          <ScrollContent onRefresh={refreshAsset} footer={renderActions(asset)}>
             <AssetHeader asset={asset} />
             <StaleDataNotice query={query} />
             <AssetComponents
@@ -64,6 +82,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<"AssetDetai
               onReport={(component) => openNewReport(asset, component)}
             />
             <AssetIssues asset={asset} />
+            {isAgencyAsset(asset) && <AssetFieldWork assetId={assetId} />}
             <MapSnippet
               position={asset}
               icon={ASSET_ICONS[asset.type]}

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
@@ -15,6 +14,7 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { CATEGORY_ICONS } from "@/constants/categories";
 import { MAX_DESCRIPTION_LENGTH } from "@/constants/limits";
+import { useDraftAutosave } from "@/hooks/use-draft-autosave";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
 import { useStrings } from "@/hooks/use-strings";
 import type { Draft } from "@/services/drafts";
@@ -37,7 +37,6 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
   const strings = useStrings();
   const { newReport } = strings;
   const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
-  const [hasStorageError, setHasStorageError] = useState(false);
   // An empty draft holds only a pin from an earlier visit, which may be somewhere else.
   const restoredValues =
     draft.restoredValues && hasUserContent(draft.restoredValues) ? draft.restoredValues : null;
@@ -53,25 +52,14 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
     name: ["category", "photoPaths", "pin", "facility", "previousReportId"],
   });
   const changeOptions = { shouldValidate: isSubmitted };
+  const { hasStorageError, submitDraft } = useDraftAutosave(draft, subscribe);
 
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback: ({ values }) =>
-          void draft.save(values).then(
-            () => setHasStorageError(false),
-            () => setHasStorageError(true),
-          ),
-      }),
-    [draft, subscribe],
-  );
-
-  async function submitReport(values: ValidReportValues) {
+  function submitReport(values: ValidReportValues) {
     const payload = buildReportPayload(values);
-    await draft
-      .submit({ kind: "report", payload, localPhotoPaths: values.photoPaths })
-      .then(onSubmitted, () => setHasStorageError(true));
+    return submitDraft(
+      { kind: "report", payload, localPhotoPaths: values.photoPaths },
+      onSubmitted,
+    );
   }
 
   const footer = (

@@ -29,6 +29,14 @@ test("a fix older than 60 s is not used", async () => {
   expect(await getFreshFix()).toBeNull();
 });
 
+test("a live receiver gives a fix although the phone's clock runs ahead", async () => {
+  getCurrentPosition
+    .mockResolvedValueOnce({ coords, timestamp: NOW - 3_600_000 })
+    .mockResolvedValueOnce({ coords, timestamp: NOW - 3_599_000 });
+
+  expect(await getFreshFix()).toMatchObject({ lat: 23.79, timestamp: NOW });
+});
+
 test("there is no fix when location services are off", async () => {
   getCurrentPosition.mockRejectedValue(new Error("Location services are disabled"));
 

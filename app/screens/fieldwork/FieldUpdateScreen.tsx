@@ -1,0 +1,84 @@
+import { SnapshotView } from "@/components/fieldwork/SnapshotView";
+import { UpdateForm } from "@/components/fieldwork/update/UpdateForm";
+import { useLeaveForm } from "@/components/fieldwork/use-leave-form";
+import { DraftView } from "@/components/ui/DraftView";
+import { Screen } from "@/components/ui/Screen";
+import { NotFoundState } from "@/components/ui/states";
+import { useAsset } from "@/hooks/queries/assets";
+import { useUpdates } from "@/hooks/queries/submissions";
+import { useTask } from "@/hooks/queries/tasks";
+import { useOutboxItem } from "@/hooks/use-outbox";
+import { useStrings } from "@/hooks/use-strings";
+import { useCurrentUser } from "@/stores/session";
+import type { WorkSubject } from "@/types/fieldwork";
+import type { ScreenProps } from "@/types/navigation";
+import {
+  buildEditedUpdateValues,
+  buildEmptyUpdateValues,
+  updateDraftSchema,
+  type UpdateValues,
+} from "@/utils/update-form";
+import { buildAssetSubject, buildTaskSubject, getSubjectKey } from "@/utils/work-subject";
+
+interface UpdateDraftProps {
+  subject: WorkSubject;
+  edited?: { itemId: string; values: UpdateValues };
+}
+
+function UpdateDraft({ subject, edited }: UpdateDraftProps) {
+  const leaveForm = useLeaveForm();
+  return (
+    <DraftView
+      formKey={`update/${getSubjectKey(subject)}`}
+      schema={updateDraftSchema}
+      getPhotoPaths={({ photo }) => (photo ? [photo.path] : [])}
+      editedItemId={edited?.itemId}
+    >
+      {(draft) => (
+        <UpdateForm
+          draft={draft}
+          subject={subject}
+          initialValues={edited?.values ?? buildEmptyUpdateValues(subject)}
+          onSubmitted={leaveForm}
+        />
+      )}
+    </DraftView>
+  );
+}
+
+function TaskUpdate({ taskId }: { taskId: string }) {
+  return (
+    <SnapshotView query={useTask(taskId)}>
+      {(task) => <UpdateDraft subject={buildTaskSubject(task, task.updates)} />}
+    </SnapshotView>
+  );
+}
+
+function AssetUpdate({ assetId }: { assetId: string }) {
+  const userId = useCurrentUser()?.id;
+  const updates = useUpdates({ assetId }).data ?? [];
+  const ownUpdates = updates.filter((update) => update.submitterId === userId && !update.taskId);
+  return (
+    <SnapshotView query={useAsset(assetId)}>
+      {(asset) => <UpdateDraft subject={buildAssetSubject(asset, ownUpdates)} />}
+    </SnapshotView>
+  );
+}
+
+function EditedUpdate({ editedItemId }: { editedItemId: string }) {
+  const item = useOutboxItem("field_update", editedItemId);
+  if (!item) return <NotFoundState />;
+  const values = buildEditedUpdateValues(item.payload, item.localPhotoPaths[0]);
+  return <UpdateDraft subject={item.payload.subject} edited={{ itemId: item.id, values }} />;
+}
+
+export function FieldUpdateScreen({ route: { params } }: ScreenProps<"FieldUpdate">) {
+  const { fieldUpdate } = useStrings();
+  return (
+    <Screen title={fieldUpdate.title}>
+      {"taskId" in params && <TaskUpdate {...params} />}
+      {"assetId" in params && <AssetUpdate {...params} />}
+      {"editedItemId" in params && <EditedUpdate {...params} />}
+    </Screen>
+  );
+}

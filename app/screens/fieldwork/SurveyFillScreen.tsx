@@ -1,0 +1,89 @@
+import { SnapshotView } from "@/components/fieldwork/SnapshotView";
+import { SurveyForm, type SurveyFormProps } from "@/components/fieldwork/survey/SurveyForm";
+import { useLeaveForm } from "@/components/fieldwork/use-leave-form";
+import { DraftView } from "@/components/ui/DraftView";
+import { Screen } from "@/components/ui/Screen";
+import { NotFoundState } from "@/components/ui/states";
+import { useAsset } from "@/hooks/queries/assets";
+import { useOfflineTasks, useTask } from "@/hooks/queries/tasks";
+import { useOutboxItem } from "@/hooks/use-outbox";
+import { useStrings } from "@/hooks/use-strings";
+import type { ScreenProps } from "@/types/navigation";
+import { buildSurveyValues, listPhotoPaths, surveyDraftSchema } from "@/utils/survey-form";
+import {
+  buildAssetSubject,
+  buildTaskSubject,
+  findCorrectable,
+  getSubjectKey,
+} from "@/utils/work-subject";
+
+function SurveyDraft(props: Omit<SurveyFormProps, "draft" | "onSubmitted">) {
+  const leaveForm = useLeaveForm();
+  return (
+    <DraftView
+      formKey={`survey/${getSubjectKey(props.subject)}/${props.initialValues.template.seriesId}`}
+      schema={surveyDraftSchema}
+      getPhotoPaths={listPhotoPaths}
+      editedItemId={props.editedItem?.id}
+    >
+      {(draft) => <SurveyForm draft={draft} onSubmitted={leaveForm} {...props} />}
+    </DraftView>
+  );
+}
+
+function TaskSurvey({ taskId }: { taskId: string }) {
+  return (
+    <SnapshotView query={useTask(taskId)}>
+      {(task) => {
+        if (!task.surveyTemplate) return <NotFoundState />;
+        const returnedAnswers = findCorrectable(task.surveyResponses)?.answers;
+        return (
+          <SurveyDraft
+            subject={buildTaskSubject(task, task.surveyResponses)}
+            initialValues={buildSurveyValues(task.surveyTemplate, returnedAnswers)}
+          />
+        );
+      }}
+    </SnapshotView>
+  );
+}
+
+function AssetSurvey({ assetId, templateId }: { assetId: string; templateId: string }) {
+  const assetQuery = useAsset(assetId);
+  return (
+    <SnapshotView query={useOfflineTasks()}>
+      {({ surveyTemplates }) => {
+        const template = surveyTemplates.find(({ id }) => id === templateId);
+        if (!template) return <NotFoundState />;
+        return (
+          <SnapshotView query={assetQuery}>
+            {(asset) => (
+              <SurveyDraft
+                subject={buildAssetSubject(asset, [])}
+                initialValues={buildSurveyValues(template)}
+              />
+            )}
+          </SnapshotView>
+        );
+      }}
+    </SnapshotView>
+  );
+}
+
+function EditedSurvey({ editedItemId }: { editedItemId: string }) {
+  const item = useOutboxItem("survey_response", editedItemId);
+  if (!item) return <NotFoundState />;
+  const { subject, values } = item.payload;
+  return <SurveyDraft subject={subject} initialValues={values} editedItem={item} />;
+}
+
+export function SurveyFillScreen({ route: { params } }: ScreenProps<"SurveyFill">) {
+  const { survey } = useStrings();
+  return (
+    <Screen title={survey.title}>
+      {"taskId" in params && <TaskSurvey {...params} />}
+      {"assetId" in params && <AssetSurvey {...params} />}
+      {"editedItemId" in params && <EditedSurvey {...params} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+
+import { NotificationBell } from "@/components/notifications/NotificationBell";
+import { UnsentNotice } from "@/components/outbox/UnsentNotice";
+import { TaskFilterBar } from "@/components/tasks/TaskFilterBar";
+import { TaskRow } from "@/components/tasks/TaskRow";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { HeaderCard } from "@/components/ui/HeaderCard";
+import { PagedList } from "@/components/ui/PagedList";
+import { Screen } from "@/components/ui/Screen";
+import type { StateViewProps } from "@/components/ui/StateView";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useLocation } from "@/hooks/use-location";
+import { useOpenTab } from "@/hooks/use-open-tab";
+import { useStaffAccess } from "@/hooks/use-staff-access";
+import { useStrings } from "@/hooks/use-strings";
+import { useTaskList } from "@/hooks/use-task-list";
+import type { TaskFilters, TaskSummary } from "@/types/fieldwork";
+import type { ScreenProps } from "@/types/navigation";
+import { joinMetadata } from "@/utils/text";
+
+/** The server stops counting here. */
+const MAX_COUNT = 1000;
+
+export function TasksScreen() {
+  const navigation = useNavigation<ScreenProps<"Tasks">["navigation"]>();
+  const { params } = useRoute<ScreenProps<"Tasks">["route"]>();
+  const { statuses, tabs, taskForm, tasks: strings } = useStrings();
+  const { formatNumber } = useFormatter();
+  const { isSupervisor, canSubmit, canAssign } = useStaffAccess();
+  const openTab = useOpenTab();
+  const { fix } = useLocation();
+  // An auditor is never assigned a task.
+  const filters: TaskFilters = params ?? { scope: canSubmit ? "mine" : "all" };
+  const isMine = filters.scope === "mine";
+  const { query, tasks, counts } = useTaskList(filters);
+
+  const formatCount = (count: number) => formatNumber(count) + (count >= MAX_COUNT ? "+" : "");
+  const subtitle =
+    counts &&
+    joinMetadata(
+      strings.formatToDoCount(formatCount(counts.returned + counts.open)),
+      counts.overdue > 0 && strings.formatOverdueCount(formatCount(counts.overdue)),
+    );
+
+  function getSection({ status }: TaskSummary) {
+    const isCounted =
+      filters.filter !== "overdue" && status !== "approved" && status !== "cancelled";
+    return {
+      title: statuses[status],
+      detail: counts && isCounted ? formatCount(counts[status]) : undefined,
+    };
+  }
+
+  const emptyAction = isSupervisor
+    ? { label: strings.showAll, onPress: () => navigation.setParams({ scope: "all" }) }
+    : { label: strings.scanFacility, onPress: () => openTab("Scan") };
+  const empty: Omit<StateViewProps, "icon"> = isMine
+    ? { title: strings.emptyTitle, message: strings.emptyMessage, action: emptyAction }
+    : { title: strings.emptyAgencyTitle, message: strings.emptyAgencyMessage };
+
+  return (
+    <Screen>
+      <PagedList
+        query={query}
+        items={tasks}
+        getKey={(task) => task.id}
+        getSection={getSection}
+        renderItem={(task) => (
+          <TaskRow task={task} origin={isMine ? fix : null} showsAssignee={!isMine} />
+        )}
+        header={
+          <>
+            <HeaderCard title={tabs.Tasks} subtitle={subtitle} actions={<NotificationBell />} />
+            <TaskFilterBar
+              filters={filters}
+              onChange={(value) => navigation.setParams(value)}
+              canChangeScope={canAssign}
+            />
+            <UnsentNotice />
+          </>
+        }
+        empty={{ icon: "clipboard-check-outline", ...empty }}
+        onClearFilters={filters.filter && (() => navigation.setParams({ filter: undefined }))}
+        offlineMessage={isMine ? strings.offlineMessage : undefined}
+        hasFloatingButton={canAssign}
+      />
+      {canAssign && (
+        <FloatingButton label={taskForm.title} onPress={() => navigation.navigate("TaskCreate")} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,117 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useForm, useWatch, type FieldErrors } from "react-hook-form";
+import { View } from "react-native";
+
+import { SubjectHeading } from "@/components/fieldwork/SubjectHeading";
+import { SubmitFooter } from "@/components/fieldwork/SubmitFooter";
+import { Question } from "@/components/fieldwork/survey/Question";
+import { SurveyProgress } from "@/components/fieldwork/survey/SurveyProgress";
+import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
+import { Notice } from "@/components/ui/Notice";
+import { ScrollContent } from "@/components/ui/ScrollContent";
+import { useDraftAutosave } from "@/hooks/use-draft-autosave";
+import { useFieldScroll } from "@/hooks/use-field-scroll";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useStrings } from "@/hooks/use-strings";
+import { useTrackedLocation } from "@/hooks/use-tracked-location";
+import type { Draft } from "@/services/drafts";
+import type { OutboxItem } from "@/services/outbox/item";
+import type { WorkSubject } from "@/types/fieldwork";
+import {
+  buildSurveyPayload,
+  createSurveySchema,
+  listPhotoPaths,
+  type SurveyValues,
+} from "@/utils/survey-form";
+import { joinMetadata } from "@/utils/text";
+
+export interface SurveyFormProps {
+  draft: Draft<SurveyValues>;
+  subject: WorkSubject;
+  /** The values when there is no draft to restore. */
+  initialValues: SurveyValues;
+  editedItem?: OutboxItem<"survey_response">;
+  onSubmitted: () => void;
+}
+
+export function SurveyForm({
+  draft,
+  subject,
+  initialValues,
+  editedItem,
+  onSubmitted,
+}: SurveyFormProps) {
+  const strings = useStrings();
+  const { survey } = strings;
+  const formatter = useFormatter();
+  const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
+  const [locatingKeys, setLocatingKeys] = useState<Record<string, boolean>>({});
+  const { control, formState, getValues, handleSubmit, reset, setError, subscribe } = useForm({
+    defaultValues: draft.restoredValues ?? initialValues,
+    resolver: zodResolver(createSurveySchema(strings, formatter)),
+    mode: "onTouched",
+    shouldFocusError: false,
+  });
+  const template = useWatch({ control, name: "template" });
+  const { hasStorageError, submitDraft } = useDraftAutosave(draft, subscribe);
+  useTrackedLocation(false);
+
+  const showRefusedAnswers = useEffectEvent(() => {
+    for (const path of Object.keys(editedItem?.lastErrorFields ?? {})) {
+      const [root, key] = path.split(".");
+      if (root === "answers" && key) setError(`answers.${key}`, { message: survey.refusedAnswer });
+    }
+  });
+  useEffect(() => showRefusedAnswers(), []);
+
+  function submitSurvey(values: SurveyValues) {
+    const capturedAt = editedItem?.payload.body.capturedAt ?? new Date().toISOString();
+    const payload = buildSurveyPayload(subject, values, capturedAt);
+    const localPhotoPaths = listPhotoPaths(values);
+    return submitDraft({ kind: "survey_response", payload, localPhotoPaths }, onSubmitted);
+  }
+
+  function showFirstError({ answers = {} }: FieldErrors<SurveyValues>) {
+    scrollToFirst(Object.keys(answers));
+  }
+
+  const title = formatter.selectTranslation(template.title, template.titleBn);
+  const detail = joinMetadata(subject.title !== template.title && subject.title, subject.detail);
+  const footer = (
+    <SubmitFooter
+      label={survey.submit}
+      hasStorageError={hasStorageError}
+      isSubmitting={formState.isSubmitting}
+      isLocating={Object.values(locatingKeys).includes(true)}
+      onSubmit={() => void handleSubmit(submitSurvey, showFirstError)()}
+    />
+  );
+
+  return (
+    <>
+      <SurveyProgress control={control} />
+      <ScrollContent scrollRef={scrollRef} footer={footer}>
+        <SubjectHeading subject={{ ...subject, title, detail }} />
+        {draft.restoredValues && <RestoredDraftNotice onDiscard={() => reset(initialValues)} />}
+        {subject.returned && !draft.restoredValues && !editedItem && (
+          <Notice tone="blue" icon="file-restore-outline" title={survey.answersKept} />
+        )}
+        {template.fields.map((field) => (
+          <View key={field.key} onLayout={(event) => recordOffset(field.key, event)}>
+            <Question
+              field={field}
+              control={control}
+              draftId={draft.id}
+              saveDraft={() => draft.save(getValues())}
+              target={subject.target}
+              onLocatingChange={(isLocating) =>
+                setLocatingKeys((keys) => ({ ...keys, [field.key]: isLocating }))
+              }
+            />
+          </View>
+        ))}
+      </ScrollContent>
+    </>
+  );
+}

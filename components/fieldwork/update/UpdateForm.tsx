@@ -1,0 +1,132 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import { CameraInput } from "@/components/fieldwork/CameraInput";
+import { LocationCheck, PermissionNotice } from "@/components/fieldwork/notices";
+import { SubjectHeading } from "@/components/fieldwork/SubjectHeading";
+import { SubmitFooter } from "@/components/fieldwork/SubmitFooter";
+import { ConditionField } from "@/components/fieldwork/update/ConditionField";
+import { ProgressField } from "@/components/fieldwork/update/ProgressField";
+import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Notice } from "@/components/ui/Notice";
+import { ScrollContent } from "@/components/ui/ScrollContent";
+import { useDraftAutosave } from "@/hooks/use-draft-autosave";
+import { useFieldScroll } from "@/hooks/use-field-scroll";
+import { useStampedCapture } from "@/hooks/use-stamped-capture";
+import { useStrings } from "@/hooks/use-strings";
+import { useTrackedLocation } from "@/hooks/use-tracked-location";
+import type { Draft } from "@/services/drafts";
+import { isFixFresh } from "@/services/location";
+import type { WorkSubject } from "@/types/fieldwork";
+import { toFix } from "@/utils/capture-stamps";
+import {
+  buildUpdatePayload,
+  createUpdateSchema,
+  type UpdateValues,
+  type ValidUpdateValues,
+} from "@/utils/update-form";
+
+const PHOTO_HEIGHT = 230;
+
+interface UpdateFormProps {
+  draft: Draft<UpdateValues>;
+  subject: WorkSubject;
+  /** The values when there is no draft to restore. */
+  initialValues: UpdateValues;
+  onSubmitted: () => void;
+}
+
+export function UpdateForm({ draft, subject, initialValues, onSubmitted }: UpdateFormProps) {
+  const strings = useStrings();
+  const { common, fieldUpdate } = strings;
+  const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
+  const { restoredValues } = draft;
+  const { control, formState, getValues, handleSubmit, reset, setValue, subscribe } = useForm({
+    defaultValues: restoredValues ?? initialValues,
+    resolver: zodResolver(createUpdateSchema(strings)),
+    shouldFocusError: false,
+  });
+  const { errors, isSubmitting } = formState;
+  const [photo, progressPct] = useWatch({ control, name: ["photo", "progressPct"] });
+  const { hasStorageError, submitDraft } = useDraftAutosave(draft, subscribe);
+  const location = useTrackedLocation(!photo?.fix);
+  const camera = useStampedCapture({
+    target: draft.id,
+    recoveryFix: restoredValues?.cameraOpeningFix,
+    onChange: (value) => setValue("photo", value, { shouldValidate: value.fix !== null }),
+    saveDraft() {
+      const { fix } = location;
+      setValue("cameraOpeningFix", fix && isFixFresh(fix) ? toFix(fix) : null);
+      return draft.save(getValues());
+    },
+  });
+
+  function submitUpdate(values: ValidUpdateValues) {
+    const payload = buildUpdatePayload(subject, values);
+    const localPhotoPaths = [values.photo.path];
+    return submitDraft({ kind: "field_update", payload, localPhotoPaths }, onSubmitted);
+  }
+
+  const isFixMissing = photo !== null && !photo.fix && !camera.isStamping;
+  const footer = (
+    <SubmitFooter
+      label={fieldUpdate.submit}
+      hasStorageError={hasStorageError}
+      isSubmitting={isSubmitting}
+      isLocating={camera.isStamping}
+      onSubmit={() =>
+        void handleSubmit(submitUpdate, (invalid) => scrollToFirst(Object.keys(invalid)))()
+      }
+    />
+  );
+
+  return (
+    <ScrollContent scrollRef={scrollRef} footer={footer}>
+      <SubjectHeading subject={subject} />
+      {Boolean(restoredValues?.photo ?? restoredValues?.note) && (
+        <RestoredDraftNotice onDiscard={() => reset(initialValues)} />
+      )}
+      {location.isDenied && !photo?.fix && <PermissionNotice permission="location" />}
+      <CameraInput
+        camera={camera}
+        photo={photo}
+        height={PHOTO_HEIGHT}
+        isInvalid={Boolean(errors.photo)}
+      />
+      {photo?.fix && <LocationCheck fix={photo.fix} target={subject.target} />}
+      {errors.photo?.message && !camera.isStamping && (
+        <Notice
+          tone="red"
+          icon="alert-circle"
+          title={photo ? fieldUpdate.fixRequired : errors.photo.message}
+        />
+      )}
+      {isFixMissing && (
+        <Notice
+          tone="amber"
+          icon="crosshairs-off"
+          title={fieldUpdate.noFixTitle}
+          message={fieldUpdate.noFixMessage}
+        />
+      )}
+      {subject.asset && <ConditionField asset={subject.asset} control={control} />}
+      <ProgressField
+        subject={subject}
+        value={progressPct}
+        onChange={(value) => setValue("progressPct", value)}
+      />
+      <View onLayout={(event) => recordOffset("note", event)}>
+        <FormTextField
+          multiline
+          control={control}
+          name="note"
+          label={fieldUpdate.note}
+          hint={common.optional}
+          placeholder={fieldUpdate.notePlaceholder}
+        />
+      </View>
+    </ScrollContent>
+  );
+}

@@ -1,0 +1,169 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
+import { AssigneeField } from "@/components/tasks/AssigneeField";
+import { DueDateField } from "@/components/tasks/DueDateField";
+import {
+  AssetField,
+  ProjectField,
+  ProjectPartFields,
+  ReportField,
+} from "@/components/tasks/form/SubjectFields";
+import { RecordField, type NamedRecord } from "@/components/tasks/RecordField";
+import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { Field } from "@/components/ui/Field";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Notice } from "@/components/ui/Notice";
+import { ScrollContent } from "@/components/ui/ScrollContent";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { showToast } from "@/components/ui/Toast";
+import { SPACING } from "@/constants/theme";
+import { useServices } from "@/context/AppProvider";
+import { useCreateTask } from "@/hooks/queries/tasks";
+import { useDraftAutosave } from "@/hooks/use-draft-autosave";
+import { useFieldScroll } from "@/hooks/use-field-scroll";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { useStrings } from "@/hooks/use-strings";
+import { useSurveyOptions } from "@/hooks/use-survey-options";
+import { hasErrorCode } from "@/services/api/api-error";
+import type { Draft } from "@/services/drafts";
+import {
+  buildTaskBody,
+  createTaskSchema,
+  EMPTY_TASK_VALUES,
+  TASK_SUBJECT_KINDS,
+  type TaskValues,
+} from "@/utils/task-form";
+
+type RecordName = Exclude<keyof TaskValues, "title" | "subjectKind" | "dueDate">;
+
+export function TaskForm({
+  draft,
+  onCreated,
+}: {
+  draft: Draft<TaskValues>;
+  onCreated: () => void;
+}) {
+  const strings = useStrings();
+  const { errors: errorStrings, taskForm } = strings;
+  const { reportError } = useServices();
+  const isOnline = useIsOnline();
+  const mutation = useCreateTask();
+  const surveys = useSurveyOptions();
+  const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
+  const { control, formState, handleSubmit, reset, setValue, subscribe } = useForm({
+    defaultValues: draft.restoredValues ?? EMPTY_TASK_VALUES,
+    resolver: zodResolver(createTaskSchema(strings)),
+    shouldFocusError: false,
+  });
+  const values = useWatch({ control, compute: (allValues: TaskValues) => allValues });
+  useDraftAutosave(draft, subscribe);
+  const changeOptions = { shouldValidate: formState.isSubmitted };
+
+  function bindRecord(name: RecordName) {
+    return {
+      value: values[name],
+      onChange: (record: NamedRecord | null) => setValue(name, record, changeOptions),
+      error: formState.errors[name]?.message,
+    };
+  }
+
+  function changeProject(project: NamedRecord | null) {
+    if (project?.id === values.project?.id) return;
+    setValue("package", null);
+    setValue("site", null);
+    setValue("project", project, changeOptions);
+  }
+
+  function finishForm() {
+    draft.discard().catch(reportError);
+    onCreated();
+  }
+
+  function createTask(validValues: TaskValues) {
+    mutation.mutate(buildTaskBody(draft.id, validValues), {
+      onSuccess() {
+        showToast("success", taskForm.created);
+        finishForm();
+      },
+      // An earlier attempt arrived although its response was lost, and the form has changed since.
+      onError(error) {
+        if (!hasErrorCode(error, "id_conflict")) return;
+        showToast("info", errorStrings.id_conflict);
+        finishForm();
+      },
+    });
+  }
+
+  const footer = (
+    <>
+      {isOnline ? (
+        <ErrorNotice error={mutation.error} />
+      ) : (
+        <Notice icon="cloud-off-outline" title={taskForm.needsConnection} />
+      )}
+      <Button
+        icon="account-arrow-right"
+        label={taskForm.submit}
+        isDisabled={!isOnline}
+        isLoading={mutation.isPending}
+        onPress={() =>
+          void handleSubmit(createTask, (invalid) => scrollToFirst(Object.keys(invalid)))()
+        }
+      />
+    </>
+  );
+
+  return (
+    <ScrollContent scrollRef={scrollRef} footer={footer}>
+      {draft.restoredValues && <RestoredDraftNotice onDiscard={() => reset(EMPTY_TASK_VALUES)} />}
+      <FormTextField
+        control={control}
+        name="title"
+        label={taskForm.taskTitle}
+        placeholder={taskForm.titlePlaceholder}
+      />
+      <Field label={taskForm.subject}>
+        <SegmentedControl
+          label={taskForm.subject}
+          options={TASK_SUBJECT_KINDS.map((value) => ({ value, label: taskForm.subjects[value] }))}
+          value={values.subjectKind}
+          onChange={(value) => setValue("subjectKind", value)}
+        />
+      </Field>
+      {values.subjectKind === "site" && (
+        <ProjectField {...bindRecord("project")} onChange={changeProject} />
+      )}
+      {values.subjectKind === "site" && values.project && (
+        <ProjectPartFields
+          projectId={values.project.id}
+          site={bindRecord("site")}
+          workPackage={bindRecord("package")}
+        />
+      )}
+      {values.subjectKind === "report" && <ReportField {...bindRecord("report")} />}
+      {values.subjectKind === "asset" && <AssetField {...bindRecord("asset")} />}
+      <View onLayout={(event) => recordOffset("assignee", event)}>
+        <AssigneeField {...bindRecord("assignee")} />
+      </View>
+      <View style={styles.group} onLayout={(event) => recordOffset("dueDate", event)}>
+        <DueDateField
+          value={values.dueDate}
+          onChange={(value) => setValue("dueDate", value, changeOptions)}
+          error={formState.errors.dueDate?.message}
+        />
+      </View>
+      <RecordField
+        label={taskForm.survey}
+        noneLabel={taskForm.noSurvey}
+        {...surveys}
+        {...bindRecord("surveyTemplate")}
+      />
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: SPACING.md } });

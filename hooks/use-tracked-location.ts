@@ -1,0 +1,23 @@
+import { useEffect } from "react";
+
+import { useLocation } from "@/hooks/use-location";
+
+const REFRESH_INTERVAL_MS = 25_000;
+
+/** Asks for location, and while `isTracking` keeps the GPS warm so that a stamp arrives quickly. */
+export function useTrackedLocation(isTracking: boolean) {
+  const { permission, requestPermission, fix, refresh } = useLocation();
+  const shouldRefresh = isTracking && permission === "granted";
+
+  useEffect(() => {
+    if (permission === "undetermined") void requestPermission();
+  }, [permission, requestPermission]);
+
+  useEffect(() => {
+    if (!shouldRefresh) return;
+    const timer = setInterval(() => void refresh(), REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [shouldRefresh, refresh]);
+
+  return { fix, isDenied: permission === "denied" || permission === "blocked" };
+}

@@ -1,0 +1,95 @@
+import { z } from "zod";
+
+import type { Strings } from "@/constants/i18n";
+import { MAX_NOTE_LENGTH } from "@/constants/limits";
+import type { Schemas } from "@/types/api";
+import type { Condition, WorkSubject } from "@/types/fieldwork";
+import { fixSchema, stampedPhotoSchema } from "@/utils/capture-stamps";
+import { countCharacters } from "@/utils/text";
+import { buildSubjectIds } from "@/utils/work-subject";
+
+export const CONDITIONS = ["good", "fair", "poor", "broken"] as const satisfies Condition[];
+
+export interface UpdatePayload {
+  body: Omit<Schemas["FieldUpdateInputRequest"], "id" | "photoUrl">;
+  /** For the Outbox's row and for editing. It is not sent. */
+  subject: WorkSubject;
+}
+
+export const updateDraftSchema = z.object({
+  photo: stampedPhotoSchema.nullable(),
+  /** Stamps a photo that Android returns after killing the app while the camera was open. */
+  cameraOpeningFix: fixSchema.nullable(),
+  progressPct: z.number(),
+  note: z.string(),
+  componentId: z.string().nullable(),
+  condition: z.enum(CONDITIONS).nullable(),
+});
+
+export type UpdateValues = z.infer<typeof updateDraftSchema>;
+
+export function createUpdateSchema({ common, fieldUpdate }: Strings) {
+  return updateDraftSchema.extend({
+    photo: updateDraftSchema.shape.photo.transform((photo, context) => {
+      if (photo?.fix) return { ...photo, fix: photo.fix };
+      context.addIssue(photo ? fieldUpdate.fixRequired : fieldUpdate.photoRequired);
+      return z.NEVER;
+    }),
+    note: z
+      .string()
+      .refine(
+        (note) => countCharacters(note) <= MAX_NOTE_LENGTH,
+        common.formatTooLong(MAX_NOTE_LENGTH),
+      ),
+  });
+}
+
+export type ValidUpdateValues = z.output<ReturnType<typeof createUpdateSchema>>;
+
+export function buildEmptyUpdateValues({ lastApprovedPct }: WorkSubject): UpdateValues {
+  return {
+    photo: null,
+    cameraOpeningFix: null,
+    progressPct: lastApprovedPct ?? 0,
+    note: "",
+    componentId: null,
+    condition: null,
+  };
+}
+
+export function buildUpdatePayload(subject: WorkSubject, values: ValidUpdateValues): UpdatePayload {
+  const { capturedAt, fix } = values.photo;
+  return {
+    subject,
+    body: {
+      ...buildSubjectIds(subject),
+      capturedAt,
+      photoLat: fix.lat,
+      photoLng: fix.lng,
+      accuracyM: fix.accuracyM,
+      isMocked: fix.isMocked,
+      progressPct: values.progressPct,
+      note: values.note.trim(),
+      componentId: values.condition && values.componentId,
+      condition: values.condition,
+    },
+  };
+}
+
+/** The form's values for a failed outbox item, with its capture stamps unchanged. */
+export function buildEditedUpdateValues({ body }: UpdatePayload, photoPath = ""): UpdateValues {
+  const fix = {
+    lat: body.photoLat,
+    lng: body.photoLng,
+    accuracyM: body.accuracyM ?? null,
+    isMocked: body.isMocked ?? false,
+  };
+  return {
+    photo: { path: photoPath, capturedAt: body.capturedAt, fix },
+    cameraOpeningFix: null,
+    progressPct: body.progressPct,
+    note: body.note ?? "",
+    componentId: body.componentId ?? null,
+    condition: body.condition ?? null,
+  };
+}
