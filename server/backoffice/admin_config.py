@@ -1,5 +1,11 @@
+from django.contrib import admin
 from django.contrib.admin.apps import AdminConfig
 
 
 class BackOfficeAdminConfig(AdminConfig):
     default_site = "backoffice.site.BackOfficeSite"
+
+    def ready(self) -> None:
+        super().ready()
+        # Roles decide access, so Django's permission groups have no page.
+        admin.site.unregister(self.apps.get_model("auth", "Group"))

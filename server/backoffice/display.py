@@ -1,6 +1,7 @@
 """HTML fragments for list columns and read-only fields."""
 
 from collections.abc import Callable, Iterable
+from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
@@ -8,7 +9,7 @@ from django.contrib import admin
 from django.contrib.admin.utils import quote
 from django.db.models import Model
 from django.urls import reverse
-from django.utils import numberformat
+from django.utils import formats, numberformat, timezone
 from django.utils.html import format_html, format_html_join
 from django.utils.safestring import SafeString
 
@@ -53,6 +54,10 @@ def format_taka(amount: Decimal) -> str:
         amount, ".", 2, grouping=LAKH_GROUPING, thousand_sep=",", force_grouping=True
     )
     return f"৳{digits.removesuffix('.00')}"
+
+
+def format_time(time: datetime) -> str:
+    return formats.date_format(timezone.localtime(time), "DATETIME_FORMAT")
 
 
 def render_record_link(record: Model, label: str) -> SafeString:

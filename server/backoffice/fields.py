@@ -6,6 +6,7 @@ from typing import Any
 from django import forms
 from django.core.exceptions import ValidationError
 
+from accounts.models import User
 from core.text import convert_digits_to_ascii, normalize_text
 
 # Thousands (1,234,567) or lakh and crore (12,34,567).
@@ -28,6 +29,14 @@ class CodeField(TextField):
     def to_python(self, value: Any) -> str | None:
         text = super().to_python(value)
         return text and convert_digits_to_ascii(text)
+
+
+class UsernameField(CodeField):
+    def __init__(self) -> None:
+        super().__init__(max_length=150, widget=forms.TextInput(attrs={"autocomplete": "off"}))
+
+    def to_python(self, value: Any) -> str:
+        return str(User.normalize_username(super().to_python(value)))
 
 
 class NumberTextMixin(forms.Field):

@@ -3,49 +3,35 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <title>Nojor QR labels</title>
-    <style>
-      body {
-        display: flex;
-        flex-wrap: wrap;
-        margin: 0;
-        font: 9pt/1.45 system-ui;
-        color: #000;
-        background: #fff;
-      }
-      figure {
-        box-sizing: border-box;
-        width: 62mm;
-        margin: 0;
-        padding: 4mm;
-        border: 1px dashed #999;
-        text-align: center;
-        overflow-wrap: anywhere;
-        break-inside: avoid;
-      }
-      img {
-        width: 44mm;
-      }
-      figcaption > * {
-        display: block;
-      }
-      code {
-        font-size: 13pt;
-        font-weight: bold;
-      }
-    </style>
+    <title>QR labels · Nojor</title>
+    <link rel="icon" href="data:," />
+    <style>{% include "assets/label_sheet.css" %}</style>
   </head>
   <body>
-    {% for label in labels %}
-    <figure>
-      <img src="{{ label.image_uri }}" alt="QR code" />
-      <figcaption>
-        <code>{{ label.asset.qr_code }}</code>
-        <strong>{{ label.asset.name }}</strong>
-        <span lang="bn">সমস্যা জানাতে নজর অ্যাপে স্ক্যান করুন</span>
-        <span>Scan with Nojor to report a problem</span>
-      </figcaption>
-    </figure>
-    {% endfor %}
+    <header>
+      <p>
+        <strong>{{ label_count }} label{{ label_count|pluralize }} on {{ sheets|length }} sheet{{ sheets|pluralize }}</strong>
+        Print on A4 at 100% scale: plain paper, or sheets of 21 labels of 63.5 × 38.1 mm.
+      </p>
+      <button type="button" onclick="history.back()">Back</button>
+      <button type="button" class="primary" onclick="print()">Print</button>
+    </header>
+    <main lang="{{ language }}">
+      {% for sheet in sheets %}
+      <section>
+        {% for label in sheet %}
+        <figure>
+          <img src="{{ label.image_uri }}" alt="QR code {{ label.asset.qr_code }}" />
+          <figcaption>
+            <small class="agency">{{ agency_name|default:"" }}</small>
+            <strong>{{ label.asset.name }}</strong>
+            <small>{{ instruction }}</small>
+          </figcaption>
+          <p{% if label.asset.qr_code|length > 24 %} class="long-code"{% endif %}><code>{{ label.asset.qr_code }}</code></p>
+        </figure>
+        {% endfor %}
+      </section>
+      {% endfor %}
+    </main>
   </body>
 </html>
