@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { DEFAULT_MAP_CENTER } from "@/constants/map";
@@ -14,6 +14,8 @@ const MIN_PAN_DISTANCE_M = 100;
 export function useMapCamera(center: Coordinates | null) {
   const size = useWindowDimensions();
   const mapRef = useRef<MapViewHandle>(null);
+  const [hadCenter, setHadCenter] = useState(center !== null);
+  const [mapKey, setMapKey] = useState("initial");
   const [region, setRegion] = useState(() =>
     buildRegion(center ?? DEFAULT_MAP_CENTER, NEIGHBOURHOOD_ZOOM, size),
   );
@@ -22,14 +24,15 @@ export function useMapCamera(center: Coordinates | null) {
     mapRef.current?.animateToRegion(buildRegion(position, zoom, size));
   }
 
-  const leaveDefaultCenter = useEffectEvent((position: Coordinates) => {
-    const hasPanned = calculateDistanceM(region, DEFAULT_MAP_CENTER) > MIN_PAN_DISTANCE_M;
-    if (!hasPanned) moveTo(position, NEIGHBOURHOOD_ZOOM);
-  });
-  useEffect(() => {
-    if (center) leaveDefaultCenter(center);
-  }, [center]);
+  // A map that is not ready yet drops an animation, so the first centre remounts it instead.
+  if (center && !hadCenter) {
+    setHadCenter(true);
+    if (calculateDistanceM(region, DEFAULT_MAP_CENTER) < MIN_PAN_DISTANCE_M) {
+      setRegion(buildRegion(center, NEIGHBOURHOOD_ZOOM, size));
+      setMapKey("centered");
+    }
+  }
 
   const bounds = getRequestBounds(region);
-  return { mapRef, region, setRegion, bounds, zoom: getZoom(region, size), moveTo };
+  return { mapKey, mapRef, region, setRegion, bounds, zoom: getZoom(region, size), moveTo };
 }

@@ -8,6 +8,10 @@ import { showToast } from "@/components/ui/Toast";
 import type { useLocation } from "@/hooks/use-location";
 import { useStrings } from "@/hooks/use-strings";
 import type { Coordinates } from "@/platform/map-view";
+import { calculateDistanceM } from "@/utils/distance";
+
+/** A smaller correction is not worth moving a map that the user may have panned since. */
+const MIN_CORRECTION_M = 100;
 
 interface MyLocationButtonProps {
   location: ReturnType<typeof useLocation>;
@@ -17,17 +21,20 @@ interface MyLocationButtonProps {
 export function MyLocationButton({ location, onLocate }: MyLocationButtonProps) {
   const { map } = useStrings();
   const [isExplaining, setIsExplaining] = useState(false);
+  const isGranted = location.permission === "granted";
 
   async function locatePhone() {
-    if (location.permission === "blocked") return setIsExplaining(true);
-    if (location.permission !== "granted") {
-      if ((await location.requestPermission()) !== "granted") return;
-    }
+    const isAllowed = isGranted || (await location.requestPermission()) === "granted";
+    if (!isAllowed) return setIsExplaining(true);
     // The known position answers the tap at once; a fresh one can take 20 s.
-    if (location.fix) onLocate(location.fix);
+    const knownFix = location.fix;
+    if (knownFix) onLocate(knownFix);
     const freshFix = await location.refresh();
-    if (freshFix) onLocate(freshFix);
-    else if (!location.fix) showToast("error", map.locationUnavailable);
+    if (!freshFix) {
+      if (!knownFix) showToast("error", map.locationUnavailable);
+    } else if (!knownFix || calculateDistanceM(knownFix, freshFix) > MIN_CORRECTION_M) {
+      onLocate(freshFix);
+    }
   }
 
   return (
@@ -39,7 +46,7 @@ export function MyLocationButton({ location, onLocate }: MyLocationButtonProps) 
         onPress={() => void locatePhone()}
       />
       <Sheet
-        isOpen={isExplaining && location.permission === "blocked"}
+        isOpen={isExplaining && !isGranted}
         title={map.myLocation}
         onClose={() => setIsExplaining(false)}
       >

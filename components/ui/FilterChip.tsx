@@ -35,7 +35,7 @@ export function FilterChip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isDropdown && styles.dropdown, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={colors[color]} />}
         <Text variant="labelStrong" color={color} style={!isSelected && styles.unselectedLabel}>
           {label}
@@ -55,13 +55,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACING.xs,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.full,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  dropdown: { paddingRight: SPACING.sm },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
   unselectedLabel: { fontWeight: "500" },
 }));

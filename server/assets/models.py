@@ -73,6 +73,7 @@ class Asset(ImportableModel, LocatedModel, InspectedModel):
     class Meta(ImportableModel.Meta):
         indexes = [
             GistIndex(fields=["point"], name="asset_by_point"),
+            models.Index(fields=["agency", "name"], name="asset_by_name"),
             GinIndex(
                 fields=["search_name", "search_code"],
                 opclasses=["gin_trgm_ops", "gin_trgm_ops"],

@@ -32,7 +32,7 @@ export function MapScreen() {
   const bottomInset = useBottomInset();
   const isFocused = useIsFocused();
   const { center, location } = useFeedCenter();
-  const { mapRef, region, setRegion, bounds, zoom, moveTo } = useMapCamera(center);
+  const { mapKey, mapRef, region, setRegion, bounds, zoom, moveTo } = useMapCamera(center);
   const layerState = useMapLayers();
   const { layers } = layerState;
   const content = useMapContent(bounds, layers);
@@ -69,6 +69,7 @@ export function MapScreen() {
   return (
     <View style={styles.screen}>
       <MapView
+        key={mapKey}
         ref={mapRef}
         initialRegion={region}
         markers={markers}

@@ -5,6 +5,7 @@ import type { Phone } from "@/tests/e2e/support/phone";
 
 const DRAIN_LOCATION = { lat: 23.7893, lng: 90.4043 };
 const PUMP_LOCATION = { lat: 23.7877, lng: 90.4108 };
+const TERMINAL_LOCATION = { lat: 23.7775, lng: 90.4025 };
 const EMPTY_LOCATION = { lat: 23.86, lng: 90.33 };
 
 async function openMap(phone: Phone, expectedText: string): Promise<void> {
@@ -19,11 +20,16 @@ async function pressMarker(phone: Phone, prefix: string): Promise<void> {
 }
 
 defineScene("citizen", {}, (phone) => phone.openScreen("Map"));
-defineScene("staff", { account: "north.manager" }, (phone) => pressMarker(phone, "projects-"));
-defineScene("report-preview", {}, async (phone) => {
+defineScene("staff", { account: "north.manager" }, async (phone) => {
+  await phone.openScreen("Map");
+  for (const name of ["Reports", "Assets"])
+    await phone.page.getByRole("checkbox", { name }).click();
+  await pressMarker(phone, "projects-demo-project-water");
+});
+defineScene("report-preview", { location: TERMINAL_LOCATION }, async (phone) => {
   await phone.openScreen("Map");
   await phone.page.getByRole("checkbox", { name: "Assets" }).click();
-  await pressMarker(phone, "reports-");
+  await pressMarker(phone, "reports-demo-report-asset-1");
 });
 defineScene("asset-preview", { location: PUMP_LOCATION }, async (phone) => {
   await phone.openScreen("Map");
@@ -56,4 +62,5 @@ defineScene("offline", {}, async (phone) => {
 defineScene("location-denied", { location: "denied" }, async (phone) => {
   await phone.openScreen("Map");
   await phone.page.getByRole("button", { name: "Go to my location" }).click();
+  await expect(phone.page.getByRole("button", { name: "Open Settings" })).toBeVisible();
 });

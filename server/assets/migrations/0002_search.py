@@ -94,6 +94,10 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="asset",
+            index=models.Index(fields=["agency", "name"], name="asset_by_name"),
+        ),
+        migrations.AddIndex(
+            model_name="asset",
             index=django.contrib.postgres.indexes.GinIndex(
                 fastupdate=False,
                 fields=["search_name", "search_code"],

@@ -1,6 +1,5 @@
 """The square grid on which the map counts records. A cell's side is 2**level microdegrees."""
 
-from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any, NamedTuple
 
@@ -19,8 +18,6 @@ MAX_CELLS_PER_SIDE = 16
 
 
 class Cell(NamedTuple):
-    x: int
-    y: int
     record_count: int
     lat_sum: int
     lng_sum: int
@@ -45,12 +42,6 @@ class Viewport:
 
     def get_cell_index(self, degrees: float) -> int:
         return convert_to_microdegrees(degrees) >> self.level
-
-    def count_interior_records(self, cells: Iterable[Cell]) -> int:
-        """A lower bound on the records in the viewport: edge cells reach outside it."""
-        columns = range(self.get_cell_index(self.west) + 1, self.get_cell_index(self.east))
-        rows = range(self.get_cell_index(self.south) + 1, self.get_cell_index(self.north))
-        return sum(cell.record_count for cell in cells if cell.x in columns and cell.y in rows)
 
     def build_coordinate_filter(self) -> Q:
         return Q(lng__range=(self.west, self.east), lat__range=(self.south, self.north))
@@ -77,7 +68,7 @@ def read_stored_cells(cells: QuerySet[MapCell], viewport: Viewport) -> list[Cell
         .values_list("x", "y")
         .annotate(Sum("record_count"), Sum("lat_sum"), Sum("lng_sum"))
     )
-    return [cell for cell in map(Cell._make, rows) if cell.record_count]
+    return [Cell(count, lat_sum, lng_sum) for _, _, count, lat_sum, lng_sum in rows if count]
 
 
 def build_microdegrees_expression(field_name: str) -> Combinable:
@@ -93,4 +84,4 @@ def count_cells(records: QuerySet[Any], viewport: Viewport) -> list[Cell]:
         .values_list("x", "y")
         .annotate(record_count=Count("*"), lat_sum=Sum(lat), lng_sum=Sum(lng))
     )
-    return list(map(Cell._make, rows))
+    return [Cell(*figures) for _, _, *figures in rows]

@@ -10,7 +10,7 @@ from accounts.models import User
 from accounts.scoping import scope_queryset
 from assets.models import Asset
 from core.categories import ReportCategory
-from dashboards.map.grid import Viewport
+from dashboards.map.grid import STORED_LEVELS, Viewport
 from dashboards.models import MapCell, MapLayer
 from projects.models import Project, Site
 from reports.models import PublicReport, ReportStatus
@@ -27,20 +27,31 @@ class LayerSource:
     stored_cells: QuerySet[MapCell] | None = None
 
 
-def build_report_source(
+def build_report_filter(
     viewport: Viewport, categories: Sequence[str], statuses: Sequence[str]
-) -> LayerSource:
-    # Naming every value lets an unfiltered query use the `report_map_pins` index too.
-    report_filter = Q(
+) -> Q:
+    """A filter that only the suitable index can serve; the planner misjudges dense areas.
+
+    The spatial index visits every report in the viewport. `report_map_pins` reads the matching
+    reports of the viewport's longitudes, and is faster with filters or a narrow viewport.
+    """
+    if not categories and not statuses and viewport.level in STORED_LEVELS:
+        return viewport.build_location_filter()
+    return viewport.build_coordinate_filter() & Q(
         category__in=categories or ReportCategory.values,
         status__in=statuses or ReportStatus.values,
     )
+
+
+def build_report_source(
+    viewport: Viewport, categories: Sequence[str], statuses: Sequence[str]
+) -> LayerSource:
     stored_cells = MapCell.objects.filter(layer=MapLayer.REPORTS)
     if categories:
         stored_cells = stored_cells.filter(category__in=categories)
     if statuses:
         stored_cells = stored_cells.filter(status__in=statuses)
-    reports = PublicReport.objects.filter(report_filter, viewport.build_location_filter())
+    reports = PublicReport.objects.filter(build_report_filter(viewport, categories, statuses))
     return LayerSource(MapLayer.REPORTS, reports, ("category", "status"), stored_cells)
 
 

@@ -10,11 +10,13 @@ from dashboards.map.layers import LayerSource, build_layer_sources
 from dashboards.models import MapLayer
 
 MAX_PINS_PER_LAYER = 500
+# Edge cells reach outside the viewport, so up to this count the viewport may still hold few.
+MAX_COUNT_FOR_PIN_QUERY = 2 * MAX_PINS_PER_LAYER
 
 JsonObject = dict[str, Any]
 
 
-def read_pins(source: LayerSource, limit: int) -> list[JsonObject]:
+def read_pins(source: LayerSource, limit: int | None = None) -> list[JsonObject]:
     columns = ("id", "lat", "lng", *source.columns)
     json_names = [convert_to_camel_case(column) for column in columns]
     rows = source.records.values_list(*columns)[:limit]
@@ -41,8 +43,9 @@ def read_layer(
 ) -> tuple[list[JsonObject], list[JsonObject]]:
     """The layer's pins and its weighted points. At most one of the two lists has items."""
     cells = read_cells(source, viewport)
-    if cells and viewport.count_interior_records(cells) <= MAX_PINS_PER_LAYER:
-        pins = read_pins(source, MAX_PINS_PER_LAYER + 1)
+    if 0 < sum(cell.record_count for cell in cells) <= MAX_COUNT_FOR_PIN_QUERY:
+        # The count bounds this query. A LIMIT would make the planner try a sequential scan.
+        pins = read_pins(source)
         if len(pins) <= MAX_PINS_PER_LAYER:
             return pins, []
     return [], [build_weighted_point(source.layer, cell) for cell in cells]
