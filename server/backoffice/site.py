@@ -5,7 +5,7 @@ from typing import Any, cast
 from django.contrib import admin
 from django.contrib.auth.views import PasswordChangeView
 from django.core.exceptions import PermissionDenied
-from django.http import HttpRequest, HttpResponse
+from django.http import HttpRequest, HttpResponseBase
 from django.template.response import TemplateResponse
 from django.urls import path, reverse
 
@@ -32,12 +32,12 @@ class AdminPage:
 
     route: str
     url_name: str
-    view: Callable[..., HttpResponse]
+    view: Callable[..., HttpResponseBase]
     title: str = ""
     description: str = ""
     is_allowed: Callable[[HttpRequest], bool] = can_view_agency_data
 
-    def handle_request(self, request: HttpRequest, **path_parameters: Any) -> HttpResponse:
+    def handle_request(self, request: HttpRequest, **path_parameters: Any) -> Any:
         if not self.is_allowed(request):
             raise PermissionDenied
         return self.view(request, **path_parameters)

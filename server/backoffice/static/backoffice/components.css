@@ -50,3 +50,9 @@ progress::-moz-progress-bar { background: var(--brand); }
 .photo { width: 240px; margin: 0 8px 8px 0; border-radius: 12px; vertical-align: top; }
 .thumbnail { display: block; width: 48px; height: 48px; border-radius: 12px; object-fit: cover; }
 .boundary { display: block; width: 240px; height: 200px; overflow: visible; fill: var(--brand-tint); stroke: var(--brand-text); stroke-width: 1.5; }
+
+.tabs { display: flex; flex-wrap: wrap; gap: 8px; margin-bottom: 16px; }
+.tabs a:any-link { padding: 8px 16px; border: 1px solid var(--border); border-radius: 99px; background: var(--surface); color: var(--text); font-weight: 700; }
+.tabs a[aria-current] { border-color: var(--brand); background: var(--brand); color: var(--on-brand); }
+.upload { display: flex; flex-wrap: wrap; align-items: start; justify-content: space-between; gap: 12px; }
+.upload p { margin: 8px 0 0; color: var(--text-muted); }
