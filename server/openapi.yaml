@@ -353,6 +353,7 @@ paths:
         schema:
           enum:
           - agency
+          - api_key
           - asset
           - component
           - contract
@@ -369,10 +370,11 @@ paths:
           - tender
           - user
           type: string
-          x-spec-enum-id: af33d22a046ed16c
+          x-spec-enum-id: 74227c276e2c5e51
           minLength: 1
         description: |-
           * `agency` - agency
+          * `api_key` - api_key
           * `asset` - asset
           * `component` - component
           * `contract` - contract
@@ -4267,6 +4269,7 @@ components:
         entityType:
           enum:
           - agency
+          - api_key
           - asset
           - component
           - contract
@@ -4285,6 +4288,7 @@ components:
           type: string
           description: |-
             * `agency` - agency
+            * `api_key` - api_key
             * `asset` - asset
             * `component` - component
             * `contract` - contract
@@ -4300,7 +4304,7 @@ components:
             * `task` - task
             * `tender` - tender
             * `user` - user
-          x-spec-enum-id: af33d22a046ed16c
+          x-spec-enum-id: 74227c276e2c5e51
         entityId:
           type: string
         projectId:
@@ -5777,6 +5781,7 @@ components:
         entityType:
           enum:
           - agency
+          - api_key
           - asset
           - component
           - contract
@@ -5795,6 +5800,7 @@ components:
           type: string
           description: |-
             * `agency` - agency
+            * `api_key` - api_key
             * `asset` - asset
             * `component` - component
             * `contract` - contract
@@ -5810,7 +5816,7 @@ components:
             * `task` - task
             * `tender` - tender
             * `user` - user
-          x-spec-enum-id: af33d22a046ed16c
+          x-spec-enum-id: 74227c276e2c5e51
         name:
           type: string
           description: For a report, its category.

@@ -6,6 +6,7 @@ import { mapRoutes } from "./routes/map";
 import { accountRoutes } from "./routes/account";
 import { notificationRoutes } from "./routes/notifications";
 import { outboxRoutes } from "./routes/outbox";
+import { projectRoutes } from "./routes/projects";
 import { reportRoutes } from "./routes/reports";
 import { settingsRoutes } from "./routes/settings";
 
@@ -16,6 +17,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   notificationRoutes,
   reportRoutes,
   fieldworkRoutes,
+  projectRoutes,
   mapRoutes,
   assetRoutes,
   outboxRoutes,

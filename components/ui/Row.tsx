@@ -10,6 +10,8 @@ import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 
 interface RowProps extends PropsWithChildren, Pick<PressableProps, "role" | "aria-checked"> {
   title: string;
+  /** 0 means no limit. */
+  titleLineCount?: number;
   subtitle?: string;
   stripeTone?: Tone;
   /** A `Thumbnail` or an `IconTile`. */
@@ -26,6 +28,7 @@ interface RowProps extends PropsWithChildren, Pick<PressableProps, "role" | "ari
 
 export function Row({
   title,
+  titleLineCount = 2,
   subtitle,
   stripeTone,
   leading,
@@ -46,7 +49,7 @@ export function Row({
       <View style={styles.body}>
         <View style={styles.line}>
           <View style={styles.titles}>
-            <Text variant="labelStrong" numberOfLines={2}>
+            <Text variant="labelStrong" numberOfLines={titleLineCount}>
               {title}
             </Text>
             {subtitle ? (

@@ -39,14 +39,17 @@ function createLocalNotificationsStandIn(): LocalNotificationsStandIn {
 
 interface SystemActionsStandIn extends SystemActions {
   openSettingsCount: number;
+  openedUrls: string[];
   shared: Parameters<SystemActions["share"]>[0][];
 }
 
 function createSystemActionsStandIn(): SystemActionsStandIn {
   const standIn: SystemActionsStandIn = {
     openSettingsCount: 0,
+    openedUrls: [],
     shared: [],
     openSettings: async () => void (standIn.openSettingsCount += 1),
+    openUrl: async (url) => void standIn.openedUrls.push(url),
     share: async (content) => void standIn.shared.push(content),
   };
   return standIn;

@@ -39,3 +39,22 @@ export function useProject(id: string | null | undefined) {
     ...PERSISTED_QUERY,
   });
 }
+
+export function useProjectTotals(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ["projects", "totals", id],
+    queryFn: ({ signal }) =>
+      getData(api.GET("/projects/{id}/totals", { params: { path: { id } }, signal })),
+    ...PERSISTED_QUERY,
+  });
+}
+
+export function useOverview() {
+  const api = useApi();
+  return useQuery({
+    queryKey: ["overview"],
+    queryFn: ({ signal }) => getData(api.GET("/overview", { signal })),
+    ...PERSISTED_QUERY,
+  });
+}

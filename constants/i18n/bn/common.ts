@@ -24,6 +24,7 @@ export const common: typeof en.common = {
   retry: "আবার চেষ্টা",
   save: "সংরক্ষণ",
   search: "খুঁজুন",
+  showMore: "আরও দেখুন",
   status: "অবস্থা",
   formatPosition: (position, total) => toBanglaDigits(`${position} / ${total}`),
   formatPhotoLabel: (position, total) => toBanglaDigits(`${total}টির মধ্যে ${position} নম্বর ছবি`),

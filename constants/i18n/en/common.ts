@@ -23,6 +23,7 @@ export const common = {
   retry: "Retry",
   save: "Save",
   search: "Search",
+  showMore: "Show more",
   status: "Status",
   formatPosition: (position: number, total: number) => `${position} of ${total}`,
   formatPhotoLabel: (position: number, total: number) => `Photo ${position} of ${total}`,

@@ -9,10 +9,10 @@ from django.utils import timezone
 
 from accounts.models import User
 from accounts.scoping import scope_queryset
-from core.queues import MAX_COUNT, Queue
-from fieldwork.models import FieldUpdate, ReviewStatus, SurveyResponse
+from core.queues import MAX_COUNT
 from fieldwork.selectors.tasks import filter_tasks
 from reports.models import OPEN_STATUSES, PublicReport, ReportStatus
+from review.selectors import build_submission_queue
 from triage.selectors import build_report_queue
 
 FIX_WINDOW_DAYS = 90
@@ -45,14 +45,6 @@ def list_days_to_fix(reports: QuerySet[PublicReport]) -> list[float]:
         .values_list("created_at", "closed_at")[:FIX_SAMPLE_LIMIT]
     )
     return [(end - start) / timedelta(days=1) for start, end in periods if end is not None]
-
-
-def build_submission_queue(user: User) -> Queue:
-    partitions = [
-        scope_queryset(rows.filter(review_status=ReviewStatus.PENDING), user)
-        for rows in (FieldUpdate.objects.all(), SurveyResponse.objects.all())
-    ]
-    return Queue(partitions=partitions, time_field="synced_at")
 
 
 def calculate_overview(user: User) -> Overview:

@@ -6,6 +6,7 @@ with no wording fails the app's compilation. A test compares them with what the 
 
 ENTITY_TYPES = (
     "agency",
+    "api_key",
     "asset",
     "component",
     "contract",

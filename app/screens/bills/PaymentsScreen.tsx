@@ -1,0 +1,55 @@
+import { useState } from "react";
+
+import { BillRow } from "@/components/bills/BillRow";
+import { ChipBar } from "@/components/ui/ChipBar";
+import { FilterChip } from "@/components/ui/FilterChip";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { PagedList } from "@/components/ui/PagedList";
+import { Screen } from "@/components/ui/Screen";
+import { ENTITY_ICONS } from "@/constants/history";
+import { useBills } from "@/hooks/queries/bills";
+import { usePermissions } from "@/hooks/use-permissions";
+import { useStrings } from "@/hooks/use-strings";
+import type { BillStatus } from "@/types/billing";
+import type { ScreenProps } from "@/types/navigation";
+
+const STATUS_FILTERS = [undefined, "draft", "verified", "paid"] as const;
+
+export function PaymentsScreen({ navigation }: ScreenProps<"Payments">) {
+  const { bills, common, statuses } = useStrings();
+  const { canWriteBills } = usePermissions();
+  const [status, setStatus] = useState<BillStatus>();
+  const query = useBills({ status });
+  return (
+    <Screen title={bills.payments}>
+      <PagedList
+        query={query}
+        items={query.data}
+        getKey={(bill) => bill.id}
+        renderItem={(bill) => <BillRow bill={bill} />}
+        header={
+          <ChipBar>
+            {STATUS_FILTERS.map((filter) => (
+              <FilterChip
+                key={filter ?? "all"}
+                label={filter ? statuses[filter] : common.all}
+                isSelected={filter === status}
+                onPress={() => setStatus(filter)}
+              />
+            ))}
+          </ChipBar>
+        }
+        empty={{
+          icon: ENTITY_ICONS.payment_record,
+          title: bills.emptyTitle,
+          message: bills.emptyMessage,
+        }}
+        onClearFilters={status && (() => setStatus(undefined))}
+        hasFloatingButton={canWriteBills}
+      />
+      {canWriteBills && (
+        <FloatingButton label={bills.newBill} onPress={() => navigation.navigate("NewBill")} />
+      )}
+    </Screen>
+  );
+}

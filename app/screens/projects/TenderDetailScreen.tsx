@@ -1,0 +1,72 @@
+import { HistoryLinkRow } from "@/components/history/HistoryLinkRow";
+import { ContractRow } from "@/components/projects/ContractRows";
+import { PackageRows } from "@/components/projects/ProgressRows";
+import { ProjectLinkRow } from "@/components/projects/ProjectLinkRow";
+import { Card } from "@/components/ui/Card";
+import { KeyValueLine } from "@/components/ui/KeyValueLine";
+import { QueryFallback, QueryView } from "@/components/ui/QueryView";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollContent } from "@/components/ui/ScrollContent";
+import { Section } from "@/components/ui/Section";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
+import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
+import { StatusChip } from "@/components/ui/StatusChip";
+import { Text } from "@/components/ui/Text";
+import { useContract, useTender } from "@/hooks/queries/contracts";
+import { getQueryPhase } from "@/hooks/queries/query-state";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useRefetchQueries } from "@/hooks/use-refetch-queries";
+import { useStrings } from "@/hooks/use-strings";
+import type { ScreenProps } from "@/types/navigation";
+
+function AwardedContract({ contractId }: { contractId: string }) {
+  const { contracts, projects } = useStrings();
+  const query = useContract(contractId);
+  const contract = query.data;
+  if (!contract) return <QueryFallback query={query} skeleton={<RowsSkeleton />} />;
+  return (
+    <>
+      <Section title={contracts.awardedContract}>
+        <ContractRow contract={contract} />
+      </Section>
+      {contract.packages.length > 0 && (
+        <Section title={projects.sections.packages} detail={contract.packages.length}>
+          <PackageRows packages={contract.packages} />
+        </Section>
+      )}
+    </>
+  );
+}
+
+export function TenderDetailScreen({ route }: ScreenProps<"TenderDetail">) {
+  const { contracts } = useStrings();
+  const { formatDatePattern } = useFormatter();
+  const query = useTender(route.params.tenderId);
+  const refetch = useRefetchQueries(["tenders", "contracts"]);
+  const status = getQueryPhase(query) === "ready" ? query.data?.status : undefined;
+  const formatFullDate = (date: string) => formatDatePattern(date, "d MMMM yyyy");
+  return (
+    <Screen title={contracts.tender} headerTrailing={status && <StatusChip status={status} />}>
+      <QueryView query={query}>
+        {(tender) => (
+          <ScrollContent onRefresh={refetch}>
+            <StaleDataNotice query={query} />
+            <Card>
+              <Text role="heading" variant="title">
+                {tender.reference}
+              </Text>
+              <KeyValueLine label={contracts.opens} value={formatFullDate(tender.openDate)} />
+              <KeyValueLine label={contracts.closes} value={formatFullDate(tender.closeDate)} />
+            </Card>
+            {tender.contractId && <AwardedContract contractId={tender.contractId} />}
+            <RowGroup>
+              <ProjectLinkRow {...tender} />
+              <HistoryLinkRow entityType="tender" entityId={tender.id} />
+            </RowGroup>
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,152 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm, useWatch } from "react-hook-form";
+import type { z } from "zod";
+
+import { ContractField } from "@/components/bills/ContractField";
+import { EvidencePicker } from "@/components/bills/EvidencePicker";
+import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
+import { Button } from "@/components/ui/Button";
+import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { Field } from "@/components/ui/Field";
+import { FormTextField } from "@/components/ui/FormTextField";
+import { Notice } from "@/components/ui/Notice";
+import { ScrollContent } from "@/components/ui/ScrollContent";
+import { Text } from "@/components/ui/Text";
+import { useServices } from "@/context/AppProvider";
+import { useSaveBill } from "@/hooks/queries/bills";
+import { useDraftAutosave } from "@/hooks/use-draft-autosave";
+import { useFieldScroll } from "@/hooks/use-field-scroll";
+import { useFormatter } from "@/hooks/use-formatter";
+import { useIsOnline } from "@/hooks/use-is-online";
+import { useStrings } from "@/hooks/use-strings";
+import { hasErrorCode } from "@/services/api/api-error";
+import type { Draft } from "@/services/drafts";
+import type { Bill, BillScope } from "@/types/billing";
+import type { UpdateSummary } from "@/types/fieldwork";
+import {
+  buildEditedValues,
+  buildEmptyValues,
+  createBillSchema,
+  type BillFormValues,
+} from "@/utils/bill-form";
+import { joinMetadata } from "@/utils/text";
+
+interface BillFormProps {
+  draft: Draft<BillFormValues>;
+  /** The bill to edit. Without it, the form creates one in `scope`. */
+  bill?: Bill;
+  scope?: BillScope;
+  onSaved: (bill: Bill) => void;
+}
+
+export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
+  const strings = useStrings();
+  const { billForm, bills, contracts } = strings;
+  const { formatDigits } = useFormatter();
+  const { reportError } = useServices();
+  const isOnline = useIsOnline();
+  const { scrollRef, scrollToFirst } = useFieldScroll();
+  const saving = useSaveBill({ id: bill?.id ?? draft.id, isNew: !bill });
+  const initialValues = bill
+    ? buildEditedValues(bill, formatDigits)
+    : buildEmptyValues(scope?.contractId);
+  const { control, formState, getValues, handleSubmit, reset, setError, setValue, subscribe } =
+    useForm({
+      defaultValues: draft.restoredValues ?? initialValues,
+      resolver: zodResolver(createBillSchema(strings)),
+    });
+  const [contractId, updateIds] = useWatch({ control, name: ["contractId", "updateIds"] });
+  useDraftAutosave(draft, subscribe);
+  const changeOptions = { shouldValidate: formState.isSubmitted };
+  const isDuplicate = hasErrorCode(saving.error, "duplicate_bill_no");
+
+  function changeContract(newContractId: string) {
+    if (newContractId !== contractId) setValue("updateIds", []);
+    setValue("contractId", newContractId, changeOptions);
+  }
+
+  function toggleUpdate({ id, progressPct }: UpdateSummary) {
+    const otherIds = updateIds.filter((updateId) => updateId !== id);
+    const isAdded = otherIds.length === updateIds.length;
+    setValue("updateIds", isAdded ? [...otherIds, id] : otherIds, changeOptions);
+    if (isAdded && getValues("progressPct") === "") {
+      setValue("progressPct", formatDigits(progressPct), changeOptions);
+    }
+  }
+
+  function saveBill(body: z.output<ReturnType<typeof createBillSchema>>) {
+    saving.mutate(body, {
+      onSuccess(savedBill) {
+        draft.discard().catch(reportError);
+        onSaved(savedBill);
+      },
+      onError(error) {
+        if (!hasErrorCode(error, "duplicate_bill_no")) return;
+        setError("billNo", { message: strings.errors.duplicate_bill_no }, { shouldFocus: true });
+      },
+    });
+  }
+
+  const footer = (
+    <>
+      {!isOnline && <Notice icon="cloud-off-outline" title={bills.offlineMessage} />}
+      {isOnline && !isDuplicate && <ErrorNotice error={saving.error} />}
+      <Button
+        label={billForm.save}
+        isDisabled={!isOnline}
+        isLoading={saving.isPending}
+        onPress={() =>
+          void handleSubmit(saveBill, (invalid) => scrollToFirst(Object.keys(invalid)))()
+        }
+      />
+    </>
+  );
+
+  return (
+    <ScrollContent scrollRef={scrollRef} footer={footer}>
+      {draft.restoredValues && <RestoredDraftNotice onDiscard={() => reset(initialValues)} />}
+      {bill ? (
+        <Text variant="label" color="textMuted">
+          {joinMetadata(contracts.formatContract(bill.contractNumber), bill.contractor)}
+        </Text>
+      ) : (
+        <ContractField
+          projectId={scope?.projectId}
+          value={contractId}
+          onChange={changeContract}
+          error={formState.errors.contractId?.message}
+        />
+      )}
+      <FormTextField control={control} name="billNo" label={billForm.billNo} autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="amount"
+        label={billForm.amount}
+        hint={billForm.amountHint}
+        inputMode="decimal"
+      />
+      <FormTextField
+        control={control}
+        name="progressPct"
+        label={billForm.claimedProgress}
+        inputMode="numeric"
+      />
+      <Field
+        label={bills.evidence}
+        hint={billForm.formatSelectedCount(updateIds.length)}
+        error={formState.errors.updateIds?.message}
+      >
+        {contractId ? (
+          <EvidencePicker
+            contractId={contractId}
+            linkedUpdates={bill?.updates ?? []}
+            selectedIds={updateIds}
+            onToggle={toggleUpdate}
+          />
+        ) : (
+          <Notice icon="information-outline" title={billForm.chooseContractFirst} />
+        )}
+      </Field>
+    </ScrollContent>
+  );
+}

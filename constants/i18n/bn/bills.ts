@@ -1,0 +1,92 @@
+import type * as en from "@/constants/i18n/en/bills";
+import { toBanglaDigits } from "@/constants/i18n/numerals";
+
+export const bills: typeof en.bills = {
+  payments: "বিল ও পরিশোধ",
+  bill: "বিল",
+  newBill: "নতুন বিল",
+  editBill: "বিল সম্পাদনা",
+  emptyTitle: "এখনো কোনো বিল নেই",
+  emptyMessage: "কাজের প্রমাণ হিসেবে মাঠের আপডেট যুক্ত করে ম্যানেজার বিলের খসড়া করেন।",
+  flagged: "প্রমাণ আবার খোলা হয়েছে",
+  flaggedMessage: "বিল পরিশোধের পরে যুক্ত একটি আপডেট আবার খোলা হয়েছে।",
+  calculation: "কত টাকা দেওয়া যাবে",
+  highestProgress: "× সর্বোচ্চ অনুমোদিত অগ্রগতি",
+  earlierPayments: "− আগের বিল",
+  limit: "এই বিলের সীমা",
+  meanProgress: "সব প্যাকেজের গড় অগ্রগতি",
+  meanLimit: "গড় অগ্রগতিতে সীমা",
+  asVerified: "যাচাইয়ের সময়ের হিসাব",
+  evidence: "প্রমাণ",
+  evidencePage: "প্রিন্টযোগ্য প্রমাণপত্র",
+  evidencePageMessage: "ব্রাউজারে খুলবে। লিংকটি ৫ মিনিট কাজ করে।",
+  verifiedBy: "যাচাই করেছেন",
+  verifiedOn: "যাচাইয়ের সময়",
+  paidOn: "পরিশোধের তারিখ",
+  reference: "পরিশোধের রেফারেন্স",
+  referencePlaceholder: "চেক বা ট্রান্সফার নম্বর",
+  overrideReason: "গড় সীমার বেশি হওয়ার কারণ",
+  verify: "বিল যাচাই করুন",
+  verifyTitle: "বিলটি যাচাই করবেন?",
+  verifiedToast: "বিল যাচাই হয়েছে",
+  markPaid: "পরিশোধ লিখে রাখুন",
+  markPaidMessage: "অন্যভাবে করা পরিশোধের তথ্য এখানে রাখা হয়। এটি আর বদলানো যাবে না।",
+  paidToast: "পরিশোধ লেখা হয়েছে",
+  deleteDraft: "খসড়া মুছুন",
+  deleteTitle: "খসড়াটি মুছবেন?",
+  deleteMessage: "এর আপডেটগুলো থাকবে, আর ইতিহাসে দেখা যাবে যে খসড়াটি মোছা হয়েছে।",
+  deletedToast: "খসড়া মোছা হয়েছে",
+  offlineMessage: "বিল বদলাতে ইন্টারনেট সংযোগ লাগবে।",
+  formatBill: (billNo) => `বিল ${toBanglaDigits(billNo)}`,
+  formatClaim: (percent) => `${percent} অগ্রগতির দাবি`,
+  formatUpdateCount: (count) => `${toBanglaDigits(count)}টি আপডেট`,
+  formatVerifyMessage: (amount, contractor) =>
+    `${contractor}-কে ${amount} দেওয়া যাবে, আর বিলটি আর সম্পাদনা করা যাবে না।`,
+};
+
+export const billRefusals: typeof en.billRefusals = {
+  title: "এই বিল এখনো যাচাই করা যাবে না",
+  reasonTitle: "এই বিল যাচাই করতে কারণ লিখতে হবে",
+  noUpdates: "অন্তত একটি অনুমোদিত আপডেট যুক্ত করুন।",
+  formatPending: (update) => `${update} যাচাইয়ের অপেক্ষায় আছে।`,
+  formatReturned: (update) => `${update} ফেরত পাঠানো হয়েছে। এটি বিল থেকে বাদ দিন।`,
+  formatOutsideContract: (update) => `${update} এই চুক্তির অংশ নয়।`,
+  formatClaim: (claimed, approved) =>
+    `বিলে ${claimed} দাবি করা হয়েছে, কিন্তু সর্বোচ্চ অনুমোদিত অগ্রগতি ${approved}।`,
+  formatLimit: (amount, limit) => `বিলের অঙ্ক ${amount}, কিন্তু সীমা ${limit}।`,
+  formatMeanLimit: (percent, limit) =>
+    `চুক্তির প্যাকেজগুলোর গড় অগ্রগতি ${percent}, তাতে পাওনা হয় মাত্র ${limit}।`,
+};
+
+export const billForm: typeof en.billForm = {
+  billNo: "বিল নম্বর",
+  amount: "টাকার পরিমাণ",
+  amountHint: "কর্তনের আগে",
+  claimedProgress: "দাবি করা অগ্রগতি (%)",
+  save: "খসড়া রাখুন",
+  chooseContract: "একটি চুক্তি বেছে নিন।",
+  chooseContractFirst: "মাঠের আপডেট দেখতে একটি চুক্তি বেছে নিন।",
+  noUpdates: "এই চুক্তিতে এখনো কোনো আপডেট নেই",
+  noUpdatesMessage: "এখন খসড়া রেখে পরে আপডেট যুক্ত করতে পারেন।",
+  amountInvalid: "১,২৫,০০০ বা ১,২৫,০০০.৫০-এর মতো একটি অঙ্ক লিখুন।",
+  amountNotPositive: "টাকার পরিমাণ শূন্যের বেশি হতে হবে।",
+  amountTooLarge: "অঙ্কটি অনেক বড়।",
+  progressInvalid: "০ থেকে ১০০-এর মধ্যে একটি পূর্ণ সংখ্যা লিখুন।",
+  formatSelectedCount: (count) => `${toBanglaDigits(count)}টি বাছাই করা`,
+  formatTooManyUpdates: (maxCount) => `সর্বোচ্চ ${toBanglaDigits(maxCount)}টি আপডেট বেছে নিন।`,
+};
+
+export const billErrors: typeof en.billErrors = {
+  amount_exceeds_limit: "টাকার পরিমাণ এই বিলের সীমার বেশি।",
+  amount_exceeds_mean_limit: "এই অঙ্কের জন্য কারণ লিখতে হবে।",
+  bill_changed: "কেউ টাকার পরিমাণ বদলেছেন। বিলটি আবার দেখুন।",
+  bill_has_no_updates: "অন্তত একটি অনুমোদিত আপডেট যুক্ত করুন।",
+  bill_not_draft: "এই বিল আর খসড়া নেই।",
+  bill_not_verified: "শুধু যাচাই হওয়া অপরিশোধিত বিলেরই পরিশোধ লেখা যায়।",
+  claim_exceeds_progress: "বিলে অনুমোদিত অগ্রগতির চেয়ে বেশি দাবি করা হয়েছে।",
+  contract_archived: "এই চুক্তি আর্কাইভ করা, এতে নতুন বিল করা যাবে না।",
+  duplicate_bill_no: "এই চুক্তিতে এই নম্বরের একটি বিল আগেই আছে।",
+  paid_date_in_future: "পরিশোধের তারিখ ভবিষ্যতের হতে পারে না।",
+  update_not_approved: "যুক্ত একটি আপডেট অনুমোদিত নয়।",
+  update_outside_contract: "যুক্ত একটি আপডেট এই চুক্তির অংশ নয়।",
+};

@@ -1,0 +1,63 @@
+import type * as en from "@/constants/i18n/en/projects";
+import { toBanglaDigits } from "@/constants/i18n/numerals";
+
+export const overview: typeof en.overview = {
+  openReports: "খোলা রিপোর্ট",
+  daysToFix: "দিনে সমাধান",
+  pendingReviews: "যাচাই বাকি",
+  overdueTasks: "কাজের সময় পার",
+  formatMedianNote: (reportCount, dayCount) =>
+    toBanglaDigits(
+      `সমাধানের সময় হলো গত ${dayCount} দিনে সমাধান হওয়া শেষ ${reportCount}টি রিপোর্টের মধ্যক।`,
+    ),
+  formatNoFixesNote: (dayCount) => toBanglaDigits(`গত ${dayCount} দিনে কোনো রিপোর্টের সমাধান হয়নি।`),
+  formatLimitNote: (limit) => `${limit} পর্যন্ত গোনা হয়।`,
+};
+
+export const projects: typeof en.projects = {
+  search: "প্রকল্প খুঁজুন",
+  emptyTitle: "এখনো কোনো প্রকল্প নেই",
+  emptyMessage: "ম্যানেজার ব্যাক অফিস থেকে কর্মসূচি ও প্রকল্প যোগ করেন।",
+  project: "প্রকল্প",
+  approvedProgress: "অনুমোদিত অগ্রগতি",
+  archived: "এই প্রকল্প আর্কাইভ করা হয়েছে",
+  sections: {
+    packages: "প্যাকেজ",
+    sites: "সাইট",
+    photos: "ছবি",
+    contracts: "চুক্তি",
+    tenders: "দরপত্র",
+    payments: "বিল",
+    history: "ইতিহাস",
+  },
+  noPackages: "এখনো কোনো প্যাকেজ নেই",
+  noSites: "এখনো কোনো সাইট নেই",
+  noContracts: "এখনো কোনো চুক্তি নেই",
+  noTenders: "এখনো কোনো দরপত্র নেই",
+  addInBackOffice: "ম্যানেজার ব্যাক অফিস থেকে এগুলো যোগ করেন।",
+  noPhotos: "এখনো কোনো অনুমোদিত ছবি নেই",
+  noPhotosMessage: "সুপারভাইজার অনুমোদন করলে মাঠের ছবি এখানে দেখা যাবে।",
+  nothingApproved: "এখনো কিছু অনুমোদিত হয়নি",
+  sitesMap: "প্রকল্পের সাইটগুলোর ম্যাপ",
+  formatSince: (month) => `${month} থেকে`,
+  formatReference: (reference) => `রেফারেন্স ${reference}`,
+  formatSiteCount: (count) => `${toBanglaDigits(count)}টি সাইট`,
+  formatRadius: (distance) => `${distance}-এর মধ্যে তোলা ছবি সাইটের বলে ধরা হয়`,
+  formatApprovedOn: (date) => `অনুমোদন ${date}`,
+  formatPendingCount: (count) => `${toBanglaDigits(count)}টি আপডেট অপেক্ষমাণ`,
+  formatChartLabel: (date, percent) => `${date} থেকে অনুমোদিত অগ্রগতি, এখন ${percent}`,
+};
+
+export const contracts: typeof en.contracts = {
+  contract: "চুক্তি",
+  contractor: "ঠিকাদার",
+  value: "চুক্তিমূল্য",
+  signed: "স্বাক্ষরের তারিখ",
+  archived: "এই চুক্তি আর্কাইভ করা হয়েছে",
+  tender: "দরপত্র",
+  opens: "শুরুর তারিখ",
+  closes: "শেষ তারিখ",
+  awardedContract: "কার্যাদেশের চুক্তি",
+  formatContract: (number) => `চুক্তি ${number}`,
+  formatTender: (reference) => `দরপত্র ${reference}`,
+};

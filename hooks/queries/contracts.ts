@@ -1,0 +1,43 @@
+import { skipToken, useQuery } from "@tanstack/react-query";
+
+import { useApi } from "@/context/AppProvider";
+import { usePagedQuery } from "@/hooks/queries/query-options";
+import { getData } from "@/services/api/response";
+
+export function useContracts(filters: { projectId?: string; q?: string }) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: ["contracts", "list", filters],
+    fetchPage: (page, signal) =>
+      api.GET("/contracts", { params: { query: { ...filters, page } }, signal }),
+  });
+}
+
+/** Fetches nothing while `id` is empty. */
+export function useContract(id: string | null) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ["contracts", "detail", id],
+    queryFn: id
+      ? ({ signal }) => getData(api.GET("/contracts/{id}", { params: { path: { id } }, signal }))
+      : skipToken,
+  });
+}
+
+export function useTenders(projectId: string) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: ["tenders", "list", projectId],
+    fetchPage: (page, signal) =>
+      api.GET("/tenders", { params: { query: { projectId, page } }, signal }),
+  });
+}
+
+export function useTender(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ["tenders", "detail", id],
+    queryFn: ({ signal }) =>
+      getData(api.GET("/tenders/{id}", { params: { path: { id } }, signal })),
+  });
+}

@@ -1,0 +1,14 @@
+import { useApi } from "@/context/AppProvider";
+import { usePagedQuery } from "@/hooks/queries/query-options";
+import type { DateRange, HistoryScope } from "@/types/history";
+
+export function useHistory(filters: HistoryScope & DateRange) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: ["history", filters],
+    fetchPage: (cursor: string | undefined, signal) =>
+      api.GET("/history", { params: { query: { ...filters, cursor } }, signal }),
+    // Every write adds an entry, so a cached page is never known to be current.
+    staleTime: 0,
+  });
+}
