@@ -1,0 +1,64 @@
+import { defineScene } from "@/dev/screenshots/define-scene";
+import { chooseOption, submitUpdate } from "@/tests/e2e/support/fieldwork";
+import type { Phone } from "@/tests/e2e/support/phone";
+import { expect } from "@/tests/e2e/support/test";
+
+const FIELD_STAFF = { account: "north.field" };
+const SUPERVISOR = { account: "north.supervisor" };
+
+async function openTask(phone: Phone, taskId: string) {
+  await phone.openScreen("TaskDetail", { taskId });
+  await expect(phone.page.getByRole("heading", { name: "Submissions" })).toBeAttached();
+}
+
+defineScene("mine", FIELD_STAFF, ({ page }) => expect(page.getByText("Drain wall")).toBeVisible());
+
+defineScene("offline", FIELD_STAFF, async (phone) => {
+  await phone.setOnline(false);
+  await submitUpdate(phone, "demo-task-hand-pump");
+  await phone.restart();
+  await expect(phone.page.getByText("1 item waiting to send")).toBeVisible();
+});
+
+defineScene("loading", { faults: (faults) => faults.hold("GET /offline/tasks"), ...FIELD_STAFF }, (phone) => phone.waitUntilIdle());
+
+defineScene("empty", { faults: (faults) => faults.respondEmpty("GET /offline/tasks"), ...FIELD_STAFF }, ({ page }) =>
+  expect(page.getByText("No tasks assigned")).toBeVisible(),
+);
+
+defineScene("error", { faults: (faults) => faults.fail("GET /offline/tasks"), ...FIELD_STAFF }, ({ page }) =>
+  expect(page.getByRole("button", { name: "Retry" })).toBeVisible(),
+);
+
+defineScene("all-overdue", SUPERVISOR, async (phone) => {
+  await phone.openScreen("Tasks", { scope: "all", filter: "overdue" });
+  await expect(phone.page.getByText("Test the sluice valves")).toBeVisible();
+});
+
+defineScene("detail-returned", FIELD_STAFF, (phone) => openTask(phone, "demo-task-wall"));
+
+defineScene("detail-report", FIELD_STAFF, (phone) => openTask(phone, "demo-report-pothole-task"));
+
+defineScene("detail-manage", SUPERVISOR, async (phone) => {
+  await openTask(phone, "demo-task-tank");
+  await phone.page.getByRole("button", { name: "Cancel task" }).scrollIntoViewIfNeeded();
+});
+
+defineScene("change-due-date", SUPERVISOR, async (phone) => {
+  await openTask(phone, "demo-task-tank");
+  await phone.page.getByRole("button", { name: "Change due date" }).click();
+  await expect(phone.page.getByRole("dialog")).toBeVisible();
+});
+
+defineScene("create", SUPERVISOR, async (phone) => {
+  await phone.openScreen("TaskCreate");
+  await phone.page.getByRole("textbox", { name: "What needs doing?" }).fill("Borehole 4 to 120 m");
+  await chooseOption(phone, "Project", "Safe water");
+  await chooseOption(phone, "Site", "Kitchen market");
+});
+
+defineScene("create-errors", SUPERVISOR, async (phone) => {
+  await phone.openScreen("TaskCreate");
+  await phone.page.getByRole("button", { name: "Assign task" }).click();
+  await expect(phone.page.getByRole("alert").first()).toBeVisible();
+});
