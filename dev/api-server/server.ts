@@ -5,6 +5,7 @@ import { applyFault, type Fault } from "./faults";
 import { HttpError, type RecordedRequest } from "./http";
 import { createRouter } from "./router";
 import { addAuthRoutes } from "./routes/auth";
+import { addFieldworkRoutes } from "./routes/fieldwork";
 import { addMediaRoutes } from "./routes/media";
 import { addNotificationRoutes } from "./routes/notifications";
 import { addReportRoutes } from "./routes/reports";
@@ -16,6 +17,7 @@ export function createApiServer(apiUrl = "http://api.test") {
   const media = addMediaRoutes(addRoute, apiUrl);
   const reports = addReportRoutes(addRoute, media);
   const notifications = addNotificationRoutes(addRoute);
+  const fieldwork = addFieldworkRoutes(addRoute);
   const requests: RecordedRequest[] = [];
   const faults = new Set<{ endpoint: string; fault: Fault; remainingCount: number }>();
   let isReachable = true;
@@ -67,6 +69,7 @@ export function createApiServer(apiUrl = "http://api.test") {
     addRoute,
     auth,
     addUser: auth.addUser,
+    fieldwork,
     media,
     notifications,
     reports,

@@ -64,7 +64,9 @@ export function buildTask(overrides: Partial<Task> = {}): Task {
   };
 }
 
-export function buildUpdate(overrides: Partial<Schemas["FieldUpdate"]> = {}): Schemas["FieldUpdate"] {
+export function buildUpdate(
+  overrides: Partial<Schemas["FieldUpdate"]> = {},
+): Schemas["FieldUpdate"] {
   return {
     ...SUBMISSION_DEFAULTS,
     id: "update",
@@ -89,7 +91,14 @@ export function buildSurveyTemplate(
   fields: (Pick<SurveyField, "key" | "type"> & Partial<SurveyField>)[],
   overrides: Partial<SurveyTemplate> = {},
 ): SurveyTemplate {
-  const fieldDefaults = { labelBn: "", required: false, options: [], optionsBn: [], minValue: null, maxValue: null };
+  const fieldDefaults = {
+    labelBn: "",
+    required: false,
+    options: [],
+    optionsBn: [],
+    minValue: null,
+    maxValue: null,
+  };
   return {
     id: "template-1",
     agencyId: null,
@@ -102,7 +111,9 @@ export function buildSurveyTemplate(
   };
 }
 
-export function buildSurveyResponse(overrides: Partial<Schemas["SurveyResponse"]> = {}): Schemas["SurveyResponse"] {
+export function buildSurveyResponse(
+  overrides: Partial<Schemas["SurveyResponse"]> = {},
+): Schemas["SurveyResponse"] {
   const template = overrides.template ?? buildSurveyTemplate([]);
   return {
     ...SUBMISSION_DEFAULTS,

@@ -22,13 +22,22 @@ export function addFieldworkRoutes(addRoute: AddRoute) {
     store(updates, buildUpdate({ id: `update-${updates.size + 1}`, ...overrides }));
 
   addRoute("GET", "/offline/tasks", ({ query, user }) =>
-    paginateRows([...tasks.values()].filter((task) => task.assigneeId === user?.id), query, 100),
+    paginateRows(
+      [...tasks.values()].filter((task) => task.assigneeId === user?.id),
+      query,
+      100,
+    ),
   );
   addRoute("GET", "/offline/assets", ({ query }) => paginateRows([], query));
   addRoute("GET", "/survey-templates", ({ query }) => paginateRows(surveyTemplates, query));
 
   addRoute("GET", "/tasks", ({ query }) => paginateRows([...tasks.values()], query));
-  addRoute("GET", "/task-counts", () => ({ returned: 0, open: tasks.size, submitted: 0, overdue: 0 }));
+  addRoute("GET", "/task-counts", () => ({
+    returned: 0,
+    open: tasks.size,
+    submitted: 0,
+    overdue: 0,
+  }));
   addRoute("GET", "/tasks/{id}", ({ params }) => getRecordOr404(tasks, params.id));
   addRoute("POST", "/tasks", ({ body }) => addTask(body));
   addRoute("PATCH", "/tasks/{id}", ({ params, body }) =>
@@ -42,8 +51,12 @@ export function addFieldworkRoutes(addRoute: AddRoute) {
   addRoute("GET", "/survey-responses", ({ query }) =>
     paginateRowsByCursor([...surveyResponses.values()], query),
   );
-  addRoute("GET", "/survey-responses/{id}", ({ params }) => getRecordOr404(surveyResponses, params.id));
-  addRoute("POST", "/survey-responses", ({ body }) => store(surveyResponses, buildSurveyResponse(body)));
+  addRoute("GET", "/survey-responses/{id}", ({ params }) =>
+    getRecordOr404(surveyResponses, params.id),
+  );
+  addRoute("POST", "/survey-responses", ({ body }) =>
+    store(surveyResponses, buildSurveyResponse(body)),
+  );
 
   return { tasks, updates, surveyResponses, surveyTemplates, addTask, addUpdate };
 }

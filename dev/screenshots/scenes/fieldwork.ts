@@ -25,10 +25,14 @@ defineScene("update", AT_SCHOOL, async (phone) => {
   await phone.page.getByRole("textbox", { name: "Note" }).fill("Casing installed to 80 m.");
 });
 
-defineScene("update-warnings", { ...FIELD_STAFF, location: { lat: 23.7976, lng: 90.4085, accuracyM: 140 } }, async (phone) => {
-  await openUpdate(phone);
-  await takePhoto(phone, "borehole");
-});
+defineScene(
+  "update-warnings",
+  { ...FIELD_STAFF, location: { lat: 23.7976, lng: 90.4085, accuracyM: 140 } },
+  async (phone) => {
+    await openUpdate(phone);
+    await takePhoto(phone, "borehole");
+  },
+);
 
 defineScene("update-denied", { ...FIELD_STAFF, camera: "blocked", location: "denied" }, openUpdate);
 

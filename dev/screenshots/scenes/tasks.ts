@@ -20,14 +20,22 @@ defineScene("offline", FIELD_STAFF, async (phone) => {
   await expect(phone.page.getByText("1 item waiting to send")).toBeVisible();
 });
 
-defineScene("loading", { faults: (faults) => faults.hold("GET /offline/tasks"), ...FIELD_STAFF }, (phone) => phone.waitUntilIdle());
-
-defineScene("empty", { faults: (faults) => faults.respondEmpty("GET /offline/tasks"), ...FIELD_STAFF }, ({ page }) =>
-  expect(page.getByText("No tasks assigned")).toBeVisible(),
+defineScene(
+  "loading",
+  { faults: (faults) => faults.hold("GET /offline/tasks"), ...FIELD_STAFF },
+  (phone) => phone.waitUntilIdle(),
 );
 
-defineScene("error", { faults: (faults) => faults.fail("GET /offline/tasks"), ...FIELD_STAFF }, ({ page }) =>
-  expect(page.getByRole("button", { name: "Retry" })).toBeVisible(),
+defineScene(
+  "empty",
+  { faults: (faults) => faults.respondEmpty("GET /offline/tasks"), ...FIELD_STAFF },
+  ({ page }) => expect(page.getByText("No tasks assigned")).toBeVisible(),
+);
+
+defineScene(
+  "error",
+  { faults: (faults) => faults.fail("GET /offline/tasks"), ...FIELD_STAFF },
+  ({ page }) => expect(page.getByRole("button", { name: "Retry" })).toBeVisible(),
 );
 
 defineScene("all-overdue", SUPERVISOR, async (phone) => {
