@@ -15,6 +15,7 @@ AREAS = (
     "projects",
     "assets",
     "reports",
+    "fieldwork",
     "billing",
 )
 
