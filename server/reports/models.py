@@ -87,6 +87,8 @@ class PublicReport(BaseModel, ClientCreatedModel, LocatedModel):
         indexes = [
             GistIndex(fields=["point", "created_epoch"], name="report_nearby"),
             models.Index(fields=["category", "status"], name="report_by_category"),
+            models.Index(fields=["created_at"], name="report_list"),
+            models.Index(fields=["agency", "created_at"], name="report_list_by_agency"),
             models.Index(fields=["agency", "status", "created_at"], name="report_by_agency"),
             models.Index(
                 fields=["agency", "closed_at"],
@@ -141,6 +143,9 @@ class TimelineEvent(models.Model):
     agency = models.ForeignKey(Agency, models.PROTECT, null=True, related_name="+", db_index=False)
     note = models.TextField(blank=True)
     at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        indexes = [models.Index(fields=["agency", "at"], name="timeline_by_agency")]
 
 
 class Follow(BaseModel):
