@@ -6,6 +6,7 @@ from websockets.sync.client import connect
 
 from accounts.tokens import start_session
 from notifications.models import Notification
+from notifications.tests.factories import NotificationFactory
 from notifications.tests.service_stack import ServiceStack
 from reports.tests.factories import ReportFactory
 from tests.clients import create_client
@@ -53,7 +54,9 @@ def test_status_change_during_a_redis_outage_notifies_after_redis_returns(stack,
     with connect(f"ws://127.0.0.1:{stack.api_port}/ws", proxy=None) as socket:
         socket.send(json.dumps({"type": "authenticate", "deviceId": DEVICE_ID}))
         receive_message(socket, "ready")
-        # The first delivery shows that every process is connected before the outage.
+        # These two deliveries show that beat and the API are connected before the outage.
+        NotificationFactory(recipient_key=report.follows.get().owner_key)
+        receive_message(socket, "notification")
         post_status(stack, supervisor, report, "in_progress")
         receive_message(socket, "notification")
 
