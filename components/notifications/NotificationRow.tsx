@@ -5,7 +5,6 @@ import { useFormatter } from "@/hooks/use-formatter";
 import { useLanguage } from "@/hooks/use-language";
 import { useStrings } from "@/hooks/use-strings";
 import { describeNotification, type InboxNotification } from "@/utils/notifications";
-import { joinMetadata } from "@/utils/text";
 
 interface NotificationRowProps {
   notification: InboxNotification;
@@ -20,7 +19,8 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   return (
     <Row
       title={title}
-      subtitle={joinMetadata(body, formatAge(notification.createdAt))}
+      subtitle={body}
+      footerText={formatAge(notification.createdAt)}
       stripeTone={isUnread ? tone : undefined}
       leading={<IconTile icon={icon} tone={tone} />}
       trailing={isUnread && <Chip label={strings.notifications.unread} tone="amber" />}

@@ -80,7 +80,12 @@ describe("staff sign-in", () => {
 
   test("says how long a throttled user must wait", async () => {
     const { server } = await renderApp({ route });
-    const fault = { type: "status", status: 429, code: "throttled", retryAfterSeconds: 540 } as const;
+    const fault = {
+      type: "status",
+      status: 429,
+      code: "throttled",
+      retryAfterSeconds: 540,
+    } as const;
     server.injectFault("POST /auth/login", fault);
 
     await submitPassword("north.field");
@@ -234,7 +239,9 @@ describe("sign-out", () => {
   test("the owner's next sign-in sends their outbox", async () => {
     const server = await queueReportAndSignInAs("first");
 
-    expect(server.getRequests("POST /reports").map(({ user }) => user?.username)).toEqual(["first"]);
+    expect(server.getRequests("POST /reports").map(({ user }) => user?.username)).toEqual([
+      "first",
+    ]);
   });
 });
 

@@ -11,7 +11,8 @@ function generateEmail(): string {
   return `resident.${generateId().replace(/\W/g, "").slice(0, 4).toLowerCase()}@example.org`;
 }
 
-const waitForText = (page: Page, text: string | RegExp) => expect(page.getByText(text)).toBeVisible();
+const waitForText = (page: Page, text: string | RegExp) =>
+  expect(page.getByText(text)).toBeVisible();
 
 async function submitWrongPassword(phone: Phone) {
   const { page } = phone;

@@ -34,6 +34,7 @@ def post_status(stack, supervisor, report, status):
         {
             "Authorization": f"Bearer {start_session(supervisor).access}",
             "Content-Type": "application/json",
+            "X-Forwarded-Proto": "https",
         },
     )
     with urlopen(request, timeout=REQUEST_TIMEOUT_SECONDS) as response:

@@ -4,7 +4,7 @@ import path from "node:path";
 
 import { TEST_MAIL_DIRECTORY } from "@/dev/scripts/test-stack";
 
-function findLatestMail(address: string): string | undefined {
+export function findLatestMail(address: string): string | undefined {
   if (!existsSync(TEST_MAIL_DIRECTORY)) return undefined;
   return readdirSync(TEST_MAIL_DIRECTORY)
     .sort()

@@ -124,6 +124,8 @@ export class Phone {
 
   /** Starts a session without the Sign In screen. */
   async signIn(username: string): Promise<void> {
+    // Sign In asks for this permission; without it, unread notifications appear as toasts.
+    await this.control(({ localNotifications }) => localNotifications.permission.request());
     await this.control(
       ({ services }, login) => services.session.start(login),
       await logIn(username),

@@ -17,6 +17,7 @@ AREAS = (
     "reports",
     "fieldwork",
     "billing",
+    "notifications",
 )
 
 
