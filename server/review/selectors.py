@@ -1,10 +1,12 @@
+from typing import Any
+
 from django.db.models import QuerySet
-from fieldwork.selectors.submissions import select_survey_responses, select_updates
 
 from accounts.models import User
 from accounts.scoping import scope_queryset
 from core.queues import Queue, sum_counts
-from fieldwork.models import FieldUpdate, ReviewStatus, SurveyResponse
+from fieldwork.models import ReviewStatus
+from fieldwork.selectors.submissions import select_survey_responses, select_updates
 
 SUBMISSION_SELECTORS = {
     "field_update": select_updates,
@@ -23,9 +25,7 @@ def build_submission_queue(
     """Pending submissions that `user` may decide, oldest first; decided ones, newest first."""
     is_pending = review_status == ReviewStatus.PENDING
 
-    def filter_rows(
-        rows: QuerySet[FieldUpdate | SurveyResponse],
-    ) -> QuerySet[FieldUpdate | SurveyResponse]:
+    def filter_rows(rows: QuerySet[Any]) -> QuerySet[Any]:
         rows = scope_queryset(rows, user).filter(review_status=review_status)
         if is_pending:
             rows = rows.exclude(submitter=user)

@@ -1,16 +1,22 @@
 from drf_spectacular.utils import extend_schema_field
-from fieldwork.serializers.submissions import SubmissionSummarySerializer
 from rest_framework import serializers
 
 from core.notes import build_note_field
 from core.queues import MAX_COUNT
 from core.serializers import ApiSerializer, IdField
 from fieldwork.models import ReviewStatus, Submission
+from fieldwork.serializers.submissions import SubmissionSummarySerializer
 from history.services import get_entity_type
 from photos.serializers import PhotoUrlField
 from review.selectors import SUBMISSION_SELECTORS
 
 SUBMISSION_TYPES = list(SUBMISSION_SELECTORS)
+
+
+class ApproveUpdateSerializer(ApiSerializer):
+    marks_report_fixed = serializers.BooleanField(
+        required=False, help_text="Also closes the task's report, and publishes the photo on it."
+    )
 
 
 class ReturnSerializer(ApiSerializer):

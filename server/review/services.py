@@ -1,7 +1,5 @@
 """Decisions on field updates and survey responses."""
 
-from typing import TypeVar
-
 from django.db import transaction
 from django.utils import timezone
 
@@ -9,16 +7,19 @@ from accounts.callers import build_user_key
 from accounts.models import User
 from accounts.scoping import get_scoped_record
 from billing.reopening import apply_update_reopening
-from core.errors import AccessDeniedError, ConflictError
+from core.errors import AccessDeniedError, ConflictError, InvalidInputError
 from core.notes import require_text
 from fieldwork.models import FieldUpdate, ReviewStatus, SurveyResponse
 from fieldwork.services.task_status import lock_task, refresh_task_status
 from history.services import get_entity_type, save_with_history
 from notifications.models import NotificationType
 from notifications.services import create_notifications, publish_change
+from reports.follows import lock_report
+from reports.models import ReportStatus
 from review.effects import refresh_asset_condition, refresh_package_progress
+from triage.services import StatusChange, change_report_statuses
 
-SubmissionT = TypeVar("SubmissionT", bound=FieldUpdate | SurveyResponse)
+Reviewable = FieldUpdate | SurveyResponse
 
 # The history action and the notification of each status that a decision can set.
 DECISIONS = {
@@ -29,8 +30,8 @@ DECISIONS = {
 
 
 def lock_submission(
-    model: type[SubmissionT], submission_id: str, *, reviewer: User, expected_status: ReviewStatus
-) -> SubmissionT:
+    model: type[Reviewable], submission_id: str, *, reviewer: User, expected_status: ReviewStatus
+) -> Reviewable:
     """Lock the submission's task and then the submission, the order in which a submit does."""
     submissions = model._default_manager.all()
     task_id = get_scoped_record(submissions, reviewer, submission_id).task_id
@@ -51,7 +52,7 @@ def lock_submission(
     return submission
 
 
-def get_submission_title(submission: FieldUpdate | SurveyResponse) -> str:
+def get_submission_title(submission: Reviewable) -> str:
     if submission.task is not None:
         return submission.task.title
     location = submission.site or submission.asset
@@ -59,7 +60,7 @@ def get_submission_title(submission: FieldUpdate | SurveyResponse) -> str:
 
 
 def record_decision(
-    submission: FieldUpdate | SurveyResponse, *, status: ReviewStatus, reviewer: User, comment: str
+    submission: Reviewable, *, status: ReviewStatus, reviewer: User, comment: str
 ) -> None:
     action, notification_type = DECISIONS[status]
     submission.review_status = status
@@ -83,7 +84,7 @@ def record_decision(
 
 
 @transaction.atomic
-def approve_submission(model: type[SubmissionT], submission_id: str, *, reviewer: User) -> None:
+def approve_submission(model: type[Reviewable], submission_id: str, *, reviewer: User) -> None:
     submission = lock_submission(
         model, submission_id, reviewer=reviewer, expected_status=ReviewStatus.PENDING
     )
@@ -94,8 +95,24 @@ def approve_submission(model: type[SubmissionT], submission_id: str, *, reviewer
 
 
 @transaction.atomic
+def approve_update_and_fix_report(update_id: str, *, reviewer: User) -> None:
+    """Approve work on a citizen report, and close the report with that photo; both or neither."""
+    update = get_scoped_record(FieldUpdate.objects.select_related("task"), reviewer, update_id)
+    if update.task is None or update.task.report_id is None:
+        raise InvalidInputError(
+            "invalid_input", f"Update {update_id} is not about a report", field="marksReportFixed"
+        )
+    # Closing cancels the report's other tasks, whose locks must precede the package's.
+    report = lock_report(update.task.report_id)
+    list(report.tasks.select_for_update(no_key=True).order_by("pk"))
+    approve_submission(FieldUpdate, update_id, reviewer=reviewer)
+    change = StatusChange(status=ReportStatus.FIXED, completion_update_id=update_id)
+    change_report_statuses([report.id], change, agency_id=update.agency_id, actor=reviewer)
+
+
+@transaction.atomic
 def return_submission(
-    model: type[SubmissionT], submission_id: str, *, reviewer: User, comment: str
+    model: type[Reviewable], submission_id: str, *, reviewer: User, comment: str
 ) -> None:
     submission = lock_submission(
         model, submission_id, reviewer=reviewer, expected_status=ReviewStatus.PENDING
@@ -106,7 +123,7 @@ def return_submission(
 
 @transaction.atomic
 def reopen_submission(
-    model: type[SubmissionT], submission_id: str, *, reviewer: User, reason: str
+    model: type[Reviewable], submission_id: str, *, reviewer: User, reason: str
 ) -> None:
     """Withdraw an approval. The pending submission keeps `reason` as its review comment."""
     submission = lock_submission(

@@ -1,7 +1,4 @@
 from drf_spectacular.utils import extend_schema
-from fieldwork.serializers.survey_responses import SurveyResponseSerializer
-from fieldwork.serializers.updates import FieldUpdateSerializer
-from fieldwork.views.submissions import SubmissionView
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -9,23 +6,35 @@ from accounts.api_view import ApiView
 from accounts.permissions import allow_managers, allow_supervisors
 from core.queues import QueuePagination
 from fieldwork.models import FieldUpdate, SurveyResponse
+from fieldwork.serializers.survey_responses import SurveyResponseSerializer
+from fieldwork.serializers.updates import FieldUpdateSerializer
+from fieldwork.views.submissions import SubmissionView
 from review.selectors import build_submission_queue, count_pending_submissions
 from review.serializers import (
+    ApproveUpdateSerializer,
     QueuedSubmissionSerializer,
     ReopenSerializer,
     ReturnSerializer,
     SubmissionCountsSerializer,
     SubmissionQueueQuerySerializer,
 )
-from review.services import approve_submission, reopen_submission, return_submission
+from review.services import (
+    approve_submission,
+    approve_update_and_fix_report,
+    reopen_submission,
+    return_submission,
+)
 
 
 class ApproveUpdateView(SubmissionView):
     access_rules = {"POST": allow_supervisors}
 
-    @extend_schema(request=None, responses=FieldUpdateSerializer)
+    @extend_schema(request=ApproveUpdateSerializer, responses=FieldUpdateSerializer)
     def post(self, request: Request, id: str) -> Response:
-        approve_submission(FieldUpdate, id, reviewer=self.user)
+        if self.parse_body(ApproveUpdateSerializer).get("marks_report_fixed"):
+            approve_update_and_fix_report(id, reviewer=self.user)
+        else:
+            approve_submission(FieldUpdate, id, reviewer=self.user)
         return self.build_update_response(id)
 
 

@@ -34,8 +34,8 @@ def build_report_queue(
     reports = PublicReport.objects.only(*SUMMARY_COLUMNS, "flag_count", "previous_report_id")
     if categories:
         reports = reports.filter(category__in=categories)
-    agency_ids = {"own": [user.agency_id], "unrouted": [None], "all": [user.agency_id, None]}
-    agency_reports = [reports.filter(agency=agency_id) for agency_id in agency_ids[routing]]
+    own, unrouted = reports.filter(agency=user.agency_id), reports.filter(agency=None)
+    agency_reports = {"own": [own], "unrouted": [unrouted], "all": [own, unrouted]}[routing]
     if is_flagged:
         partitions = [
             rows.filter(flag_count__gt=0, status__in=statuses or ReportStatus.values)

@@ -3,9 +3,11 @@ from datetime import UTC, datetime
 import pytest
 
 from assets.tests.factories import AssetFactory, ComponentFactory
-from fieldwork.tests.factories import FieldUpdateFactory
+from fieldwork.tests.factories import FieldUpdateFactory, TaskFactory
 from projects.tests.factories import PackageFactory
+from reports.tests.factories import ReportFactory
 from review.tests.requests import post_decision
+from tests.clients import get_error
 from tests.concurrency import run_concurrently
 
 
@@ -136,3 +138,41 @@ def test_reopening_restores_the_earlier_approved_condition(manager, agency):
     post_decision(manager, update, "reopen", reason="Wrong pump")
 
     assert get_condition(asset) == "fair"
+
+
+def create_report_update(agency, report_status):
+    task = TaskFactory(agency=agency, report=ReportFactory(agency=agency, status=report_status))
+    return FieldUpdateFactory(agency=agency, task=task)
+
+
+def test_approval_alone_leaves_the_report_open(supervisor, agency):
+    response = post_decision(supervisor, create_report_update(agency, "in_progress"), "approve")
+
+    assert response.json()["reportStatus"] == "in_progress"
+
+
+def test_approval_can_fix_the_report_with_its_photo(client, supervisor, agency):
+    update = create_report_update(agency, "in_progress")
+
+    post_decision(supervisor, update, "approve", marksReportFixed=True)
+
+    report = client.get(f"/reports/{update.task.report_id}").json()
+    assert report["status"] == "fixed"
+    assert client.get(report["completionPhotoUrl"]).status_code == 200
+
+
+def test_update_stays_pending_when_its_report_cannot_be_fixed(supervisor, agency):
+    update = create_report_update(agency, "rejected")
+
+    response = post_decision(supervisor, update, "approve", marksReportFixed=True)
+
+    update.refresh_from_db()
+    assert (get_error(response), update.review_status) == ((409, "report_closed"), "pending")
+
+
+def test_update_without_a_report_cannot_fix_one(supervisor, agency):
+    update = FieldUpdateFactory(agency=agency)
+
+    response = post_decision(supervisor, update, "approve", marksReportFixed=True)
+
+    assert get_error(response) == (400, "invalid_input")
