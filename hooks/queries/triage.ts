@@ -1,0 +1,139 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { useApi } from "@/context/AppProvider";
+import { invalidateRoots } from "@/hooks/queries/invalidate-roots";
+import { PERSISTED_QUERY, usePagedQuery } from "@/hooks/queries/query-options";
+import { reportKeys, type Report } from "@/hooks/queries/reports";
+import { getData } from "@/services/api/response";
+import type { Schemas } from "@/types/api";
+import type { FlagReason, ReportQueueFilters } from "@/types/review";
+
+export const TRIAGE_QUERY_ROOTS = ["reports", "tasks", "map", "overview", "history"];
+
+export function useReportQueue(filters: ReportQueueFilters) {
+  const api = useApi();
+  const query = {
+    status: [...(filters.statuses ?? [])],
+    category: filters.category ? [filters.category] : [],
+    isFlagged: filters.isFlagged ?? false,
+    routing: filters.isUnrouted ? ("unrouted" as const) : ("all" as const),
+    order: filters.isOldestFirst ? ("oldest" as const) : ("newest" as const),
+  };
+  return usePagedQuery({
+    queryKey: [...reportKeys.lists, "queue", query],
+    fetchPage: (cursor: string | undefined, signal) =>
+      api.GET("/triage/reports", { params: { query: { ...query, cursor } }, signal }),
+    isPersisted: true,
+  });
+}
+
+export function useReportCounts() {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...reportKeys.all, "counts"],
+    queryFn: ({ signal }) => getData(api.GET("/triage/counts", { signal })),
+    ...PERSISTED_QUERY,
+  });
+}
+
+export function useTriageDetail(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...reportKeys.all, "triage", id],
+    queryFn: ({ signal }) =>
+      getData(api.GET("/reports/{id}/triage", { params: { path: { id } }, signal })),
+  });
+}
+
+export function useReportTasks(reportId: string) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: ["tasks", "report", reportId],
+    fetchPage: (page, signal) =>
+      api.GET("/tasks", { params: { query: { reportId, page } }, signal }),
+    isPersisted: true,
+  });
+}
+
+export function useMergeCandidates(id: string) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: [...reportKeys.lists, "merge-candidates", id],
+    fetchPage: (page, signal) =>
+      api.GET("/reports/{id}/merge-candidates", {
+        params: { path: { id }, query: { page } },
+        signal,
+      }),
+  });
+}
+
+export function useOtherAgencies(q: string) {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: ["agencies", q],
+    fetchPage: (page, signal) =>
+      api.GET("/triage/agencies", { params: { query: { q, page } }, signal }),
+  });
+}
+
+/** A refusal refetches too, so that a lost race shows the current state. */
+function useTriageMutation<Body>(send: (body: Body) => Promise<{ data?: Report }>) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: send,
+    onSuccess({ data: report }) {
+      if (report) queryClient.setQueryData(reportKeys.getDetail(report.id), report);
+    },
+    onSettled: () => invalidateRoots(queryClient, TRIAGE_QUERY_ROOTS),
+  });
+}
+
+export function useChangeStatus(id: string) {
+  const api = useApi();
+  return useTriageMutation((body: Schemas["SingleStatusChangeRequest"]) =>
+    api.POST("/reports/{id}/status", { params: { path: { id } }, body }),
+  );
+}
+
+export function useChangeStatuses() {
+  const api = useApi();
+  return useTriageMutation((body: Schemas["BulkStatusChangeRequest"]) =>
+    api.POST("/triage/status", { body }),
+  );
+}
+
+export function useAssignReport(id: string) {
+  const api = useApi();
+  return useTriageMutation((body: Schemas["AssignmentRequest"]) =>
+    api.POST("/reports/{id}/assign", { params: { path: { id } }, body }),
+  );
+}
+
+export function useTransferReport(id: string) {
+  const api = useApi();
+  return useTriageMutation((body: Schemas["TransferRequest"]) =>
+    api.POST("/reports/{id}/transfer", { params: { path: { id } }, body }),
+  );
+}
+
+export function useHideReport(id: string) {
+  const api = useApi();
+  return useTriageMutation((reason: string) =>
+    api.POST("/reports/{id}/hide", { params: { path: { id } }, body: { reason } }),
+  );
+}
+
+export function useDismissFlags(id: string) {
+  const api = useApi();
+  return useTriageMutation<void>(() =>
+    api.POST("/reports/{id}/dismiss-flags", { params: { path: { id } } }),
+  );
+}
+
+export function useFlagReport(id: string) {
+  const api = useApi();
+  return useMutation({
+    mutationFn: (reason: FlagReason) =>
+      api.POST("/reports/{id}/flag", { params: { path: { id } }, body: { reason } }),
+  });
+}
