@@ -36,6 +36,10 @@ export const STATUS_TONES = {
 
 export type Status = keyof typeof STATUS_TONES;
 
+export function isStatus(value: unknown): value is Status {
+  return typeof value === "string" && value in STATUS_TONES;
+}
+
 /** In workflow order. */
 export const OPEN_REPORT_STATUSES = [
   "submitted",

@@ -2806,6 +2806,11 @@ paths:
         required: true
       tags:
       - updates
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ApproveUpdateRequest'
       security:
       - jwtAuth: []
       responses:
@@ -3056,6 +3061,16 @@ components:
       - templateTitle
       - templateTitleBn
       - thumbnailUrl
+    ApproveUpdateRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        marksReportFixed:
+          type: boolean
+          description: Also closes the task's report, and publishes the photo on it.
     Asset:
       type: object
       description: |-

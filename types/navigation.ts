@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { TaskFilters } from "@/types/fieldwork";
+import type { ReviewTabParams } from "@/types/review";
 
 /** Screens that are a tab for some role. Open one with `useOpenTab`. */
 export interface TabParams {
@@ -10,7 +11,7 @@ export interface TabParams {
   Scan: undefined;
   MyReports: undefined;
   Tasks: TaskFilters | undefined;
-  Review: undefined;
+  Review: ReviewTabParams | undefined;
   Programmes: undefined;
   Outbox: undefined;
   More: undefined;

@@ -8,6 +8,7 @@ import { notificationRoutes } from "./routes/notifications";
 import { outboxRoutes } from "./routes/outbox";
 import { projectRoutes } from "./routes/projects";
 import { reportRoutes } from "./routes/reports";
+import { reviewRoutes } from "./routes/review";
 import { settingsRoutes } from "./routes/settings";
 
 /** The order is the order of the groups' rows on More. */
@@ -17,6 +18,7 @@ export const ROUTE_GROUPS: RouteGroup[] = [
   notificationRoutes,
   reportRoutes,
   fieldworkRoutes,
+  reviewRoutes,
   projectRoutes,
   mapRoutes,
   assetRoutes,

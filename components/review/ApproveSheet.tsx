@@ -54,7 +54,12 @@ export function ApproveSheet({ type, submission, onApproved, ...sheetState }: Ap
     <Sheet isOpen={sheetProps.isOpen} onClose={sheetProps.onClose} title={review.approveTitle}>
       <Text color="textMuted">{review.approveMessage}</Text>
       <ReviewFlagChips flags={submission.flags} />
-      <Notice tone="green" icon="account-voice" title={review.fixTitle} message={review.fixMessage} />
+      <Notice
+        tone="green"
+        icon="account-voice"
+        title={review.fixTitle}
+        message={review.fixMessage}
+      />
       <ErrorNotice error={sheetProps.error} />
       <Button icon="check-all" label={review.approveAndFix} {...getButtonProps(true)} />
       <Button variant="secondary" label={review.approveOnly} {...getButtonProps(false)} />

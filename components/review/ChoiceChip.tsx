@@ -4,8 +4,10 @@ import { FilterChip } from "@/components/ui/FilterChip";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { joinMetadata } from "@/utils/text";
 
-interface ChoiceChipProps<Value extends string | null>
-  extends Omit<ComponentProps<typeof OptionSheet<Value>>, "isOpen" | "onClose"> {
+interface ChoiceChipProps<Value extends string | null> extends Omit<
+  ComponentProps<typeof OptionSheet<Value>>,
+  "isOpen" | "onClose"
+> {
   label: string;
   isSelected: boolean;
 }

@@ -64,7 +64,12 @@ export function SelectionBar({ selection }: { selection: ReportSelection }) {
         <Text aria-live="polite" variant="bodyStrong" style={styles.count}>
           {reviewQueue.formatSelected(reportIds.length)}
         </Text>
-        <Button isCompact variant="text" label={reviewQueue.selectAll} onPress={selection.selectAll} />
+        <Button
+          isCompact
+          variant="text"
+          label={reviewQueue.selectAll}
+          onPress={selection.selectAll}
+        />
       </View>
       {isOverLimit && (
         <Text role="alert" variant="label" tone="red">

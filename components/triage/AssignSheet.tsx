@@ -13,7 +13,12 @@ import type { Report } from "@/hooks/queries/reports";
 import { useAssignReport } from "@/hooks/queries/triage";
 import { useStrings } from "@/hooks/use-strings";
 import { createId } from "@/utils/id";
-import { buildTaskBody, createTaskSchema, EMPTY_TASK_VALUES, type TaskValues } from "@/utils/task-form";
+import {
+  buildTaskBody,
+  createTaskSchema,
+  EMPTY_TASK_VALUES,
+  type TaskValues,
+} from "@/utils/task-form";
 
 const DEFAULT_DUE_DAY_COUNT = 3;
 
@@ -22,7 +27,10 @@ export function AssignSheet({ report, ...sheetState }: SheetState & { report: Re
   const { triage, taskForm, categories } = strings;
   const { submit, sheetProps } = useSheetAction(useAssignReport(report.id), sheetState);
   // Fixed when the sheet opens: a retry repeats the id, and a colleague's change is a conflict.
-  const [{ taskId, expectedStatus }] = useState(() => ({ taskId: createId(), expectedStatus: report.status }));
+  const [{ taskId, expectedStatus }] = useState(() => ({
+    taskId: createId(),
+    expectedStatus: report.status,
+  }));
   const { control, handleSubmit } = useForm<TaskValues>({
     resolver: zodResolver(createTaskSchema(strings)),
     defaultValues: {

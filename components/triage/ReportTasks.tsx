@@ -65,7 +65,9 @@ export function ReportTasks({ report }: { report: Report }) {
             stripeTone={STATUS_TONES[task.status]}
             trailing={<StatusChip status={task.status} />}
             footer={isTaskActionable(task) ? <DueChip task={task} /> : undefined}
-            onPress={() => navigation.dispatch(StackActions.push("TaskDetail", { taskId: task.id }))}
+            onPress={() =>
+              navigation.dispatch(StackActions.push("TaskDetail", { taskId: task.id }))
+            }
           />
         ))}
       </RowGroup>

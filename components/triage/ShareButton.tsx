@@ -19,6 +19,11 @@ export function ShareButton({ report }: { report: Report }) {
   }
 
   return (
-    <IconButton variant="floating" icon="share-variant" label={sharing.share} onPress={shareReport} />
+    <IconButton
+      variant="floating"
+      icon="share-variant"
+      label={sharing.share}
+      onPress={shareReport}
+    />
   );
 }

@@ -19,14 +19,7 @@ import type { Report } from "@/hooks/queries/reports";
 import { useStrings } from "@/hooks/use-strings";
 
 type SheetName =
-  | "menu"
-  | "acknowledge"
-  | "assign"
-  | "start"
-  | "fix"
-  | "reject"
-  | "transfer"
-  | "hide";
+  "menu" | "acknowledge" | "assign" | "start" | "fix" | "reject" | "transfer" | "hide";
 
 /** The footer of an open report: its next step, and the other decisions in a menu. */
 export function TriageActions({ report }: { report: Report }) {

@@ -12,6 +12,7 @@ import { outbox, outboxErrors } from "./bn/outbox";
 import { contracts, overview, projects } from "./bn/projects";
 import { feed, myReports, newReport, report } from "./bn/reports";
 import { taskDetail, taskForm, tasks } from "./bn/tasks";
+import { review, reviewQueue, sharing, triage, triageErrors } from "./bn/triage";
 import type { Strings } from "./en";
 
 export const bn: Strings = {
@@ -39,7 +40,10 @@ export const bn: Strings = {
   projects,
   report,
   scan,
+  review,
   reviewFlags,
+  reviewQueue,
+  sharing,
   signIn,
   states,
   statuses,
@@ -49,6 +53,7 @@ export const bn: Strings = {
   taskDetail,
   taskForm,
   tasks,
+  triage,
   units,
   errors: {
     ...commonErrors,
@@ -56,5 +61,6 @@ export const bn: Strings = {
     ...fieldworkErrors,
     ...accountErrors,
     ...outboxErrors,
+    ...triageErrors,
   },
 };

@@ -12,6 +12,7 @@ import { outbox, outboxErrors } from "./en/outbox";
 import { contracts, overview, projects } from "./en/projects";
 import { feed, myReports, newReport, report } from "./en/reports";
 import { taskDetail, taskForm, tasks } from "./en/tasks";
+import { review, reviewQueue, sharing, triage, triageErrors } from "./en/triage";
 
 export const en = {
   asset,
@@ -38,7 +39,10 @@ export const en = {
   projects,
   report,
   scan,
+  review,
   reviewFlags,
+  reviewQueue,
+  sharing,
   signIn,
   states,
   statuses,
@@ -48,6 +52,7 @@ export const en = {
   taskDetail,
   taskForm,
   tasks,
+  triage,
   units,
   /** Keyed by API error code. */
   errors: {
@@ -56,6 +61,7 @@ export const en = {
     ...fieldworkErrors,
     ...accountErrors,
     ...outboxErrors,
+    ...triageErrors,
   },
 };
 

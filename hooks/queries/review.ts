@@ -52,7 +52,10 @@ export function useSubmissionCounts() {
   });
 }
 
-const COLLECTION_PATHS = { field_update: "/updates", survey_response: "/survey-responses" } as const;
+const COLLECTION_PATHS = {
+  field_update: "/updates",
+  survey_response: "/survey-responses",
+} as const;
 
 /** A refusal refetches too, so that a lost race shows the current state. */
 function useDecision<Input>(

@@ -20,7 +20,9 @@ export function ReviewScreen() {
       {params.section === "reports" ? (
         <ReportQueue
           filters={params}
-          onChangeFilters={(filters) => navigation.replaceParams({ ...filters, section: "reports" })}
+          onChangeFilters={(filters) =>
+            navigation.replaceParams({ ...filters, section: "reports" })
+          }
           onChangeSection={changeSection}
         />
       ) : (
