@@ -15,6 +15,7 @@ AREAS = (
     "projects",
     "assets",
     "reports",
+    "flags",
     "fieldwork",
     "billing",
     "notifications",
