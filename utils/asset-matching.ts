@@ -12,7 +12,7 @@ const PARTIAL_CODE_MIN_LENGTH = 4;
  * more than any code has, so that it cannot match.
  */
 export function toAssetCode(content: string): string {
-  // eslint-disable-next-line no-control-regex -- The API refuses NUL.
+  // The API refuses NUL, and a line break matches no route.
   const printableText = content.replace(/[\u0000-\u001f]/g, " ").trim();
   return [...printableText].slice(0, MAX_ASSET_CODE_LENGTH + 1).join("");
 }

@@ -53,6 +53,7 @@ export function AssetSearchScreen({ navigation }: ScreenProps<"AssetSearch">) {
               onPress={() => navigation.navigate("AssetDetail", { assetId: asset.id })}
             />
           )}
+          offlineMessage={query.isFromRegister ? assetSearch.savedAssetsOnly : undefined}
           skeleton={<RowsSkeleton leadingSize={44} />}
           empty={{
             icon: "magnify-close",
