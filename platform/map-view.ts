@@ -1,16 +1,9 @@
 import type { ComponentType, ReactNode, Ref } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
+import type { Coordinates, MapRegion } from "@/types/geography";
 
-/** A viewport: its centre and its full height and width in degrees. */
-export interface MapRegion extends Coordinates {
-  latDelta: number;
-  lngDelta: number;
-}
+export type { Coordinates, MapRegion };
 
 export interface MapMarker {
   id: string;

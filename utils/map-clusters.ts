@@ -1,6 +1,6 @@
 import Supercluster from "supercluster";
 
-import type { Coordinates } from "@/platform/map-view";
+import type { Coordinates } from "@/types/geography";
 import { isPin, type MapPoint, type Pin } from "@/utils/map-pins";
 import { WORLD_SIZE, type Bounds } from "@/utils/map-viewport";
 

@@ -1,4 +1,4 @@
-import type { Coordinates, MapRegion } from "@/platform/map-view";
+import type { Coordinates, MapRegion } from "@/types/geography";
 
 /** West, south, east and north, in degrees. */
 export type Bounds = [number, number, number, number];
