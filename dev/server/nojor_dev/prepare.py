@@ -51,8 +51,7 @@ def connect_to_postgres() -> psycopg.Connection:
         raise PrerequisiteError("PostgreSQL does not accept DATABASE_URL.", error) from None
 
 
-def create_database(connection: psycopg.Connection, *, drops_existing: bool) -> None:
-    name = settings.DATABASES["default"]["NAME"]
+def create_database(connection: psycopg.Connection, name: str, *, drops_existing: bool) -> None:
     if not connection.execute(
         "SELECT FROM pg_available_extensions WHERE name = 'postgis'"
     ).rowcount:
@@ -80,7 +79,8 @@ def prepare_database(*, drops_existing: bool) -> None:
     if settings.REDIS_URL:
         check_redis()
     with connect_to_postgres() as connection:
-        create_database(connection, drops_existing=drops_existing)
+        name = settings.DATABASES["default"]["NAME"]
+        create_database(connection, name, drops_existing=drops_existing)
     try:
         call_command("migrate", verbosity=0)
     except django.db.ProgrammingError as error:
