@@ -1,3 +1,4 @@
+from django.apps import apps
 from django.contrib import admin
 from django.contrib.admin.apps import AdminConfig
 
@@ -8,4 +9,4 @@ class BackOfficeAdminConfig(AdminConfig):
     def ready(self) -> None:
         super().ready()
         # Roles decide access, so Django's permission groups have no page.
-        admin.site.unregister(self.apps.get_model("auth", "Group"))
+        admin.site.unregister(apps.get_model("auth", "Group"))

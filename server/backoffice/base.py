@@ -2,6 +2,7 @@
 
 from typing import Any, TypeVar
 
+from django import forms
 from django.contrib import admin, messages
 from django.contrib.admin.utils import unquote
 from django.core.exceptions import PermissionDenied
@@ -48,7 +49,7 @@ class ScopedAdmin(ScopedFieldsMixin, admin.ModelAdmin[ModelT]):
     # Fields that a link may filter the list by, besides those in `list_filter`.
     link_filter_fields: tuple[str, ...] = ()
 
-    form = RecordForm
+    form: type[forms.ModelForm[Any]] = RecordForm
     paginator = CappedPaginator
     list_per_page = 50
     list_max_show_all = 0
@@ -146,9 +147,10 @@ class ScopedAdmin(ScopedFieldsMixin, admin.ModelAdmin[ModelT]):
             return HttpResponseRedirect(request.get_full_path())
 
     def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
-        # The explicit action also records a change to a column that snapshots leave out.
-        action = "updated" if change and form.has_changed() else ""
-        save_with_history(obj, actor=get_user(request), action=action)
+        # An edit that the snapshots do not show is recorded only with an explicit action.
+        action = "updated" if change and form.has_change_outside_snapshot() else ""
+        reason = form.cleaned_data.get("reason", "")
+        save_with_history(obj, actor=get_user(request), action=action, reason=reason)
 
     def construct_change_message(self, *args: Any, **kwargs: Any) -> list[Any]:
         return []
@@ -172,6 +174,7 @@ class ScopedAdmin(ScopedFieldsMixin, admin.ModelAdmin[ModelT]):
 class ReadOnlyAdmin(ScopedAdmin[ModelT]):
     """For large tables that only the app writes. `ordering` must follow an index."""
 
+    form = forms.ModelForm
     sortable_by = ()
 
     def has_change_permission(self, request: HttpRequest, obj: ModelT | None = None) -> bool:

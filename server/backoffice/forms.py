@@ -57,6 +57,12 @@ class RecordForm(forms.ModelForm[Any]):
             )
         return super().clean()
 
+    def has_change_outside_snapshot(self) -> bool:
+        return any(
+            column.name in self.changed_data and column.attname not in self.instance.history_fields
+            for column in self.instance._meta.concrete_fields
+        )
+
     def validate_record(self) -> None:
         """Raise `ValidationError` for `self.instance`, which holds the valid submitted values."""
 

@@ -1,4 +1,4 @@
-from typing import Any, TypeVar
+from typing import Any, ClassVar, TypeVar
 
 from django import forms
 from django.contrib import admin
@@ -11,7 +11,6 @@ from backoffice.base import ScopedAdmin
 from backoffice.display import build_chip_column, format_taka, render_progress
 from backoffice.fields import TextField
 from backoffice.forms import RecordForm
-from history.services import save_with_history
 from notifications.services import publish_change
 from projects import editing
 from projects.models import Contract, Package, Programme, Project, Site, Tender
@@ -63,9 +62,9 @@ class ProjectPartForm(RecordForm):
 
 class ProjectPartAdmin(ScopedAdmin[PartT]):
     form = ProjectPartForm
-    autocomplete_fields: tuple[str, ...] = ("project",)
-    list_select_related: tuple[str, ...] = ("project",)
-    list_filter: tuple[str, ...] = ("project",)
+    autocomplete_fields: ClassVar[tuple[str, ...]] = ("project",)
+    list_select_related: ClassVar[tuple[str, ...]] = ("project",)
+    list_filter: ClassVar[tuple[str, ...]] = ("project",)
 
     def save_model(self, request: HttpRequest, obj: PartT, form: Any, change: bool) -> None:
         super().save_model(request, obj, form, change)
@@ -120,9 +119,7 @@ class ContractAdmin(ProjectPartAdmin[Contract]):
         return format_taka(contract.value)
 
     def save_model(self, request: HttpRequest, obj: Contract, form: Any, change: bool) -> None:
-        action = "updated" if change and "project" in form.changed_data else ""
-        reason = form.cleaned_data["reason"]
-        save_with_history(obj, actor=get_user(request), action=action, reason=reason)
+        super().save_model(request, obj, form, change)
         publish_change(obj)
 
     def save_related(self, request: HttpRequest, form: Any, formsets: Any, change: bool) -> None:

@@ -84,7 +84,7 @@ def set_contractor_users(contract: Contract, users: list[User], *, actor: User) 
     user_ids = sorted(user.id for user in users)
     if user_ids == previous_ids:
         return
-    contract.contractor_users.set(user_ids)
+    contract.contractor_users.set(users)
     build_history_entry(
         contract,
         actor=actor,

@@ -27,7 +27,7 @@ def read_page_values(response):
     form = response.context["adminform"].form
     values = {**read_form_values(form), "_version": form.stored_version}
     for inline in response.context["inline_admin_formsets"]:
-        for inline_form in [inline.formset.management_form, *inline.formset.initial_forms]:
+        for inline_form in [inline.formset.management_form, *inline.formset.forms]:
             values |= read_form_values(inline_form)
     return values
 

@@ -4,10 +4,12 @@ from dataclasses import fields as get_dataclass_fields
 from typing import Any
 
 from django import forms
-from django.contrib import admin
+from django.contrib import admin, messages
+from django.contrib.admin.utils import quote
 from django.core.exceptions import ValidationError
 from django.db.models import QuerySet
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
+from django.shortcuts import redirect
 
 from backoffice.access import get_user
 from backoffice.base import ScopedAdmin, ScopedInline
@@ -134,3 +136,10 @@ class SurveyTemplateAdmin(ScopedAdmin[SurveyTemplate]):
         save_with_history(template, actor=actor)
         # The admin's success message and redirect name `form.instance`.
         draft.pk = template.pk
+
+    def response_change(self, request: HttpRequest, obj: SurveyTemplate) -> HttpResponse:
+        if "_continue" not in request.POST:
+            return super().response_change(request, obj)
+        # Django would return to the request's URL, which names the replaced version.
+        self.message_user(request, f"The survey “{obj}” was saved.", messages.SUCCESS)
+        return redirect("admin:fieldwork_surveytemplate_change", quote(obj.pk))
