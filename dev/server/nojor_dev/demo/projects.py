@@ -25,6 +25,8 @@ PROJECTS = [
     ("road", "roads", "Gulshan link road resurfacing", "completed", "NCW-2026-007"),
     ("lights", "roads", "Street lighting, Badda", "suspended", "NCW-2026-044"),
     ("south", "south", "Motijheel drain repair", "active", "SCW-2026-012"),
+    # End-to-end tests take this one from its first task to a paid bill.
+    ("footbridge", "south", "Kamalapur footbridge", "active", "SCW-2026-027"),
 ]
 # Key, project, number, contractor, value in taka.
 CONTRACTS = [
@@ -33,6 +35,7 @@ CONTRACTS = [
     ("drains", "drains", "D-31/2026", "Demo Civil Works Ltd", "8450000"),
     ("road", "road", "R-07/2026", "Demo Paving Ltd", "3200000"),
     ("south", "south", "S-12/2026", "Demo Builders Ltd", "2600000"),
+    ("footbridge", "footbridge", "S-27/2026", "Demo Steelworks Ltd", "1000000"),
 ]
 # Key, project, contract, name.
 PACKAGES = [
@@ -45,6 +48,7 @@ PACKAGES = [
     ("road", "road", "road", "Resurfacing"),
     ("lights", "lights", None, "Poles and lamps"),
     ("south", "south", "south", "Drain lining"),
+    ("footbridge", "footbridge", "footbridge", "Steel deck"),
 ]
 # Key, project, name, latitude, longitude.
 SITES = [
@@ -57,6 +61,7 @@ SITES = [
     ("link-road", "road", "Link road", 23.7806, 90.4198),
     ("badda", "lights", "Middle Badda", 23.7801, 90.4262),
     ("south", "south", "Motijheel circle", 23.7325, 90.4179),
+    ("footbridge", "footbridge", "Station crossing", 23.7318, 90.4254),
 ]
 # Key, project, awarded contract, reference, status, days since it opened.
 TENDERS = [
