@@ -51,7 +51,15 @@ defineScene(
   openProgrammes,
 );
 
-for (const section of ["Packages", "Sites", "Photos", "Contracts", "Payments", "Tenders", "History"]) {
+for (const section of [
+  "Packages",
+  "Sites",
+  "Photos",
+  "Contracts",
+  "Payments",
+  "Tenders",
+  "History",
+]) {
   defineScene(`project-${section.toLowerCase()}`, MANAGER, openProject("water", section));
 }
 defineScene("project-not-started", MANAGER, openProject("toilets", "Photos"));

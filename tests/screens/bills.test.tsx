@@ -1,0 +1,189 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { addBillingRoutes } from "@/dev/api-server/routes/billing";
+import { buildBill } from "@/dev/api-server/routes/billing-records";
+import { addFieldworkRoutes } from "@/dev/api-server/routes/fieldwork";
+import { createApiServer } from "@/dev/api-server/server";
+import { renderApp } from "@/tests/support/render-app";
+import type { User } from "@/types/api";
+import type { Bill } from "@/types/billing";
+
+const MANAGER = { role: "manager" } as const;
+
+function createServer() {
+  const server = createApiServer();
+  addFieldworkRoutes(server.addRoute).addUpdate({ id: "update-1", progressPct: 55 });
+  return { server, billing: addBillingRoutes(server.addRoute) };
+}
+
+async function openBill(fields: Partial<Bill> = {}, user: Partial<User> = MANAGER) {
+  const { server, billing } = createServer();
+  const params = { paymentId: billing.addBill(fields).id };
+  const app = await renderApp({ server, user, route: { name: "BillDetail", params } });
+  await screen.findByText("What can be paid");
+  return { app, server, billing };
+}
+
+async function openNewBill() {
+  const { server } = createServer();
+  const route = { name: "NewBill", params: { contractId: "contract-1" } } as const;
+  const app = await renderApp({ server, user: MANAGER, route });
+  fireEvent.changeText(await screen.findByLabelText("Bill number"), "4");
+  fireEvent.changeText(screen.getByLabelText("Amount in taka"), "১,২৫,০০০");
+  fireEvent.press(await screen.findByRole("checkbox", { name: /Boreholes · 55%/ }));
+  return { app, server, route };
+}
+
+async function pressButton(name: string | RegExp) {
+  const buttons = await screen.findAllByRole("button", { name });
+  fireEvent.press(buttons[buttons.length - 1]!);
+}
+
+describe("Bill Detail", () => {
+  test("shows the limit calculation line by line", async () => {
+    await openBill();
+
+    expect(screen.getAllByText(/^(৳[\d,]+|\d+%)$/).map((text) => text.props.children)).toEqual([
+      "৳1,50,000",
+      "৳50,00,000",
+      "40%",
+      "৳18,00,000",
+      "৳2,00,000",
+    ]);
+  });
+
+  test("a refusal disables verification", async () => {
+    await openBill({ refusal: { code: "bill_has_no_updates", updateIds: [] } });
+
+    expect(screen.getByRole("button", { name: "Verify bill" })).toBeDisabled();
+  });
+
+  test("verification sends the amount that was shown", async () => {
+    const { server } = await openBill();
+
+    await pressButton("Verify bill");
+    await pressButton("Verify bill");
+
+    await screen.findByRole("button", { name: "Mark as paid" });
+    expect(server.getRequests("POST /payments/bill-1/verify")[0]?.body).toEqual({
+      reason: "",
+      expectedAmount: "150000.00",
+    });
+  });
+
+  test("an amount above the mean limit is not sent without a reason", async () => {
+    await openBill({ refusal: { code: "amount_exceeds_mean_limit", updateIds: [] } });
+
+    await pressButton("Verify bill");
+    await pressButton("Verify bill");
+
+    expect(await screen.findByText("This is required.")).toBeOnTheScreen();
+  });
+
+  test("a refusal that arose since loading is explained with the current figures", async () => {
+    const { server, billing } = await openBill();
+    const figures = { ...buildBill().figures, limit: "50000.00" };
+    billing.addBill({ figures, refusal: { code: "amount_exceeds_limit", updateIds: [] } });
+    server.injectFault("*", { type: "status", status: 409, code: "amount_exceeds_limit" }, 1);
+
+    await pressButton("Verify bill");
+    await pressButton("Verify bill");
+
+    expect(await screen.findByText("৳1,50,000 is above the limit of ৳50,000.")).toBeOnTheScreen();
+  });
+
+  test("a payment needs a reference", async () => {
+    await openBill({ status: "verified" });
+
+    await pressButton("Mark as paid");
+    await pressButton("Mark as paid");
+
+    expect(await screen.findByText("This is required.")).toBeOnTheScreen();
+  });
+
+  test("a draft is deleted after a confirmation", async () => {
+    const { billing } = await openBill();
+
+    await pressButton(/Delete draft/);
+    await pressButton("Delete");
+
+    await waitFor(() => expect(billing.bills.size).toBe(0));
+  });
+
+  test("the evidence page opens in the browser", async () => {
+    const { app } = await openBill();
+
+    await pressButton(/Printable evidence page/);
+
+    await waitFor(() =>
+      expect(app.adapters.system.openedUrls).toEqual(["http://api.test/evidence/en/token"]),
+    );
+  });
+
+  test.each<[string, Partial<User>]>([
+    ["an auditor", { role: "manager", isReadOnly: true }],
+    ["a supervisor", { role: "supervisor" }],
+    ["a contractor", { role: "field", isContractor: true }],
+  ])("%s sees no write control", async (_, user) => {
+    await openBill({}, user);
+
+    expect(screen.queryByRole("button", { name: /Edit|Verify|Delete/ })).toBeNull();
+  });
+
+  test("offline, it says that changes need a connection", async () => {
+    const { app } = await openBill();
+
+    await app.setOnline(false);
+
+    expect(screen.getByText("Bills can be changed only with a connection.")).toBeOnTheScreen();
+  });
+});
+
+describe("the bill form", () => {
+  test("sends a decimal amount and the progress of the chosen update", async () => {
+    const { server } = await openNewBill();
+
+    await pressButton("Save draft");
+
+    await screen.findByText("What can be paid");
+    expect(server.getRequests("POST /payments")[0]?.body).toMatchObject({
+      amount: "125000",
+      progressPct: 55,
+      updateIds: ["update-1"],
+    });
+  });
+
+  test("explains a duplicate bill number", async () => {
+    const { server } = await openNewBill();
+    server.injectFault("POST /payments", {
+      type: "status",
+      status: 409,
+      code: "duplicate_bill_no",
+    });
+
+    await pressButton("Save draft");
+
+    expect(await screen.findByText(/already has a bill with this number/)).toBeOnTheScreen();
+  });
+
+  test("updates the bill that an attempt with a lost response created", async () => {
+    const { server } = await openNewBill();
+    server.injectFault("POST /payments", { type: "drop_response" }, 1);
+    await pressButton("Save draft");
+    await screen.findByText(/Could not reach the server/);
+    server.injectFault("POST /payments", { type: "status", status: 409, code: "id_conflict" });
+
+    fireEvent.changeText(screen.getByLabelText("Amount in taka"), "99000");
+    await pressButton("Save draft");
+
+    expect(await screen.findByText("৳99,000")).toBeOnTheScreen();
+  });
+
+  test("restores its values after a restart", async () => {
+    const { app, route } = await openNewBill();
+
+    await app.restart(route);
+
+    expect(await screen.findByDisplayValue("১,২৫,০০০")).toBeOnTheScreen();
+  });
+});

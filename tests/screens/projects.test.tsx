@@ -1,0 +1,133 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { addBillingRoutes } from "@/dev/api-server/routes/billing";
+import { buildHistoryEntry } from "@/dev/api-server/routes/billing-records";
+import { addFieldworkRoutes } from "@/dev/api-server/routes/fieldwork";
+import { createApiServer } from "@/dev/api-server/server";
+import { renderApp } from "@/tests/support/render-app";
+import type { Schemas, User } from "@/types/api";
+
+const MANAGER = { role: "manager" } as const;
+const OVERVIEW: Schemas["Overview"] = {
+  openReports: [
+    { status: "submitted", count: 12 },
+    { status: "assigned", count: 3 },
+  ],
+  medianDaysToFix: 4.5,
+  fixSampleCount: 20,
+  fixWindowDays: 90,
+  pendingReviewCount: 7,
+  overdueTaskCount: 2,
+  countLimit: 1000,
+};
+
+function createServer(overview = OVERVIEW) {
+  const server = createApiServer();
+  addFieldworkRoutes(server.addRoute);
+  const billing = addBillingRoutes(server.addRoute);
+  billing.addProject({ externalRef: "NCW-19" });
+  billing.history.push(buildHistoryEntry());
+  server.addRoute("GET", "/overview", () => overview);
+  return server;
+}
+
+async function openProgrammes(user: Partial<User> = MANAGER, server = createServer()) {
+  await renderApp({ server, user, route: { name: "Programmes" } });
+  return server;
+}
+
+async function openProject(user: Partial<User> = MANAGER) {
+  const route = { name: "ProjectDetail", params: { projectId: "project-1" } } as const;
+  await renderApp({ server: createServer(), user, route });
+  await screen.findByRole("heading", { name: "Safe water" });
+}
+
+describe("Programmes", () => {
+  test("a count that reached the limit is marked and explained", async () => {
+    await openProgrammes(MANAGER, createServer({ ...OVERVIEW, pendingReviewCount: 1000 }));
+
+    expect(await screen.findByRole("button", { name: "1,000+ to review" })).toBeOnTheScreen();
+    expect(screen.getByText(/Counts stop at 1,000\./)).toBeOnTheScreen();
+  });
+
+  test("the overdue figure opens the agency's overdue tasks", async () => {
+    const server = await openProgrammes();
+
+    fireEvent.press(await screen.findByRole("button", { name: "2 tasks overdue" }));
+
+    await waitFor(() =>
+      expect(server.getRequests("GET /tasks").at(-1)?.query.get("isOverdue")).toBe("true"),
+    );
+  });
+
+  test("field staff see projects, and the overview is not requested", async () => {
+    const server = await openProgrammes({ role: "field" });
+
+    expect(await screen.findByText("Safe water")).toBeOnTheScreen();
+    expect(server.getRequests("GET /overview")).toEqual([]);
+  });
+});
+
+describe("Project Detail", () => {
+  test("shows the external reference", async () => {
+    await openProject();
+
+    expect(screen.getByText(/Ref\. NCW-19/)).toBeOnTheScreen();
+  });
+
+  test.each<[string, Partial<User>, string]>([
+    ["field staff", { role: "field" }, "Packages Sites Photos"],
+    [
+      "contractors",
+      { role: "field", isContractor: true },
+      "Packages Sites Photos Contracts Payments",
+    ],
+    [
+      "supervisors",
+      { role: "supervisor" },
+      "Packages Sites Photos Contracts Payments Tenders History",
+    ],
+  ])("offers %s only the sections that they may read", async (_, user, expectedSections) => {
+    await openProject(user);
+
+    const labels = screen.getAllByRole("checkbox").map((chip) => chip.props.accessibilityLabel);
+    expect(labels.join(" ")).toBe(expectedSections);
+  });
+
+  test("offers an auditor no new bill", async () => {
+    await openProject({ role: "manager", isReadOnly: true });
+
+    fireEvent.press(screen.getByRole("checkbox", { name: "Payments" }));
+
+    await screen.findByText("No bills yet");
+    expect(screen.queryByRole("button", { name: "New bill" })).toBeNull();
+  });
+});
+
+describe("History", () => {
+  async function openHistory() {
+    const server = createServer();
+    await renderApp({ server, user: MANAGER, route: { name: "History" } });
+    await screen.findByText("Project director verified bill “3”");
+    return (name: string) => server.getRequests("GET /history").at(-1)?.query.get(name);
+  }
+
+  test("is filtered by record type", async () => {
+    const getLastParameter = await openHistory();
+
+    fireEvent.press(screen.getByRole("button", { name: "Record type" }));
+    fireEvent.press(await screen.findByRole("radio", { name: "Bill" }));
+
+    await waitFor(() => expect(getLastParameter("entityType")).toBe("payment_record"));
+  });
+
+  test("is filtered by date", async () => {
+    const getLastParameter = await openHistory();
+
+    fireEvent.press(screen.getByRole("button", { name: "Dates" }));
+    fireEvent.press(await screen.findByRole("button", { name: /^From/ }));
+    fireEvent(await screen.findByTestId("date-picker"), "select", new Date(2027, 0, 5));
+
+    await waitFor(() => expect(getLastParameter("fromDate")).toBe("2027-01-05"));
+  });
+});
