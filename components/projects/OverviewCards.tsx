@@ -81,8 +81,8 @@ function OverviewFigures({ figures }: { figures: Schemas["Overview"] }) {
               onPress={() => openTab("Review", { section: "reports", statuses: [status] })}
               style={styles.status}
             >
+              <Text variant="bodyStrong">{formatTotal(count)}</Text>
               <Chip label={statuses[status]} tone={STATUS_TONES[status]} />
-              <Text variant="labelStrong">{formatTotal(count)}</Text>
             </Touchable>
           ))}
         </View>
@@ -127,14 +127,14 @@ const styles = StyleSheet.create({
     alignItems: "baseline",
     columnGap: SPACING.sm,
   },
-  statuses: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.lg },
+  statuses: { flexDirection: "row", flexWrap: "wrap" },
   status: {
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: "45%",
-    flexGrow: 1,
+    minWidth: "50%",
+    maxWidth: "100%",
+    paddingRight: SPACING.sm,
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
     gap: SPACING.sm,
   },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },

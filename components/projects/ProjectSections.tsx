@@ -54,6 +54,7 @@ export function PhotosSection({ project }: ProjectSectionProps) {
         renderItem={(update) => (
           <UpdateRow
             update={update}
+            trailing={null}
             onPress={() => navigation.navigate("UpdateReview", { updateId: update.id })}
           />
         )}
