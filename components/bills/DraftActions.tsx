@@ -65,7 +65,7 @@ export function DraftActions({ bill }: { bill: Bill }) {
       {isReasonRequired(bill) ? (
         <ReasonSheet
           {...sheetProps}
-          message={`${describeBillRefusal(bill, strings, formatter)} ${message}`}
+          message={`${describeBillRefusal(bill, strings, formatter)}\n\n${message}`}
           fieldLabel={bills.overrideReason}
         />
       ) : (

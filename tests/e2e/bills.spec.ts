@@ -14,6 +14,13 @@ async function pressButton({ page }: Phone, name: string): Promise<void> {
   await page.getByRole("button", { name, exact: true }).last().click();
 }
 
+async function confirmAction(phone: Phone, name: string): Promise<void> {
+  await pressButton(phone, name);
+  const sheet = phone.page.getByRole("dialog");
+  await sheet.getByRole("button", { name, exact: true }).click();
+  await expect(sheet).toBeHidden();
+}
+
 async function openProjectSection(phone: Phone, name: string): Promise<void> {
   await phone.openScreen("ProjectDetail", { projectId: PROJECT_ID });
   await phone.page.getByRole("checkbox", { name }).click();
@@ -91,7 +98,7 @@ test("a project goes from a task to a paid bill, and History shows each step", a
 
   await test.step("the engineer submits an update", async () => {
     await engineer.page.getByRole("button", { name: title }).click();
-    await pressButton(engineer, "Field update");
+    await pressButton(engineer, "Add field update");
     await takePhoto(engineer, "road");
     await engineer.page.getByRole("button", { name: "Increase progress" }).click({ clickCount: 10 });
     await pressButton(engineer, "Submit update");
@@ -99,14 +106,12 @@ test("a project goes from a task to a paid bill, and History shows each step", a
 
   await test.step("the manager approves it", async () => {
     await manager.page.getByRole("button", { name: "Steel deck · 10%" }).click();
-    await pressButton(manager, "Approve");
-    await manager.waitUntilIdle();
+    await confirmAction(manager, "Approve");
   });
 
   await test.step("the manager drafts, verifies and pays a bill", async () => {
     await draftBill(manager, billNo, "১,০০,০০০", "Steel deck · 10%");
-    await pressButton(manager, "Verify bill");
-    await manager.page.getByRole("dialog").getByRole("button", { name: "Verify bill" }).click();
+    await confirmAction(manager, "Verify bill");
     await pressButton(manager, "Mark as paid");
     await manager.page.getByRole("textbox", { name: "Payment reference" }).fill("Cheque 0042");
     await manager.page.getByRole("dialog").getByRole("button", { name: "Mark as paid" }).click();

@@ -55,7 +55,7 @@ export const billRefusals: typeof en.billRefusals = {
     `বিলে ${claimed} দাবি করা হয়েছে, কিন্তু সর্বোচ্চ অনুমোদিত অগ্রগতি ${approved}।`,
   formatLimit: (amount, limit) => `বিলের অঙ্ক ${amount}, কিন্তু সীমা ${limit}।`,
   formatMeanLimit: (percent, limit) =>
-    `চুক্তির প্যাকেজগুলোর গড় অগ্রগতি ${percent}, তাতে পাওনা হয় মাত্র ${limit}।`,
+    `চুক্তির প্যাকেজগুলোর গড় অগ্রগতি ${percent}। সেই হিসাবে সীমা ${limit}।`,
 };
 
 export const billForm: typeof en.billForm = {

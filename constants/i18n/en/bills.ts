@@ -54,7 +54,7 @@ export const billRefusals = {
     `It claims ${claimed}, but the highest approved progress is ${approved}.`,
   formatLimit: (amount: string, limit: string) => `${amount} is above the limit of ${limit}.`,
   formatMeanLimit: (percent: string, limit: string) =>
-    `The contract's packages average ${percent}, which covers only ${limit}.`,
+    `The contract's packages average ${percent}. The limit at that average is ${limit}.`,
 };
 
 export const billForm = {

@@ -11,7 +11,7 @@ const entityTypes: Record<EntityType, string> = {
   payment_record: "Bill",
   programme: "Programme",
   project: "Project",
-  public_report: "Citizen report",
+  public_report: "Report",
   site: "Site",
   survey_response: "Survey response",
   survey_template: "Survey form",

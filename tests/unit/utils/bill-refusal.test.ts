@@ -29,7 +29,7 @@ test.each<[NonNullable<Bill["refusal"]>["code"], string[], string]>([
   [
     "amount_exceeds_mean_limit",
     [],
-    "The contract's packages average 40%, which covers only ৳2,00,000.",
+    "The contract's packages average 40%. The limit at that average is ৳2,00,000.",
   ],
 ])("%s %j names its cause", (code, updateIds, expectedMessage) => {
   const refusal = { code, updateIds };

@@ -68,9 +68,9 @@ test("a deleted bill is named from its snapshot", () => {
 });
 
 test.each<[Partial<HistoryEntry>, string]>([
-  [{ action: "created", actorId: null }, "A citizen added citizen report “Pothole”"],
-  [{ action: "hidden", actorId: null }, "The system hid the content of citizen report “Pothole”"],
-  [{ action: "transferred" }, "Staff of another agency transferred citizen report “Pothole”"],
+  [{ action: "created", actorId: null }, "A citizen added report “Pothole”"],
+  [{ action: "hidden", actorId: null }, "The system hid the content of report “Pothole”"],
+  [{ action: "transferred" }, "Staff of another agency transferred report “Pothole”"],
 ])("an actor with no name is described: %j", (overrides, expectedSentence) => {
   const names = [buildRecordName("public_report", "report-1", "pothole")];
 
