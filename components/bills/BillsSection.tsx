@@ -5,14 +5,14 @@ import { Button } from "@/components/ui/Button";
 import { EmbeddedList } from "@/components/ui/EmbeddedList";
 import { ENTITY_ICONS } from "@/constants/history";
 import { useBills } from "@/hooks/queries/bills";
-import { usePermissions } from "@/hooks/use-permissions";
+import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import type { BillScope } from "@/types/billing";
 
 export function BillsSection({ scope }: { scope: BillScope }) {
   const navigation = useNavigation();
   const { bills } = useStrings();
-  const { canWriteBills } = usePermissions();
+  const { canWriteBills } = useStaffAccess();
   return (
     <>
       {canWriteBills && (

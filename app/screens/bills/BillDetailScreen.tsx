@@ -21,7 +21,7 @@ import { ENTITY_ICONS } from "@/constants/history";
 import { useBill, useOpenEvidencePage } from "@/hooks/queries/bills";
 import { getQueryPhase } from "@/hooks/queries/query-state";
 import { useIsOnline } from "@/hooks/use-is-online";
-import { usePermissions } from "@/hooks/use-permissions";
+import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import type { Bill } from "@/types/billing";
 import type { ScreenProps } from "@/types/navigation";
@@ -34,7 +34,7 @@ function renderActions(bill: Bill) {
 export function BillDetailScreen({ navigation, route }: ScreenProps<"BillDetail">) {
   const { paymentId } = route.params;
   const { bills, contracts } = useStrings();
-  const { canReadAgencyRecords, canWriteBills } = usePermissions();
+  const { isSupervisor, canWriteBills } = useStaffAccess();
   const canWrite = useIsOnline() && canWriteBills;
   const query = useBill(paymentId);
   const evidencePage = useOpenEvidencePage(paymentId);
@@ -84,9 +84,7 @@ export function BillDetailScreen({ navigation, route }: ScreenProps<"BillDetail"
                   navigation.navigate("ContractDetail", { contractId: bill.contractId })
                 }
               />
-              {canReadAgencyRecords && (
-                <HistoryLinkRow entityType="payment_record" entityId={bill.id} />
-              )}
+              {isSupervisor && <HistoryLinkRow entityType="payment_record" entityId={bill.id} />}
               {canWrite && bill.status === "draft" && <DeleteDraftRow bill={bill} />}
             </RowGroup>
           </ScrollContent>

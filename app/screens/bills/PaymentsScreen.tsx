@@ -8,7 +8,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { ENTITY_ICONS } from "@/constants/history";
 import { useBills } from "@/hooks/queries/bills";
-import { usePermissions } from "@/hooks/use-permissions";
+import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import type { BillStatus } from "@/types/billing";
 import type { ScreenProps } from "@/types/navigation";
@@ -17,7 +17,7 @@ const STATUS_FILTERS = [undefined, "draft", "verified", "paid"] as const;
 
 export function PaymentsScreen({ navigation }: ScreenProps<"Payments">) {
   const { bills, common, statuses } = useStrings();
-  const { canWriteBills } = usePermissions();
+  const { canWriteBills } = useStaffAccess();
   const [status, setStatus] = useState<BillStatus>();
   const query = useBills({ status });
   return (

@@ -15,8 +15,8 @@ import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import { StatisticCard } from "@/components/ui/StatisticCard";
 import { useContract } from "@/hooks/queries/contracts";
 import { useFormatter } from "@/hooks/use-formatter";
-import { usePermissions } from "@/hooks/use-permissions";
 import { useRefetchQueries } from "@/hooks/use-refetch-queries";
+import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import type { ScreenProps } from "@/types/navigation";
 
@@ -24,7 +24,7 @@ export function ContractDetailScreen({ route }: ScreenProps<"ContractDetail">) {
   const { contractId } = route.params;
   const { bills, contracts, projects } = useStrings();
   const { formatDatePattern, formatTaka } = useFormatter();
-  const { canReadAgencyRecords } = usePermissions();
+  const { isSupervisor } = useStaffAccess();
   const query = useContract(contractId);
   const refetch = useRefetchQueries(["contracts", "payments"]);
   return (
@@ -58,9 +58,7 @@ export function ContractDetailScreen({ route }: ScreenProps<"ContractDetail">) {
             </Section>
             <RowGroup>
               <ProjectLinkRow {...contract} />
-              {canReadAgencyRecords && (
-                <HistoryLinkRow entityType="contract" entityId={contractId} />
-              )}
+              {isSupervisor && <HistoryLinkRow entityType="contract" entityId={contractId} />}
             </RowGroup>
           </ScrollContent>
         )}

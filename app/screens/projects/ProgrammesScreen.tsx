@@ -12,8 +12,8 @@ import { ENTITY_ICONS } from "@/constants/history";
 import { useProgrammes, useProjects } from "@/hooks/queries/projects";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useFormatter } from "@/hooks/use-formatter";
-import { usePermissions } from "@/hooks/use-permissions";
 import { useRefetchQueries } from "@/hooks/use-refetch-queries";
+import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import { useCurrentUser } from "@/stores/session";
 import type { Schemas } from "@/types/api";
@@ -22,7 +22,7 @@ function ProgrammesHeader() {
   const navigation = useNavigation();
   const { bills, history, tabs } = useStrings();
   const { selectTranslation } = useFormatter();
-  const { canReadAgencyRecords, canReadBills } = usePermissions();
+  const { isSupervisor, canReadBills } = useStaffAccess();
   const user = useCurrentUser();
   return (
     <HeaderCard
@@ -36,7 +36,7 @@ function ProgrammesHeader() {
               label={bills.payments}
               onPress={() => navigation.navigate("Payments")}
             />
-            {canReadAgencyRecords && (
+            {isSupervisor && (
               <IconButton
                 icon="history"
                 label={history.title}
@@ -53,7 +53,7 @@ function ProgrammesHeader() {
 export function ProgrammesScreen() {
   const { projects } = useStrings();
   const { formatDatePattern } = useFormatter();
-  const { canReadAgencyRecords } = usePermissions();
+  const { isSupervisor } = useStaffAccess();
   const [searchText, setSearchText] = useState("");
   const q = useDebouncedValue(searchText.trim());
   const query = useProjects(q ? { q } : {});
@@ -77,7 +77,7 @@ export function ProgrammesScreen() {
         header={
           <>
             <ProgrammesHeader />
-            {canReadAgencyRecords && !searchText && <OverviewCards />}
+            {isSupervisor && !searchText && <OverviewCards />}
             <SearchField label={projects.search} value={searchText} onChangeText={setSearchText} />
           </>
         }

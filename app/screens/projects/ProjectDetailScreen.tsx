@@ -26,8 +26,8 @@ import { Text } from "@/components/ui/Text";
 import { useProject, useProjectTotals } from "@/hooks/queries/projects";
 import { getQueryPhase } from "@/hooks/queries/query-state";
 import { useFormatter } from "@/hooks/use-formatter";
-import { usePermissions } from "@/hooks/use-permissions";
 import { useRefetchQueries } from "@/hooks/use-refetch-queries";
+import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import type { ScreenProps } from "@/types/navigation";
 import { joinMetadata } from "@/utils/text";
@@ -38,8 +38,8 @@ const SECTIONS = [
   { name: "photos", Content: PhotosSection, permission: null },
   { name: "contracts", Content: ContractsSection, permission: "canReadBills" },
   { name: "payments", Content: PaymentsSection, permission: "canReadBills" },
-  { name: "tenders", Content: TendersSection, permission: "canReadAgencyRecords" },
-  { name: "history", Content: HistorySection, permission: "canReadAgencyRecords" },
+  { name: "tenders", Content: TendersSection, permission: "isSupervisor" },
+  { name: "history", Content: HistorySection, permission: "isSupervisor" },
 ] as const;
 
 const QUERY_ROOTS = ["projects", "updates", "contracts", "payments", "tenders", "history"];
@@ -47,7 +47,7 @@ const QUERY_ROOTS = ["projects", "updates", "contracts", "payments", "tenders", 
 export function ProjectDetailScreen({ route }: ScreenProps<"ProjectDetail">) {
   const { projects } = useStrings();
   const { formatPercent } = useFormatter();
-  const permissions = usePermissions();
+  const permissions = useStaffAccess();
   const query = useProject(route.params.projectId);
   const totals = useProjectTotals(route.params.projectId);
   const refetch = useRefetchQueries(QUERY_ROOTS);
