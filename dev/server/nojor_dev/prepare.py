@@ -74,7 +74,7 @@ def create_database(connection: psycopg.Connection, name: str, *, drops_existing
     raise PrerequisiteError(f"The PostgreSQL server has none of the locales {UTF8_LOCALES}.")
 
 
-def prepare_database(*, drops_existing: bool) -> None:
+def prepare_database(*, drops_existing: bool, loads_demo_data: bool = True) -> None:
     set_up_django()
     if settings.REDIS_URL:
         check_redis()
@@ -87,13 +87,16 @@ def prepare_database(*, drops_existing: bool) -> None:
         if not isinstance(error.__cause__, psycopg.errors.InsufficientPrivilege):
             raise
         raise PrerequisiteError("The PostgreSQL role cannot create extensions.", error) from None
-    call_command("load_demo_data")
+    if loads_demo_data:
+        call_command("load_demo_data")
 
 
 if __name__ == "__main__":
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--recreate", action="store_true", help="drop the database first")
+    parser.add_argument("--empty", action="store_true", help="load no demo data")
+    arguments = parser.parse_args()
     try:
-        prepare_database(drops_existing=parser.parse_args().recreate)
+        prepare_database(drops_existing=arguments.recreate, loads_demo_data=not arguments.empty)
     except PrerequisiteError as error:
         sys.exit(str(error))
