@@ -2,6 +2,9 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from importlib import import_module
+
+from django.conf import settings
 
 MANAGERS = frozenset({"manager"})
 MANAGERS_AND_AUDITORS = MANAGERS | {"auditor"}
@@ -32,3 +35,11 @@ class RouteAccess:
     allowed_callers: frozenset[str]
     # Receives the agency under test, and creates the records that the request refers to.
     build_request: Callable[..., RouteRequest] = lambda agency: RouteRequest()
+
+
+def load_route_access():
+    return {
+        route: access
+        for path in sorted(settings.BASE_DIR.glob("*/tests/access.py"))
+        for route, access in import_module(f"{path.parts[-3]}.tests.access").ROUTE_ACCESS.items()
+    }

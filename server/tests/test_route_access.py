@@ -1,7 +1,6 @@
 """Calls every route in the OpenAPI file as every kind of caller."""
 
 import json
-from importlib import import_module
 
 import pytest
 import yaml
@@ -9,7 +8,7 @@ from django.conf import settings
 
 from accounts.tests.factories import CitizenFactory, UserFactory
 from tests.clients import create_client
-from tests.route_access import EMPLOYEES, EVERYONE
+from tests.route_access import EMPLOYEES, EVERYONE, load_route_access
 
 USER_BUILDERS = {
     "anonymous": lambda agency: None,
@@ -21,11 +20,7 @@ USER_BUILDERS = {
     "auditor": lambda agency: UserFactory(agency=agency, role="manager", is_read_only=True),
     "other_agency": lambda agency: UserFactory(role="manager"),
 }
-ROUTE_ACCESS = {
-    route: access
-    for path in sorted(settings.BASE_DIR.glob("*/tests/access.py"))
-    for route, access in import_module(f"{path.parts[-3]}.tests.access").ROUTE_ACCESS.items()
-}
+ROUTE_ACCESS = load_route_access()
 
 
 def test_every_route_declares_its_access():
