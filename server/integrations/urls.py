@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import include, path
 
-urlpatterns: list[URLPattern] = []
+from integrations.feed.views import ChangeFeedView
+
+urlpatterns = [
+    path("integration/changes", ChangeFeedView.as_view()),
+    path("open311/v2/", include("integrations.open311.urls")),
+]
