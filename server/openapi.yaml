@@ -423,6 +423,43 @@ paths:
               schema:
                 $ref: '#/components/schemas/HistoryEntryCursorPage'
           description: ''
+  /integration/changes:
+    get:
+      operationId: integration_changes_retrieve
+      description: Changes to the projects, progress, reports and bills of the key's
+        agency.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          default: '0.0'
+          pattern: ^[0-9]{1,18}\.[0-9]{1,18}$
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 1000
+          minimum: 1
+          default: 100
+      tags:
+      - integration
+      security:
+      - apiKey: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedPage'
+          description: ''
   /map/pins:
     get:
       operationId: map_pins_retrieve
@@ -3704,6 +3741,76 @@ components:
           type: string
       required:
       - url
+    FeedChange:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        id:
+          type: integer
+        cursor:
+          type: string
+          description: Resumes after this change.
+        entityType:
+          type: string
+        entityId:
+          type: string
+        projectId:
+          type: string
+          nullable: true
+        externalRef:
+          type: string
+          nullable: true
+          description: The project's current id in the agency's other systems.
+        action:
+          type: string
+        before:
+          type: object
+          additionalProperties: {}
+          nullable: true
+        after:
+          type: object
+          additionalProperties: {}
+          nullable: true
+        reason:
+          type: string
+        at:
+          type: string
+          format: date-time
+      required:
+      - action
+      - after
+      - at
+      - before
+      - cursor
+      - entityId
+      - entityType
+      - externalRef
+      - id
+      - projectId
+      - reason
+    FeedPage:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedChange'
+        next:
+          type: string
+          description: The cursor of the next request. Never null.
+        hasMore:
+          type: boolean
+      required:
+      - hasMore
+      - next
+      - results
     FieldUpdate:
       type: object
       description: Reads rows from `select_updates`.
