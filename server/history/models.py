@@ -5,11 +5,6 @@ from django.utils import timezone
 from core.ids import ID_MAX_LENGTH
 
 
-class CurrentTransactionId(models.Func):
-    template = "pg_current_xact_id()::text::bigint"
-    output_field = models.BigIntegerField()
-
-
 class HistoryEntry(models.Model):
     """One change to one record. A database trigger refuses UPDATE and DELETE.
 
@@ -26,8 +21,6 @@ class HistoryEntry(models.Model):
     after = models.JSONField(null=True, encoder=DjangoJSONEncoder)
     reason = models.TextField(blank=True)
     at = models.DateTimeField(default=timezone.now)
-    # Ids are assigned before commit, so a reader that follows ids alone can skip an entry.
-    transaction_id = models.BigIntegerField(db_default=CurrentTransactionId())
 
     class Meta:
         verbose_name_plural = "history"
@@ -40,5 +33,4 @@ class HistoryEntry(models.Model):
                 name="history_by_project",
                 condition=models.Q(project_id__isnull=False),
             ),
-            models.Index(fields=["agency_id", "transaction_id", "id"], name="history_by_commit"),
         ]

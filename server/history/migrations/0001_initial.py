@@ -2,8 +2,6 @@ import django.core.serializers.json
 import django.utils.timezone
 from django.db import migrations, models
 
-import history.models
-
 
 class Migration(migrations.Migration):
     initial = True
@@ -40,10 +38,6 @@ class Migration(migrations.Migration):
                 ),
                 ("reason", models.TextField(blank=True)),
                 ("at", models.DateTimeField(default=django.utils.timezone.now)),
-                (
-                    "transaction_id",
-                    models.BigIntegerField(db_default=history.models.CurrentTransactionId()),
-                ),
             ],
             options={
                 "verbose_name_plural": "history",
@@ -55,9 +49,6 @@ class Migration(migrations.Migration):
                         condition=models.Q(("project_id__isnull", False)),
                         fields=["project_id", "at"],
                         name="history_by_project",
-                    ),
-                    models.Index(
-                        fields=["agency_id", "transaction_id", "id"], name="history_by_commit"
                     ),
                 ],
             },
