@@ -21,6 +21,13 @@ class ComponentInline(ScopedInline):
     fields = ("name", "condition", "is_archived")
     ordering = ("name",)
 
+    def formfield_for_dbfield(self, db_field: Any, request: Any, **kwargs: Any) -> Any:
+        """An untouched row is not saved, so it cannot undo a condition approved in the meantime."""
+        form_field = super().formfield_for_dbfield(db_field, request, **kwargs)
+        if db_field.name in self.fields:
+            form_field.show_hidden_initial = True
+        return form_field
+
 
 @admin.register(Asset)
 class AssetAdmin(ScopedAdmin[Asset]):

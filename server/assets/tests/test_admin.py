@@ -2,13 +2,14 @@ import pytest
 
 from accounts.tests.factories import UserFactory
 from assets.labels import MAX_LABEL_COUNT
-from assets.models import Asset
+from assets.models import Asset, Component
 from assets.tests.factories import AssetFactory, ComponentFactory
 from backoffice.tests.pages import (
     get_admin_url,
     get_form_errors,
     list_records,
     log_in,
+    read_page_values,
     submit_form,
 )
 from history.models import HistoryEntry
@@ -40,6 +41,17 @@ def test_component_is_archived_from_its_asset(manager):
 
     component.refresh_from_db()
     assert component.is_archived
+
+
+def test_untouched_component_keeps_a_newer_condition(manager):
+    component = ComponentFactory(asset__agency=manager.agency, condition="good")
+    browser, url = log_in(manager), get_admin_url(component.asset, "change")
+    stale_values = read_page_values(browser.get(url))
+    Component.objects.update(condition="broken")
+
+    browser.post(url, {**stale_values, "name": "Renamed"})
+
+    assert Component.objects.values_list("asset__name", "condition").get() == ("Renamed", "broken")
 
 
 def test_form_cannot_change_another_agencys_component(manager):

@@ -20,6 +20,9 @@ def get_admin_url(target, action):
 
 def read_form_values(form):
     values = {field.html_name: field.value() for field in form}
+    for field in form:
+        if field.field.show_hidden_initial:
+            values[field.html_initial_name] = field.value()
     return {name: value for name, value in values.items() if value is not None}
 
 
