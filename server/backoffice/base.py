@@ -127,6 +127,9 @@ class ScopedAdmin(ScopedFieldsMixin, admin.ModelAdmin[ModelT]):
         form_class.new_record_agency_id = get_user(request).agency_id
         return form_class
 
+    def get_action_choices(self, request: HttpRequest, default_choices: Any = None) -> Any:
+        return super().get_action_choices(request, [("", "Choose for the ticked rows…")])
+
     def get_record_title(self, record: ModelT) -> str:
         return str(record)
 

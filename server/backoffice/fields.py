@@ -93,7 +93,7 @@ class DateField(forms.DateField):
 class LinesField(TextField):
     """A list that is typed with one item on each line."""
 
-    widget = forms.Textarea(attrs={"rows": 3, "cols": 30})
+    widget = forms.Textarea(attrs={"rows": 4, "cols": 30})
 
     def prepare_value(self, value: Any) -> Any:
         return "\n".join(value) if isinstance(value, list) else value

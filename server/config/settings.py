@@ -128,6 +128,7 @@ EMAIL_TIMEOUT = 20
 DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default="Nojor <no-reply@localhost>")
 
 TIME_ZONE = env.str("TIME_ZONE", default="Asia/Dhaka")
+FORMAT_MODULE_PATH = "backoffice.formats"
 
 STATIC_URL = "/static/"
 STATIC_ROOT = env.str("STATIC_ROOT", default=str(BASE_DIR / "staticfiles"))

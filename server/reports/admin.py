@@ -26,8 +26,7 @@ class ReportAdmin(ReadOnlyAdmin[PublicReport]):
         "render_photos",
         "format_description",
         "status",
-        "lat",
-        "lng",
+        "format_position",
         "asset",
         "component",
         "follower_count",
@@ -53,6 +52,10 @@ class ReportAdmin(ReadOnlyAdmin[PublicReport]):
     @admin.display(description="description")
     def format_excerpt(self, report: PublicReport) -> str:
         return Truncator(self.format_description(report)).chars(EXCERPT_LENGTH)
+
+    @admin.display(description="position")
+    def format_position(self, report: PublicReport) -> str:
+        return f"{report.lat:.5f}, {report.lng:.5f}"
 
     @admin.display(description="timeline")
     def render_timeline(self, report: PublicReport) -> str:

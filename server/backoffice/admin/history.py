@@ -13,13 +13,16 @@ from history.services import get_entity_type
 
 # The snapshot keys that can name a record, in order of preference.
 TITLE_KEYS = ("name", "title", "number", "reference", "billNo")
+CHOICE_KEYS = ("status", "reviewStatus", "category", "condition", "type", "role")
 
 
 def format_identifier(identifier: str) -> str:
     return camel_case_to_spaces(identifier).replace("_", " ").capitalize()
 
 
-def format_value(value: Any) -> str:
+def format_value(key: str, value: Any) -> str:
+    if key in CHOICE_KEYS and value:
+        return format_identifier(value)
     if isinstance(value, bool):
         return "Yes" if value else "No"
     if isinstance(value, list):
@@ -30,9 +33,14 @@ def format_value(value: Any) -> str:
 def list_changes(entry: HistoryEntry) -> list[tuple[str, str]]:
     if entry.before is None or entry.after is None:
         snapshot = entry.after or entry.before or {}
-        return [(format_identifier(key), format_value(value)) for key, value in snapshot.items()]
+        return [
+            (format_identifier(key), format_value(key, value)) for key, value in snapshot.items()
+        ]
     return [
-        (format_identifier(key), f"{format_value(entry.before.get(key))} → {format_value(value)}")
+        (
+            format_identifier(key),
+            f"{format_value(key, entry.before.get(key))} → {format_value(key, value)}",
+        )
         for key, value in entry.after.items()
         if value != entry.before.get(key)
     ]
@@ -90,7 +98,7 @@ class HistoryAdmin(ReadOnlyAdmin[HistoryEntry]):
 
     @admin.display(description="by")
     def format_actor(self, entry: Any) -> str:
-        return str(entry.actor_name or "A citizen or a connected system")
+        return str(entry.actor_name or "Citizen or system")
 
     @admin.display(description="values")
     def render_changes(self, entry: HistoryEntry) -> str:

@@ -1,7 +1,7 @@
 from typing import Any, TypeVar
 
 from django.contrib import admin
-from django.utils.html import format_html_join
+from django.utils.html import format_html, format_html_join
 
 from backoffice.base import ReadOnlyAdmin
 from backoffice.display import build_chip_column, render_chip, render_pairs, render_progress
@@ -58,6 +58,10 @@ class SubmissionAdmin(ReadOnlyAdmin[SubmissionT]):
         chips = [[render_chip(ReviewFlag(flag).label, "red")] for flag in submission.flags]
         return format_html_join(" ", "{}", chips)
 
+    @admin.display(description="review")
+    def render_review(self, submission: SubmissionT) -> str:
+        return format_html("{} {}", render_review_status(submission), self.render_flags(submission))
+
 
 class FieldUpdateAdmin(SubmissionAdmin[FieldUpdate]):
     description = "Stamped photos and progress from the field."
@@ -68,8 +72,7 @@ class FieldUpdateAdmin(SubmissionAdmin[FieldUpdate]):
         "submitter",
         "package",
         render_progress,
-        render_review_status,
-        "render_flags",
+        "render_review",
     )
     list_select_related = ("submitter", "package")
     fieldsets = (
@@ -116,7 +119,7 @@ def render_answer(field: SurveyField, answer: Any) -> str:
 class SurveyResponseAdmin(SubmissionAdmin[SurveyResponse]):
     description = "Answers, shown against the version that was filled in."
     menu_position = 3
-    list_display = ("captured_at", "template", "submitter", render_review_status, "render_flags")
+    list_display = ("captured_at", "template", "submitter", "render_review")
     list_select_related = ("submitter", "template")
     fieldsets = (
         (None, {"fields": ("template", "render_answers")}),

@@ -3,7 +3,7 @@
   display: inline-flex; align-items: center; justify-content: center; box-sizing: border-box;
   height: 40px; margin: 0; padding: 0 16px; border: 1px solid var(--input-border); border-radius: 12px;
   background: none; color: var(--text); font-size: 0.875rem; font-weight: 700;
-  letter-spacing: 0; text-transform: none; white-space: nowrap; cursor: pointer;
+  letter-spacing: 0; text-transform: none; white-space: nowrap; box-shadow: none; cursor: pointer;
 }
 #container :is(.button, input[type="submit"], .object-tools a, .submit-row a.closelink):hover { background: var(--brand-tint); }
 html #container :is(.button.default, input[type="submit"].default, .object-tools a.addlink, .login .submit-row input) { border-color: var(--brand); background: var(--brand); color: var(--on-brand); }
@@ -39,17 +39,19 @@ ul.rows p { margin: 0; color: var(--text-muted); }
 .statistics strong { display: block; color: var(--text); font-size: 2.125rem; font-weight: 800; line-height: 1.2; }
 
 .progress { white-space: nowrap; }
+.field-format_actor, .field-format_action { white-space: nowrap; }
 progress { width: 80px; height: 8px; overflow: hidden; border: 0; border-radius: 99px; background: var(--border); vertical-align: middle; appearance: none; }
 progress::-webkit-progress-bar { background: var(--border); }
 progress::-webkit-progress-value { background: var(--brand); }
 progress::-moz-progress-bar { background: var(--brand); }
 
-.pairs { display: grid; grid-template-columns: fit-content(45%) 1fr; gap: 2px 12px; margin: 0; overflow-wrap: anywhere; }
+.pairs { display: grid; grid-template-columns: fit-content(50%) 1fr; gap: 2px 12px; margin: 0; padding: 0; overflow-wrap: break-word; }
+.pairs dt, .pairs dd { font-size: 0.875rem; }
 .pairs dt { margin: 0; color: var(--text-muted); font-weight: 400; }
 .pairs dd { margin: 0; padding: 0; }
 .photo { width: 240px; margin: 0 8px 8px 0; border-radius: 12px; vertical-align: top; }
 .thumbnail { display: block; width: 48px; height: 48px; border-radius: 12px; object-fit: cover; }
-.boundary { display: block; width: 240px; height: 200px; overflow: visible; fill: var(--brand-tint); stroke: var(--brand-text); stroke-width: 1.5; }
+.boundary { display: block; width: 200px; height: 200px; overflow: visible; fill: var(--brand-tint); stroke: var(--brand-text); stroke-width: 1.5; }
 
 .tabs { display: flex; flex-wrap: wrap; gap: 8px; margin-bottom: 16px; }
 .tabs a:any-link { padding: 8px 16px; border: 1px solid var(--border); border-radius: 99px; background: var(--surface); color: var(--text); font-weight: 700; }

@@ -13,8 +13,9 @@ body { background: var(--background); line-height: 1.5; }
 .main { display: flex; }
 .main > .content { flex: 1; min-width: 0; }
 #section-nav { flex: none; width: 176px; padding: 8px 0 24px 16px; }
-#section-nav h2 { margin: 14px 12px 2px; color: var(--text-muted); font-size: 0.75rem; }
-#section-nav a { display: block; padding: 5px 12px; border-radius: 99px; color: var(--text); }
+#section-nav hr { margin: 4px 12px; }
+#section-nav h2 { margin: 8px 12px 0; color: var(--text-muted); font-size: 0.75rem; }
+#section-nav a { display: block; padding: 3px 12px; border-radius: 99px; color: var(--text); }
 #section-nav a:hover { background: var(--brand-tint); }
 #section-nav a[aria-current] { background: var(--brand); color: var(--on-brand); font-weight: 700; }
 
@@ -36,8 +37,9 @@ ul.messagelist li { margin: 16px 24px 0; padding: 12px 16px 12px 44px; border-ra
 #changelist-search label { position: absolute; width: 1px; height: 1px; overflow: hidden; }
 #toolbar #searchbar { flex: 1; min-width: 0; max-width: 420px; height: 40px; padding: 0 12px; border-radius: 12px; }
 #changelist-search .help { padding: 4px 0 0; }
-#changelist-search br { display: none; }
+#changelist-search br, #changelist-search .quiet { display: none; }
 #changelist .actions { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; padding: 0 0 12px; background: none; }
+#changelist .actions label { display: flex; align-items: center; }
 #changelist .actions select { height: 40px; margin: 0 0 0 4px; padding: 0 12px; border-radius: 12px; }
 #changelist .results { border-radius: 16px; background: var(--surface); }
 thead th { padding: 10px 12px; font-size: 0.75rem; font-weight: 700; text-transform: none; }
@@ -58,13 +60,14 @@ tbody tr:last-child > * { border-bottom: 0; }
 #changelist-filter li.selected { background: var(--brand-tint); font-weight: 700; }
 
 /* Forms */
-.change-form .module, #content-main > form fieldset.module { margin-bottom: 16px; padding: 8px 12px; border-radius: 16px; background: var(--surface); }
+.change-form .module, #content-main > form fieldset.module { box-sizing: border-box; margin-bottom: 16px; padding: 8px 12px; border-radius: 16px; background: var(--surface); }
 .module h2, .inline-group h2, .inline-related h3 { padding: 10px; border: 0; background: none; color: var(--text); font-size: 1rem; font-weight: 800; text-transform: none; }
 .inline-related h3 { border-top: 1px solid var(--border); font-size: 0.875rem; }
-.inline-related .module { margin: 0; padding: 0; }
+.change-form .inline-related .module { margin: 0; padding: 0; }
 .form-row { padding: 8px 10px; border: 0; font-size: 0.875rem; }
 .aligned label { padding-top: 9px; }
-.aligned label + div.readonly { padding-top: 9px; }
+.aligned label + div.readonly { flex: 1; padding: 9px 0 0; }
+.form-row:has(.readonly) { padding-block: 0; }
 .aligned .vCheckboxLabel, .aligned ul label, .aligned div[id] > div > label { padding-top: 0; }
 .aligned div[id] > div > label { width: auto; padding-bottom: 6px; font-weight: 400; }
 .help, form div.help, form div.help li { font-size: 0.75rem; }
@@ -73,7 +76,11 @@ input[type="text"], input[type="password"], input[type="email"], input[type="dat
 .form-row input.number-input { width: 160px; }
 .form-multiline input[type="text"]:not(.number-input), .form-multiline textarea, .tabular .form-row input[type="text"] { width: 220px; }
 :is(input, textarea, select, button, a):focus-visible { outline: 2px solid var(--brand-text); outline-offset: 1px; }
+.form-multiline > div { flex: 1 1 0; }
+.form-multiline .flex-container label { min-width: 120px; width: 120px; }
+.form-multiline div.help { margin-left: 120px !important; }
 .related-widget-wrapper { align-items: center; }
+.related-widget-wrapper-link img { filter: grayscale(1); }
 .select2-container { min-width: min(360px, 70vw); }
 .select2-container--admin-autocomplete .select2-selection--single { height: 40px !important; padding: 5px 4px; border-radius: 12px; }
 .select2-container--admin-autocomplete .select2-selection--single .select2-selection__arrow { top: 6px; right: 6px; }

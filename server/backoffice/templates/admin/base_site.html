@@ -23,12 +23,6 @@
   {% if user.is_read_only %}<span class="chip grey">View only</span>{% endif %}
 {% endblock %}
 
-{% block userlinks %}
-  <a href="{% url 'admin:password_change' %}">Change password</a>
-  <form id="logout-form" method="post" action="{% url 'admin:logout' %}">
-    {% csrf_token %}<button type="submit">Log out</button>
-  </form>
-  {% include "admin/color_theme_toggle.html" %}
-{% endblock %}
+{% block userlinks %}{% include "admin/user_links.html" %}{% endblock %}
 
 {% block nav-breadcrumbs %}{% endblock %}

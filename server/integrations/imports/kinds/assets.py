@@ -76,7 +76,8 @@ class AssetImporter(Importer[Asset]):
         assets = Asset.objects.alias(code_key=build_code_key(F("qr_code")))
         has_code = Q(code_key__in=self.code_keys.values())
         has_ref = Q(external_ref__in=collect_values(rows, "externalRef"))
-        own_assets = self.lock_records(assets.filter(has_code | has_ref).select_related("site"))
+        matches = assets.filter(has_code | has_ref).select_related("site")
+        own_assets = self.lock_records(matches.defer("point", "site__point"))
         self.assets_by_ref = {asset.external_ref: asset for asset in own_assets}
         self.assets_by_code_key = {asset.search_code: asset for asset in own_assets}
         self.used_code_keys = set(assets.filter(has_code).values_list("search_code", flat=True))

@@ -25,6 +25,11 @@
   </form>
 
   <h2 class="section-title">Columns</h2>
+  <div class="button-row">
+    <a class="button" href="{% url 'admin:import_template' importer.kind 'xlsx' %}">Download XLSX template</a>
+    <a class="button" href="{% url 'admin:import_template' importer.kind 'csv' %}">Download CSV template</a>
+    <span class="quiet">An empty optional cell keeps the stored value.</span>
+  </div>
   <div class="card table-card">
     <table>
       <thead><tr><th scope="col">Heading</th><th scope="col">Value</th><th scope="col">Content</th></tr></thead>
@@ -38,11 +43,6 @@
         {% endfor %}
       </tbody>
     </table>
-  </div>
-  <div class="button-row">
-    <a class="button" href="{% url 'admin:import_template' importer.kind 'xlsx' %}">Download XLSX template</a>
-    <a class="button" href="{% url 'admin:import_template' importer.kind 'csv' %}">Download CSV template</a>
-    <span class="quiet">An empty optional cell keeps the stored value.</span>
   </div>
 {% endif %}
 {% endblock %}
