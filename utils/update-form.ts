@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Strings } from "@/constants/i18n";
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
 import type { Schemas } from "@/types/api";
-import type { Condition, WorkSubject } from "@/types/fieldwork";
+import type { Condition, UpdateSummary, WorkSubject } from "@/types/fieldwork";
 import { fixSchema, stampedPhotoSchema } from "@/utils/capture-stamps";
 import { countCharacters } from "@/utils/text";
 import { buildSubjectIds } from "@/utils/work-subject";
@@ -46,14 +46,18 @@ export function createUpdateSchema({ common, fieldUpdate }: Strings) {
 
 export type ValidUpdateValues = z.output<ReturnType<typeof createUpdateSchema>>;
 
-export function buildEmptyUpdateValues({ lastApprovedPct }: WorkSubject): UpdateValues {
+/** A correction starts from what the returned update said, and needs a new photo. */
+export function buildUpdateValues(
+  { lastApprovedPct }: WorkSubject,
+  returned?: UpdateSummary,
+): UpdateValues {
   return {
     photo: null,
     cameraOpeningFix: null,
-    progressPct: lastApprovedPct ?? 0,
-    note: "",
-    componentId: null,
-    condition: null,
+    progressPct: returned?.progressPct ?? lastApprovedPct ?? 0,
+    note: returned?.note ?? "",
+    componentId: returned?.componentId ?? null,
+    condition: returned?.condition ?? null,
   };
 }
 

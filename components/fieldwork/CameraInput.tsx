@@ -37,7 +37,6 @@ export function CameraInput({ camera, photo, height, isInvalid, onRemove }: Came
 
   const tile = (
     <Touchable
-      aria-label={submissions.takePhoto}
       aria-busy={camera.isCapturing}
       onPress={camera.takePhoto}
       style={[styles.tile, { minHeight: height }, isInvalid && styles.invalidTile]}

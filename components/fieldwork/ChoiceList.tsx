@@ -6,6 +6,9 @@ import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, RADII, SPACING } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 
+/** The longest label that fits half of a small phone's width at the largest text size. */
+const MAX_HALF_WIDTH_LABEL_LENGTH = 9;
+
 interface ChoiceListProps<Value> {
   /** Names the group for screen readers. */
   label: string;
@@ -24,6 +27,7 @@ export function ChoiceList<Value extends string>({
 }: ChoiceListProps<Value>) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isTwoColumn = options.every((option) => option.label.length <= MAX_HALF_WIDTH_LABEL_LENGTH);
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
@@ -34,7 +38,7 @@ export function ChoiceList<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(isSelected ? null : option.value)}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[styles.option, isTwoColumn && styles.halfWidth, isSelected && styles.selected]}
           >
             <Icon
               name={isSelected ? "radiobox-marked" : "radiobox-blank"}
@@ -55,8 +59,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   option: {
     flexGrow: 1,
-    minWidth: "48%",
-    maxWidth: "100%",
+    flexBasis: "100%",
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
     alignItems: "center",
@@ -68,6 +71,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
+  halfWidth: { flexBasis: "40%" },
   selected: { borderColor: colors.brandText, backgroundColor: colors.brandTint },
   label: { flexShrink: 1 },
 }));

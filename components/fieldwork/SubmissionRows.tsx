@@ -40,13 +40,10 @@ function SubmissionRow({ submission, children, ...rowProps }: SubmissionRowProps
   const { submissions } = useStrings();
   const { formatDateTime } = useFormatter();
   const isOnSite = submission.distanceM !== null && !submission.flags.includes("off_site");
+  const stamp = joinMetadata(formatDateTime(submission.capturedAt), isOnSite && submissions.onSite);
   return (
     <Row
-      subtitle={joinMetadata(
-        formatDateTime(submission.capturedAt),
-        submission.submitterName,
-        isOnSite && submissions.onSite,
-      )}
+      subtitle={`${stamp}\n${submission.submitterName}`}
       leading={
         <Thumbnail
           source={submission.thumbnailUrl}

@@ -10,35 +10,41 @@ import { useTask } from "@/hooks/queries/tasks";
 import { useOutboxItem } from "@/hooks/use-outbox";
 import { useStrings } from "@/hooks/use-strings";
 import { useCurrentUser } from "@/stores/session";
-import type { WorkSubject } from "@/types/fieldwork";
+import type { UpdateSummary, WorkSubject } from "@/types/fieldwork";
 import type { ScreenProps } from "@/types/navigation";
 import {
   buildEditedUpdateValues,
-  buildEmptyUpdateValues,
+  buildUpdateValues,
   updateDraftSchema,
   type UpdateValues,
 } from "@/utils/update-form";
-import { buildAssetSubject, buildTaskSubject, getSubjectKey } from "@/utils/work-subject";
+import {
+  buildAssetSubject,
+  buildTaskSubject,
+  findCorrectable,
+  getSubjectKey,
+} from "@/utils/work-subject";
 
 interface UpdateDraftProps {
   subject: WorkSubject;
-  edited?: { itemId: string; values: UpdateValues };
+  initialValues: UpdateValues;
+  editedItemId?: string;
 }
 
-function UpdateDraft({ subject, edited }: UpdateDraftProps) {
+function UpdateDraft({ subject, initialValues, editedItemId }: UpdateDraftProps) {
   const leaveForm = useLeaveForm();
   return (
     <DraftView
       formKey={`update/${getSubjectKey(subject)}`}
       schema={updateDraftSchema}
       getPhotoPaths={({ photo }) => (photo ? [photo.path] : [])}
-      editedItemId={edited?.itemId}
+      editedItemId={editedItemId}
     >
       {(draft) => (
         <UpdateForm
           draft={draft}
           subject={subject}
-          initialValues={edited?.values ?? buildEmptyUpdateValues(subject)}
+          initialValues={initialValues}
           onSubmitted={leaveForm}
         />
       )}
@@ -46,10 +52,26 @@ function UpdateDraft({ subject, edited }: UpdateDraftProps) {
   );
 }
 
+function NewUpdateDraft({
+  subject,
+  earlierUpdates,
+}: {
+  subject: WorkSubject;
+  earlierUpdates: UpdateSummary[];
+}) {
+  const initialValues = buildUpdateValues(subject, findCorrectable(earlierUpdates));
+  return <UpdateDraft subject={subject} initialValues={initialValues} />;
+}
+
 function TaskUpdate({ taskId }: { taskId: string }) {
   return (
     <SnapshotView query={useTask(taskId)}>
-      {(task) => <UpdateDraft subject={buildTaskSubject(task, task.updates)} />}
+      {(task) => (
+        <NewUpdateDraft
+          subject={buildTaskSubject(task, task.updates)}
+          earlierUpdates={task.updates}
+        />
+      )}
     </SnapshotView>
   );
 }
@@ -60,7 +82,12 @@ function AssetUpdate({ assetId }: { assetId: string }) {
   const ownUpdates = updates.filter((update) => update.submitterId === userId && !update.taskId);
   return (
     <SnapshotView query={useAsset(assetId)}>
-      {(asset) => <UpdateDraft subject={buildAssetSubject(asset, ownUpdates)} />}
+      {(asset) => (
+        <NewUpdateDraft
+          subject={buildAssetSubject(asset, ownUpdates)}
+          earlierUpdates={ownUpdates}
+        />
+      )}
     </SnapshotView>
   );
 }
@@ -69,7 +96,9 @@ function EditedUpdate({ editedItemId }: { editedItemId: string }) {
   const item = useOutboxItem("field_update", editedItemId);
   if (!item) return <NotFoundState />;
   const values = buildEditedUpdateValues(item.payload, item.localPhotoPaths[0]);
-  return <UpdateDraft subject={item.payload.subject} edited={{ itemId: item.id, values }} />;
+  return (
+    <UpdateDraft subject={item.payload.subject} initialValues={values} editedItemId={item.id} />
+  );
 }
 
 export function FieldUpdateScreen({ route: { params } }: ScreenProps<"FieldUpdate">) {

@@ -8,6 +8,7 @@ import { FloatingButton } from "@/components/ui/FloatingButton";
 import { HeaderCard } from "@/components/ui/HeaderCard";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
 import type { StateViewProps } from "@/components/ui/StateView";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLocation } from "@/hooks/use-location";
@@ -82,6 +83,7 @@ export function TasksScreen() {
         }
         empty={{ icon: "clipboard-check-outline", ...empty }}
         onClearFilters={filters.filter && (() => navigation.setParams({ filter: undefined }))}
+        skeleton={<RowsSkeleton leadingSize={0} />}
         offlineMessage={isMine ? strings.offlineMessage : undefined}
         hasFloatingButton={canAssign}
       />

@@ -21,6 +21,7 @@ import type { WorkSubject } from "@/types/fieldwork";
 import {
   buildSurveyPayload,
   createSurveySchema,
+  isAnswered,
   listPhotoPaths,
   type SurveyValues,
 } from "@/utils/survey-form";
@@ -47,14 +48,18 @@ export function SurveyForm({
   const formatter = useFormatter();
   const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
   const [locatingKeys, setLocatingKeys] = useState<Record<string, boolean>>({});
+  // A draft with no answer must not hold the user on an older version of the template.
+  const hasAnswers = Object.values(draft.restoredValues?.answers ?? {}).some(isAnswered);
+  const restoredValues = hasAnswers ? draft.restoredValues : null;
   const { control, formState, getValues, handleSubmit, reset, setError, subscribe } = useForm({
-    defaultValues: draft.restoredValues ?? initialValues,
+    defaultValues: restoredValues ?? initialValues,
     resolver: zodResolver(createSurveySchema(strings, formatter)),
     mode: "onTouched",
     shouldFocusError: false,
   });
   const template = useWatch({ control, name: "template" });
   const { hasStorageError, submitDraft } = useDraftAutosave(draft, subscribe);
+  // Asks for the permission before the first photo needs its stamp.
   useTrackedLocation(false);
 
   const showRefusedAnswers = useEffectEvent(() => {
@@ -93,8 +98,8 @@ export function SurveyForm({
       <SurveyProgress control={control} />
       <ScrollContent scrollRef={scrollRef} footer={footer}>
         <SubjectHeading subject={{ ...subject, title, detail }} />
-        {draft.restoredValues && <RestoredDraftNotice onDiscard={() => reset(initialValues)} />}
-        {subject.returned && !draft.restoredValues && !editedItem && (
+        {restoredValues && <RestoredDraftNotice onDiscard={() => reset(initialValues)} />}
+        {subject.returned && !restoredValues && !editedItem && (
           <Notice tone="blue" icon="file-restore-outline" title={survey.answersKept} />
         )}
         {template.fields.map((field) => (

@@ -119,7 +119,9 @@ export function TaskForm({
 
   return (
     <ScrollContent scrollRef={scrollRef} footer={footer}>
-      {draft.restoredValues && <RestoredDraftNotice onDiscard={() => reset(EMPTY_TASK_VALUES)} />}
+      {Boolean(draft.restoredValues?.title) && (
+        <RestoredDraftNotice onDiscard={() => reset(EMPTY_TASK_VALUES)} />
+      )}
       <FormTextField
         control={control}
         name="title"

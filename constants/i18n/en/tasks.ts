@@ -14,7 +14,7 @@ export const tasks = {
   emptyAgencyMessage: "Tasks that your agency assigns appear here.",
   showAll: "See all tasks",
   scanFacility: "Scan a facility",
-  offlineMessage: "You can keep working. What you submit will send later.",
+  offlineMessage: "You can keep working. It will send later.",
   formatToDoCount: (count: string) => `${count} to do`,
   formatOverdueCount: (count: string) => `${count} overdue`,
   formatDueDate: (date: string) => `Due ${date}`,

@@ -34,7 +34,7 @@ defineScene(
   },
 );
 
-defineScene("update-denied", { ...FIELD_STAFF, camera: "blocked", location: "denied" }, openUpdate);
+defineScene("update-denied", { ...FIELD_STAFF, location: "denied" }, openUpdate);
 
 defineScene("update-asset", AT_SCHOOL, async (phone) => {
   await phone.openScreen("FieldUpdate", { assetId: "demo-asset-tubewell" });

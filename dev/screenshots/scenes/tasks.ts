@@ -11,7 +11,9 @@ async function openTask(phone: Phone, taskId: string) {
   await expect(phone.page.getByRole("heading", { name: "Submissions" })).toBeAttached();
 }
 
-defineScene("mine", FIELD_STAFF, ({ page }) => expect(page.getByText("Drain wall")).toBeVisible());
+defineScene("mine", FIELD_STAFF, ({ page }) =>
+  expect(page.getByRole("button", { name: "Drain wall" })).toBeVisible(),
+);
 
 defineScene("offline", FIELD_STAFF, async (phone) => {
   await phone.setOnline(false);

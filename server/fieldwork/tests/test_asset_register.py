@@ -1,3 +1,5 @@
+import pytest
+
 from accounts.tests.factories import LAT, LNG
 from assets.models import Asset
 from assets.tests.factories import AssetFactory
@@ -30,3 +32,12 @@ def test_register_holds_at_most_5000_assets(field_user, task):
     Asset.objects.bulk_create(assets)
 
     assert select_register_assets(field_user).count() == 5000
+
+
+@pytest.mark.parametrize("path", ["/offline/tasks", "/offline/assets"])
+def test_offline_dataset_is_compressed(field_client, task, path):
+    AssetFactory.create_batch(3, agency=task.agency)
+
+    response = field_client.get(path, headers={"Accept-Encoding": "gzip"})
+
+    assert response["Content-Encoding"] == "gzip"

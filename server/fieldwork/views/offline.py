@@ -1,5 +1,7 @@
 """The dataset that a phone stores for work without a network."""
 
+from django.utils.decorators import method_decorator
+from django.views.decorators.gzip import gzip_page
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -23,6 +25,7 @@ class OfflineAssetPagination(PagePagination):
     page_size = 500
 
 
+@method_decorator(gzip_page, name="dispatch")
 class OfflineTaskListView(TaskView):
     access_rules = {"GET": allow_staff}
     pagination_class = OfflineTaskPagination
@@ -36,6 +39,7 @@ class OfflineTaskListView(TaskView):
         )
 
 
+@method_decorator(gzip_page, name="dispatch")
 class OfflineAssetListView(ApiView):
     access_rules = {"GET": allow_staff}
     pagination_class = OfflineAssetPagination
