@@ -1,5 +1,6 @@
 """Survey answers, which are parsed and represented by the template version they belong to."""
 
+import math
 from collections.abc import Mapping
 from typing import Any
 
@@ -46,8 +47,8 @@ def build_answer_field(survey_field: SurveyField) -> AnswerField:
     match survey_field.type:
         case SurveyFieldType.NUMBER:
             return NumberAnswerField(
-                min_value=survey_field.min_value,
-                max_value=survey_field.max_value,
+                min_value=-math.inf if survey_field.min_value is None else survey_field.min_value,
+                max_value=math.inf if survey_field.max_value is None else survey_field.max_value,
                 required=required,
             )
         case SurveyFieldType.CHOICE:
