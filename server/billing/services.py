@@ -71,20 +71,23 @@ def validate_bill_no(bill: PaymentRecord) -> None:
         )
 
 
-def validate_update_ids(update_ids: Sequence[str], contract_id: str, actor: User) -> None:
+def resolve_updates(update_ids: Sequence[str], contract_id: str, actor: User) -> list[FieldUpdate]:
     updates = FieldUpdate.objects.select_related("package")
     updates_by_id = scope_queryset(updates, actor).in_bulk(update_ids)
     for update_id in update_ids:
-        update = updates_by_id.get(update_id) or get_scoped_record(
-            updates, actor, update_id, field="updateIds"
-        )
-        if not is_update_of_contract(update, contract_id):
+        if update_id not in updates_by_id:
+            # Raises the error that tells an unknown id from another agency's.
+            updates_by_id[update_id] = get_scoped_record(
+                updates, actor, update_id, field="updateIds"
+            )
+        if not is_update_of_contract(updates_by_id[update_id], contract_id):
             raise InvalidInputError(
                 RefusalCode.UPDATE_OUTSIDE_CONTRACT,
                 f"Update {update_id} is not on a package of contract {contract_id}",
                 field="updateIds",
                 params={"updateIds": [update_id]},
             )
+    return list(updates_by_id.values())
 
 
 def save_draft(
@@ -94,8 +97,7 @@ def save_draft(
     validate_bill_no(bill)
     bill.save()
     if update_ids is not None:
-        validate_update_ids(update_ids, bill.contract_id, actor)
-        bill.updates.set(update_ids)
+        bill.updates.set(resolve_updates(update_ids, bill.contract_id, actor))
     after = take_snapshot(bill)
     if after != before:
         action = "created" if before is None else "updated"
