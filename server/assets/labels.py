@@ -12,7 +12,7 @@ from assets.models import Asset
 LabelLanguage = Literal["en", "bn"]
 
 LABELS_PER_SHEET = 21
-MAX_LABEL_COUNT = 100 * LABELS_PER_SHEET
+MAX_LABEL_COUNT = 50 * LABELS_PER_SHEET
 INSTRUCTIONS = {
     "en": "Scan with the Nojor app to report a problem",
     "bn": "সমস্যা জানাতে নজর অ্যাপে স্ক্যান করুন",

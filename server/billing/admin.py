@@ -38,7 +38,7 @@ class BillAdmin(ReadOnlyAdmin[PaymentRecord]):
         "override_reason",
         "paid_date",
         "payment_reference",
-        "is_flagged",
+        "format_warning",
     )
 
     def get_record_title(self, record: PaymentRecord) -> str:
@@ -47,6 +47,10 @@ class BillAdmin(ReadOnlyAdmin[PaymentRecord]):
     @admin.display(description="amount")
     def format_amount(self, bill: PaymentRecord) -> str:
         return format_taka(bill.amount)
+
+    @admin.display(description="warning")
+    def format_warning(self, bill: PaymentRecord) -> str:
+        return "A linked update was reopened after payment." if bill.is_flagged else "—"
 
     @admin.display(description="evidence")
     def render_updates(self, bill: PaymentRecord) -> str:

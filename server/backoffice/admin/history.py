@@ -3,7 +3,7 @@ from typing import Any
 from django.contrib import admin
 from django.db.models import OuterRef, QuerySet, Subquery
 from django.http import HttpRequest
-from django.utils.text import camel_case_to_spaces
+from django.utils.text import camel_case_to_spaces, capfirst
 
 from accounts.models import User
 from backoffice.base import ReadOnlyAdmin
@@ -59,7 +59,7 @@ class EntityTypeFilter(admin.SimpleListFilter):
 
     def lookups(self, request: HttpRequest, model_admin: Any) -> list[tuple[str, str]]:
         models = get_models_by_entity_type().items()
-        labels = [(name, model._meta.verbose_name.capitalize()) for name, model in models]
+        labels = [(name, capfirst(model._meta.verbose_name)) for name, model in models]
         return sorted(labels, key=lambda choice: choice[1])
 
     def queryset(self, request: HttpRequest, queryset: QuerySet[Any]) -> QuerySet[Any]:
@@ -85,9 +85,9 @@ class HistoryAdmin(ReadOnlyAdmin[HistoryEntry]):
     def render_record(self, entry: HistoryEntry) -> str:
         snapshot = entry.after or entry.before or {}
         model = get_models_by_entity_type().get(entry.entity_type)
-        kind = model._meta.verbose_name if model else entry.entity_type
+        kind = model._meta.verbose_name if model else format_identifier(entry.entity_type)
         names = [snapshot[key] for key in TITLE_KEYS if snapshot.get(key)]
-        label = ": ".join([format_identifier(kind), *names[:1]])
+        label = ": ".join([capfirst(kind), *names[:1]])
         if model is None or entry.after is None:
             return label
         return render_record_link(model(pk=entry.entity_id), label)

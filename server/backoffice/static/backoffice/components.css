@@ -45,7 +45,7 @@ progress::-webkit-progress-bar { background: var(--border); }
 progress::-webkit-progress-value { background: var(--brand); }
 progress::-moz-progress-bar { background: var(--brand); }
 
-.pairs { display: grid; grid-template-columns: fit-content(50%) 1fr; gap: 2px 12px; margin: 0; padding: 0; overflow-wrap: break-word; }
+#content .pairs { display: grid; grid-template-columns: fit-content(50%) 1fr; gap: 2px 12px; margin: 0; padding: 0; overflow-wrap: break-word; }
 .pairs dt, .pairs dd { font-size: 0.875rem; }
 .pairs dt { margin: 0; color: var(--text-muted); font-weight: 400; }
 .pairs dd { margin: 0; padding: 0; }

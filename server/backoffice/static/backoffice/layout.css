@@ -55,7 +55,7 @@ tbody tr:last-child > * { border-bottom: 0; }
 #changelist-filter { flex-basis: 200px; margin: 0; padding-bottom: 8px; border-radius: 16px; }
 #changelist-filter h2 { padding: 12px 16px 4px; background: none; color: var(--text); font-size: 1rem; font-weight: 800; letter-spacing: 0; text-transform: none; }
 #changelist-filter details summary { font-weight: 700; }
-#changelist-filter ul { max-height: 260px; margin: 4px 0; padding: 0 8px 8px; overflow-y: auto; }
+#changelist-filter ul { max-height: 480px; margin: 4px 0; padding: 0 8px 8px; overflow-y: auto; }
 #changelist-filter li, #changelist-filter li.selected { margin: 0; padding: 2px 8px; border: 0; border-radius: 12px; }
 #changelist-filter li.selected { background: var(--brand-tint); font-weight: 700; }
 

@@ -8,6 +8,7 @@
   <link rel="stylesheet" href="{% static 'backoffice/theme.css' %}">
   <link rel="stylesheet" href="{% static 'backoffice/layout.css' %}">
   <link rel="stylesheet" href="{% static 'backoffice/components.css' %}">
+  <script src="{% static 'backoffice/upload-limit.js' %}" defer></script>
   <link rel="icon" href="{% static 'backoffice/icon.svg' %}">
 {% endblock %}
 
