@@ -58,3 +58,6 @@ class SurveyField(models.Model):
         constraints = [
             models.UniqueConstraint(fields=["template", "key"], name="survey_key_is_unique"),
         ]
+
+    def __str__(self) -> str:
+        return self.label
