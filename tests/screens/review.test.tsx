@@ -1,0 +1,122 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { renderApp } from "@/tests/support/render-app";
+import { AUDITOR, createReviewServer, pressButton, SUPERVISOR } from "@/tests/support/review";
+import type { Schemas, User } from "@/types/api";
+
+type UpdateFields = Partial<Schemas["FieldUpdate"]>;
+
+async function openFirstInQueue(...taskTitles: string[]) {
+  const server = createReviewServer();
+  taskTitles.forEach((taskTitle) => server.fieldwork.addUpdate({ taskTitle, note: `${taskTitle} note` }));
+  const route = { name: "Review", params: { section: "fieldwork" } } as const;
+  await renderApp({ server, user: SUPERVISOR, route });
+  await pressButton(new RegExp(`^${taskTitles[0]}`));
+}
+
+async function openUpdate(user: Partial<User>, fields: UpdateFields = {}) {
+  const server = createReviewServer();
+  const updateId = server.fieldwork.addUpdate(fields).id;
+  const app = await renderApp({ server, user, route: { name: "UpdateReview", params: { updateId } } });
+  await screen.findByRole("heading", { name: "Details" });
+  return app;
+}
+
+async function approveInSheet(label = "Approve") {
+  await pressButton("Approve");
+  await pressButton(label);
+}
+
+test("an update from the queue shows its position", async () => {
+  await openFirstInQueue("Borehole", "Tank");
+
+  expect(await screen.findByText("1 of 2")).toBeOnTheScreen();
+});
+
+test("a decision opens the next item", async () => {
+  await openFirstInQueue("Borehole", "Tank");
+
+  await approveInSheet();
+
+  expect(await screen.findByText("Tank note")).toBeOnTheScreen();
+});
+
+test("the last decision returns to the empty queue", async () => {
+  await openFirstInQueue("Borehole");
+
+  await approveInSheet();
+
+  expect(await screen.findByText("All caught up")).toBeOnTheScreen();
+});
+
+test("a comment of only spaces is not sent", async () => {
+  const { server } = await openUpdate(SUPERVISOR);
+  await pressButton("Return");
+  fireEvent.changeText(screen.getByLabelText("Comment"), "   ");
+
+  await pressButton("Return");
+
+  expect(screen.getByText("Write what should be corrected.")).toBeOnTheScreen();
+  expect(server.getRequests("POST /updates/update-1/return")).toEqual([]);
+});
+
+test.each([
+  ["Approve and mark fixed", true],
+  ["Approve only", false],
+])("on a citizen report, %s sends marksReportFixed=%s", async (label, marksReportFixed) => {
+  const { server } = await openUpdate(SUPERVISOR, { reportId: "r", reportStatus: "in_progress" });
+
+  await approveInSheet(label);
+
+  await screen.findByText(/^Approved/);
+  expect(server.getRequests("POST /updates/update-1/approve")[0]?.body).toEqual({
+    marksReportFixed,
+  });
+});
+
+test("a lost race shows the colleague's decision", async () => {
+  const { server } = await openUpdate(SUPERVISOR);
+  server.fieldwork.addUpdate({
+    id: "update-1",
+    reviewStatus: "returned",
+    reviewedByName: "Zone manager",
+    reviewedAt: "2027-01-10T04:00:00Z",
+  });
+  server.injectFault("POST /updates/update-1/approve", {
+    type: "status",
+    status: 409,
+    code: "already_reviewed",
+    params: { status: "returned" },
+  });
+
+  await approveInSheet();
+
+  expect(await screen.findByText(/This was already decided/)).toBeOnTheScreen();
+  expect(await screen.findByText("Returned by Zone manager")).toBeOnTheScreen();
+});
+
+test("a manager reopens an approved update with a reason", async () => {
+  const { server } = await openUpdate({ role: "manager" }, { reviewStatus: "approved" });
+  await pressButton("Reopen");
+  fireEvent.changeText(screen.getByLabelText("Reason"), "Wrong site");
+
+  await pressButton("Reopen");
+
+  await waitFor(() =>
+    expect(server.getRequests("POST /updates/update-1/reopen")[0]?.body).toEqual({
+      reason: "Wrong site",
+    }),
+  );
+});
+
+test.each<[string, Partial<User>, UpdateFields]>([
+  ["an auditor", AUDITOR, {}],
+  ["an auditor, on an approved update,", AUDITOR, { reviewStatus: "approved" }],
+  ["a supervisor, on an approved update,", SUPERVISOR, { reviewStatus: "approved" }],
+  ["the submitter", { ...SUPERVISOR, id: "submitter" }, {}],
+  ["field staff", { role: "field" }, {}],
+])("%s sees no decision", async (_, user, fields) => {
+  await openUpdate(user, fields);
+
+  expect(screen.queryByRole("button", { name: /^(Approve|Return|Reopen)$/ })).toBeNull();
+});

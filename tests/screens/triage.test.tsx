@@ -1,0 +1,227 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Linking } from "react-native";
+
+import type { Report } from "@/hooks/queries/reports";
+import { renderApp } from "@/tests/support/render-app";
+import { AUDITOR, createReviewServer, pressButton, SUPERVISOR } from "@/tests/support/review";
+import type { User } from "@/types/api";
+
+function createServer(...reports: Partial<Report>[]) {
+  const server = createReviewServer();
+  reports.forEach((report) => server.reports.add({ agencyId: "north", ...report }));
+  return server;
+}
+
+async function openReport(user?: Partial<User>, server = createServer({})) {
+  const route = { name: "ReportDetail", params: { reportId: "report-1" } } as const;
+  const app = await renderApp({ server, user, route });
+  await screen.findByRole("button", { name: "Share" });
+  return app;
+}
+
+describe("Report Detail", () => {
+  test("Acknowledge sends the public note and shows the new status", async () => {
+    const { server } = await openReport(SUPERVISOR);
+    await pressButton("Acknowledge");
+    fireEvent.changeText(screen.getByLabelText("Public note"), "Crew comes on Monday");
+
+    await pressButton("Acknowledge");
+
+    expect(await screen.findByText("Acknowledged")).toBeOnTheScreen();
+    expect(server.getRequests("POST /reports/report-1/status")[0]?.body).toEqual({
+      status: "acknowledged",
+      note: "Crew comes on Monday",
+    });
+  });
+
+  test("a rejection without a reason is not sent", async () => {
+    const { server } = await openReport(SUPERVISOR);
+    await pressButton("More actions");
+    await pressButton(/^Reject with a reason/);
+
+    await pressButton("Reject");
+
+    expect(screen.getByText("Write a reason.")).toBeOnTheScreen();
+    expect(server.getRequests("POST /triage/status")).toEqual([]);
+  });
+
+  test("a lost race names the current status and removes the actions", async () => {
+    const { server } = await openReport(SUPERVISOR);
+    server.reports.add({ id: "report-1", agencyId: "north", status: "rejected" });
+    server.injectFault("POST /reports/report-1/status", {
+      type: "status",
+      status: 409,
+      code: "report_closed",
+      params: { status: "rejected" },
+    });
+    await pressButton("Acknowledge");
+
+    await pressButton("Acknowledge");
+
+    expect(await screen.findByText(/already closed as “Rejected”/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByRole("button", { name: "Assign" })).toBeNull());
+  });
+
+  test("a decision made offline keeps its text and asks for a connection", async () => {
+    const app = await openReport(SUPERVISOR);
+    await pressButton("Acknowledge");
+    fireEvent.changeText(screen.getByLabelText("Public note"), "Crew comes on Monday");
+    await app.setOnline(false);
+
+    await pressButton("Acknowledge");
+
+    expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue("Crew comes on Monday")).toBeOnTheScreen();
+  });
+
+  test("a transferred report loses its actions", async () => {
+    const server = createServer({});
+    const south = { id: "south", name: "South City Works", nameBn: "" };
+    server.addRoute("GET", "/triage/agencies", () => ({ results: [south], next: null }));
+    await openReport(SUPERVISOR, server);
+    await pressButton("More actions");
+    await pressButton(/^Transfer to another agency/);
+    await pressButton("Agency");
+    fireEvent.press(await screen.findByRole("radio", { name: "South City Works" }));
+    fireEvent.changeText(screen.getByLabelText("Reason"), "Their road");
+
+    await pressButton("Transfer");
+
+    expect(await screen.findByText("Passed to South City Works")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "More actions" })).toBeNull();
+  });
+
+  test("a flagged report can be hidden from its notice", async () => {
+    const server = createServer({});
+    server.addRoute("GET", "/reports/{id}/triage", () => ({
+      flags: [{ reason: "offensive" as const, count: 2 }],
+      completionUpdates: [],
+      transferReason: "",
+    }));
+    await openReport(SUPERVISOR, server);
+    await screen.findByText("Flagged 2 times");
+    await pressButton("Hide");
+    fireEvent.changeText(screen.getByLabelText("Reason"), "Names a neighbour");
+
+    await pressButton("Hide");
+
+    expect(await screen.findByText(/The agency has hidden them/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["an auditor", AUDITOR],
+    ["field staff", { role: "field" }],
+    ["another agency's supervisor", { ...SUPERVISOR, agencyId: "south" }],
+  ] as const)("%s sees no triage actions", async (_, user) => {
+    await openReport(user);
+
+    expect(screen.queryByRole("button", { name: /Acknowledge|Assign|More actions/ })).toBeNull();
+  });
+
+  test("a citizen can flag a report", async () => {
+    const { server } = await openReport();
+    await pressButton("Flag this report");
+
+    await pressButton("Spam or not a real problem");
+
+    expect(await screen.findByText("Thank you. The agency will take a look.")).toBeOnTheScreen();
+    expect(server.getRequests("POST /reports/report-1/flag")[0]?.body).toEqual({ reason: "spam" });
+  });
+
+  test("Share sends the link of the public page", async () => {
+    const { adapters } = await openReport();
+
+    await pressButton("Share");
+
+    expect(adapters.system.shared).toEqual([
+      {
+        message: "Pothole · Submitted. Follow this report on Nojor:",
+        url: "http://api.test/r/report-1",
+      },
+    ]);
+  });
+});
+
+describe("nojor:// links", () => {
+  test("a link that starts the app opens its report", async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce("nojor://reports/report-1");
+
+    await renderApp({ server: createServer({}) });
+
+    expect(await screen.findByRole("heading", { name: "Progress" })).toBeOnTheScreen();
+  });
+
+  test("a link opens its report while the app runs", async () => {
+    await renderApp({ server: createServer({}) });
+    const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+
+    await act(async () => handleUrl({ url: "nojor://reports/report-1" }));
+
+    expect(await screen.findByRole("heading", { name: "Progress" })).toBeOnTheScreen();
+  });
+});
+
+describe("the reports queue", () => {
+  const DRAINS: Partial<Report>[] = [
+    { description: "First drain" },
+    { description: "Second drain", status: "assigned" },
+  ];
+
+  async function selectAll() {
+    const app = await renderApp({
+      server: createServer(...DRAINS),
+      user: SUPERVISOR,
+      route: { name: "Review" },
+    });
+    fireEvent(await screen.findByRole("button", { name: /First drain/ }), "longPress");
+    await pressButton("Select all");
+    return app;
+  }
+
+  test("a link can preset the status filter", async () => {
+    const params = { section: "reports", statuses: ["assigned"] } as const;
+    await renderApp({
+      server: createServer(...DRAINS),
+      user: SUPERVISOR,
+      route: { name: "Review", params },
+    });
+
+    expect(await screen.findByText("Second drain")).toBeOnTheScreen();
+    expect(screen.queryByText("First drain")).toBeNull();
+  });
+
+  test("Acknowledge sends only the new reports of a selection", async () => {
+    const { server } = await selectAll();
+
+    await pressButton("Acknowledge");
+
+    await screen.findByText("Report is now: Acknowledged");
+    expect(server.getRequests("POST /triage/status")[0]?.body).toEqual({
+      reportIds: ["report-1"],
+      status: "acknowledged",
+    });
+  });
+
+  test("Merge leaves the kept report out of the duplicates", async () => {
+    const { server } = await selectAll();
+    await pressButton("Merge");
+    await pressButton(/Second drain/);
+
+    await pressButton("Merge");
+
+    await screen.findByText("1 report merged");
+    expect(server.getRequests("POST /triage/status")[0]?.body).toEqual({
+      reportIds: ["report-1"],
+      status: "duplicate",
+      duplicateOf: "report-2",
+    });
+  });
+
+  test("an auditor cannot select reports", async () => {
+    await renderApp({ server: createServer(...DRAINS), user: AUDITOR, route: { name: "Review" } });
+
+    await screen.findByText("First drain");
+
+    expect(screen.queryByRole("button", { name: "Select reports" })).toBeNull();
+  });
+});
