@@ -32,14 +32,19 @@ export function QueuedSubmissionRow({ submission, onPress }: QueuedSubmissionRow
       trailing={
         progressPct !== null && <Text variant="bodyStrong">{formatPercent(progressPct)}</Text>
       }
-      footer={<StatusChip status={submission.reviewStatus} />}
+      footer={
+        submission.flags.length > 0 ? (
+          <ReviewFlagChips flags={submission.flags} />
+        ) : (
+          <StatusChip status={submission.reviewStatus} />
+        )
+      }
       footerText={formatAge(submission.syncedAt)}
       onPress={onPress}
     >
       <Text variant="caption" color="textMuted">
         {joinMetadata(formatDateTime(submission.capturedAt), submission.submitterName)}
       </Text>
-      <ReviewFlagChips flags={submission.flags} />
     </Row>
   );
 }

@@ -8,7 +8,9 @@ type UpdateFields = Partial<Schemas["FieldUpdate"]>;
 
 async function openFirstInQueue(...taskTitles: string[]) {
   const server = createReviewServer();
-  taskTitles.forEach((taskTitle) => server.fieldwork.addUpdate({ taskTitle, note: `${taskTitle} note` }));
+  taskTitles.forEach((taskTitle) =>
+    server.fieldwork.addUpdate({ taskTitle, note: `${taskTitle} note` }),
+  );
   const route = { name: "Review", params: { section: "fieldwork" } } as const;
   await renderApp({ server, user: SUPERVISOR, route });
   await pressButton(new RegExp(`^${taskTitles[0]}`));
@@ -17,7 +19,11 @@ async function openFirstInQueue(...taskTitles: string[]) {
 async function openUpdate(user: Partial<User>, fields: UpdateFields = {}) {
   const server = createReviewServer();
   const updateId = server.fieldwork.addUpdate(fields).id;
-  const app = await renderApp({ server, user, route: { name: "UpdateReview", params: { updateId } } });
+  const app = await renderApp({
+    server,
+    user,
+    route: { name: "UpdateReview", params: { updateId } },
+  });
   await screen.findByRole("heading", { name: "Details" });
   return app;
 }

@@ -152,10 +152,14 @@ describe("nojor:// links", () => {
   });
 
   test("a link opens its report while the app runs", async () => {
+    const addEventListener = jest.mocked(Linking.addEventListener).mockClear();
     await renderApp({ server: createServer({}) });
-    const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
 
-    await act(async () => handleUrl({ url: "nojor://reports/report-1" }));
+    await act(async () => {
+      for (const [, listener] of addEventListener.mock.calls) {
+        listener({ url: "nojor://reports/report-1" });
+      }
+    });
 
     expect(await screen.findByRole("heading", { name: "Progress" })).toBeOnTheScreen();
   });

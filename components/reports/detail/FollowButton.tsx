@@ -5,13 +5,22 @@ import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
 import { joinMetadata } from "@/utils/text";
 
-export function FollowButton({ report: { id, isFollowing, followerCount } }: { report: Report }) {
+interface FollowButtonProps {
+  report: Report;
+  /** Set when the screen has another primary action. */
+  isSecondary?: boolean;
+}
+
+export function FollowButton({
+  report: { id, isFollowing, followerCount },
+  isSecondary,
+}: FollowButtonProps) {
   const { report } = useStrings();
   const { formatNumber } = useFormatter();
   const setFollowing = useSetFollowing(id);
   return (
     <Button
-      variant={isFollowing ? "secondary" : "primary"}
+      variant={isFollowing || isSecondary ? "secondary" : "primary"}
       icon={isFollowing ? "bookmark" : "bookmark-outline"}
       label={joinMetadata(
         isFollowing ? report.following : report.follow,

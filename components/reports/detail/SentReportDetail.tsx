@@ -50,7 +50,9 @@ export function SentReportDetail({ report, query }: { report: Report; query: Que
       <StaleDataNotice query={query} />
       {canViewTriage && <TriageNotices report={report} />}
       <RelatedRecords report={report} />
-      {canWrite && (isOpen || report.isFollowing) && <FollowButton report={report} />}
+      {canWrite && (isOpen || report.isFollowing) && (
+        <FollowButton report={report} isSecondary={canTriage} />
+      )}
       {canViewTasks && <ReportTasks report={report} />}
       <ReportTimeline report={report} />
       {canWrite && report.status === "fixed" && (

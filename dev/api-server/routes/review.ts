@@ -40,7 +40,9 @@ function addTriageRoutes(addRoute: AddRoute, { reports }: Stores) {
   addRoute("POST", "/reports/{id}/transfer", ({ params, body: { agencyId } }) =>
     changeReport(params.id, { agencyId }),
   );
-  addRoute("POST", "/reports/{id}/hide", ({ params }) => changeReport(params.id, { isHidden: true }));
+  addRoute("POST", "/reports/{id}/hide", ({ params }) =>
+    changeReport(params.id, { isHidden: true }),
+  );
   addRoute("POST", "/reports/{id}/flag", () => undefined);
 }
 
