@@ -29,16 +29,19 @@ export function AssetSearchScreen({ navigation }: ScreenProps<"AssetSearch">) {
       </View>
       {searchText === "" ? (
         <ScrollContent>
-          <StateView
-            icon="water-pump"
-            title={assetSearch.promptTitle}
-            message={assetSearch.promptMessage}
-            secondaryAction={{
-              label: assetSearch.scanInstead,
-              icon: "qrcode-scan",
-              onPress: () => openTab("Scan"),
-            }}
-          />
+          {/* The wrapper keeps the prompt at the top, clear of the keyboard. */}
+          <View>
+            <StateView
+              icon="water-pump"
+              title={assetSearch.promptTitle}
+              message={assetSearch.promptMessage}
+              secondaryAction={{
+                label: assetSearch.scanInstead,
+                icon: "qrcode-scan",
+                onPress: () => openTab("Scan"),
+              }}
+            />
+          </View>
         </ScrollContent>
       ) : (
         <PagedList
