@@ -24,7 +24,7 @@ defineScene("staff", { account: "north.manager" }, async (phone) => {
   await phone.openScreen("Map");
   for (const name of ["Reports", "Assets"])
     await phone.page.getByRole("checkbox", { name }).click();
-  await pressMarker(phone, "projects-demo-project-water");
+  await pressMarker(phone, "projects-demo-project-drains");
 });
 defineScene("report-preview", { location: TERMINAL_LOCATION }, async (phone) => {
   await phone.openScreen("Map");

@@ -50,7 +50,7 @@ class Viewport:
         """The exact coordinate filter, with a condition that the spatial index can serve."""
         south_west = project_point(self.south, self.west)
         north_east = project_point(self.north, self.east)
-        box = Polygon.from_bbox((*south_west.coords, *north_east.coords))
+        box = Polygon.from_bbox((south_west.x, south_west.y, north_east.x, north_east.y))
         box.srid = MERCATOR_SRID
         return Q(point__bboverlaps=box) & self.build_coordinate_filter()
 
