@@ -1,15 +1,18 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { HttpError } from "@/dev/api-server/http";
+import { addAssetRoutes, buildAsset } from "@/dev/api-server/routes/assets";
 import {
   buildSurveyResponse,
   buildSurveyTemplate,
   buildUpdate,
 } from "@/dev/api-server/routes/fieldwork-records";
-import type { ApiServer } from "@/dev/api-server/server";
+import { createApiServer, type ApiServer } from "@/dev/api-server/server";
 import { NORTH_LOCATION } from "@/dev/demo-locations";
 import { device, imagePickerModule } from "@/tests/support/device";
-import { pressButton, renderWithTask } from "@/tests/support/fieldwork";
+import { pressButton, renderWithTask, STAFF } from "@/tests/support/fieldwork";
+import { renderApp } from "@/tests/support/render-app";
+import type { User } from "@/types/api";
 import type { Task } from "@/types/fieldwork";
 
 const UPDATE_ROUTE = { name: "FieldUpdate", params: { taskId: "task-1" } } as const;
@@ -305,5 +308,60 @@ describe("Survey Fill", () => {
 
     expect(await screen.findByLabelText("পরিবার")).toBeOnTheScreen();
     expect(screen.getByRole("radio", { name: "খারাপ" })).toBeOnTheScreen();
+  });
+});
+
+describe("Asset Detail", () => {
+  async function renderAsset(user: Partial<User> = STAFF) {
+    const server = createApiServer();
+    addAssetRoutes(server.addRoute, [buildAsset()]);
+    server.fieldwork.addUpdate({ packageName: null, assetName: "School pump", condition: "poor" });
+    server.fieldwork.surveyTemplates.push(buildSurveyTemplate([{ key: "remarks", type: "text" }]));
+    await renderApp({
+      server,
+      user,
+      route: { name: "AssetDetail", params: { assetId: "asset-1" } },
+    });
+    return server;
+  }
+
+  test("sends an update that belongs to the asset and to no task", async () => {
+    const server = await renderAsset();
+    await pressButton("Add field update");
+    await takePhoto();
+
+    await pressButton("Submit update");
+
+    expect(await getSentBody(server, "POST /updates")).toMatchObject({
+      assetId: "asset-1",
+      taskId: null,
+    });
+  });
+
+  test("sends a survey that is chosen there", async () => {
+    const server = await renderAsset();
+    await pressButton("Fill in a survey");
+    fireEvent.press(await screen.findByRole("radio", { name: /Tubewell inspection/ }));
+
+    await pressButton("Submit survey");
+
+    expect(await getSentBody(server, "POST /survey-responses")).toMatchObject({
+      assetId: "asset-1",
+      templateId: "template-1",
+    });
+  });
+
+  test("shows an auditor past updates and no write control", async () => {
+    await renderAsset({ ...STAFF, role: "manager", isReadOnly: true });
+
+    expect(await screen.findByText("School pump · Poor")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /Add field update|Fill in a survey/ })).toBeNull();
+  });
+
+  test("requests no updates for the staff of another agency", async () => {
+    const server = await renderAsset({ ...STAFF, agencyId: "south" });
+
+    await screen.findByText("School pump");
+    expect(server.getRequests("GET /updates")).toEqual([]);
   });
 });
