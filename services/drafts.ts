@@ -1,6 +1,6 @@
 import type { z } from "zod";
 
-import { createDraftStorage } from "@/storage/drafts";
+import { createDraftStorage, listDraftFormKeys } from "@/storage/drafts";
 import type { KeyValueStore } from "@/storage/key-value-store";
 
 import type { OwnerId } from "./api/client";
@@ -95,15 +95,26 @@ export function createDrafts({ keyValueStore, outbox, createId, reportError }: D
     };
   }
 
-  /** Deletes what the user left unfinished in the form of an outbox item. */
-  async function discardEdit(ownerId: OwnerId, itemId: string) {
-    const storage = createDraftStorage(keyValueStore, ownerId, getEditKey(itemId));
+  async function discardStoredDraft(ownerId: OwnerId, formKey: string) {
+    const storage = createDraftStorage(keyValueStore, ownerId, formKey);
     const draft = await storage.read();
     await storage.delete();
     await outbox.deleteUnusedPhotos(draft?.photoPaths ?? []);
   }
 
-  return { open, discardEdit };
+  return {
+    open,
+
+    /** Deletes what the user left unfinished in the form of an outbox item. */
+    discardEdit: (ownerId: OwnerId, itemId: string) =>
+      discardStoredDraft(ownerId, getEditKey(itemId)),
+
+    async discardAll(ownerId: OwnerId) {
+      for (const formKey of await listDraftFormKeys(keyValueStore, ownerId)) {
+        await discardStoredDraft(ownerId, formKey);
+      }
+    },
+  };
 }
 
 export type Drafts = ReturnType<typeof createDrafts>;

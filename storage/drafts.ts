@@ -17,12 +17,20 @@ const recordSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION), draft:
 
 export type StoredDraft = z.infer<typeof draftSchema>;
 
+const getKeyPrefix = (ownerId: string | null) => `draft/${ownerId ?? "anonymous"}/`;
+
+export async function listDraftFormKeys(keyValueStore: KeyValueStore, ownerId: string | null) {
+  const prefix = getKeyPrefix(ownerId);
+  const keys = await keyValueStore.getAllKeys();
+  return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+}
+
 export function createDraftStorage(
   keyValueStore: KeyValueStore,
   ownerId: string | null,
   formKey: string,
 ) {
-  const key = `draft/${ownerId ?? "anonymous"}/${formKey}`;
+  const key = getKeyPrefix(ownerId) + formKey;
   return {
     async read(): Promise<StoredDraft | null> {
       const record = parseJson(await keyValueStore.getItem(key));

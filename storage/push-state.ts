@@ -3,24 +3,30 @@ import { z } from "zod";
 
 import { parseJson } from "@/utils/parse-json";
 
-const STORAGE_KEY = "pushState";
+const TOKEN_KEY = "pushToken";
+const DELIVERED_IDS_KEY = "deliveredNotificationIds";
 const SCHEMA_VERSION = 1;
 
-const stateSchema = z.object({
-  token: z.string().nullable(),
-  /** The newest notifications that this phone has turned into messages. */
-  deliveredIds: z.array(z.string()),
+const deliveredIdsSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  ids: z.array(z.string()),
 });
-const recordSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION), state: stateSchema });
 
-export type PushState = z.infer<typeof stateSchema>;
-
-export async function readPushState(): Promise<PushState> {
-  const record = recordSchema.safeParse(parseJson(await AsyncStorage.getItem(STORAGE_KEY)));
-  return record.data?.state ?? { token: null, deliveredIds: [] };
+export async function readOrCreatePushToken(createId: () => string): Promise<string> {
+  const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? createId();
+  await AsyncStorage.setItem(TOKEN_KEY, token);
+  return token;
 }
 
-export async function updatePushState(changes: Partial<PushState>): Promise<void> {
-  const state = { ...(await readPushState()), ...changes };
-  await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ schemaVersion: SCHEMA_VERSION, state }));
+/** The newest notifications that this phone has turned into messages. */
+export async function readDeliveredIds(): Promise<string[]> {
+  const record = parseJson(await AsyncStorage.getItem(DELIVERED_IDS_KEY));
+  return deliveredIdsSchema.safeParse(record).data?.ids ?? [];
+}
+
+export function writeDeliveredIds(ids: string[]): Promise<void> {
+  return AsyncStorage.setItem(
+    DELIVERED_IDS_KEY,
+    JSON.stringify({ schemaVersion: SCHEMA_VERSION, ids }),
+  );
 }

@@ -1,7 +1,7 @@
+import { CATEGORY_ICONS } from "@/constants/categories";
 import type { Language, Strings } from "@/constants/i18n";
 import type { IconName } from "@/constants/icons";
 import { REPORT_STATUSES, STATUS_TONES } from "@/constants/statuses";
-import { CATEGORY_ICONS } from "@/constants/categories";
 import type { Tone } from "@/constants/theme";
 import type { Schemas } from "@/types/api";
 

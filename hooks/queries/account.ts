@@ -84,18 +84,24 @@ export function useChangePassword() {
   });
 }
 
-/** Also discards the account's outbox items, which nobody could ever see or send again. */
+/** Nobody could ever see or send the drafts and outbox items of a deleted account. */
+async function discardUnsentWork({ outbox, drafts }: AppServices, userId: string) {
+  for (const { id, ownerId } of Object.values(outbox.store.getState().items)) {
+    if (ownerId === userId) await outbox.discard(id);
+  }
+  await drafts.discardAll(userId);
+}
+
 export function useDeleteAccount(onSuccess: () => void) {
-  const { session, apiClient, realtime, outbox } = useServices();
+  const services = useServices();
+  const { session, apiClient, realtime, reportError } = services;
   return useMutation({
     onSuccess,
     mutationFn: () =>
       realtime.runDisconnected(async () => {
         await apiClient.api.DELETE("/me");
-        const items = Object.values(outbox.store.getState().items);
-        for (const { id, ownerId } of items) {
-          if (ownerId === session.getUserId()) await outbox.discard(id);
-        }
+        const userId = session.getUserId();
+        if (userId !== null) await discardUnsentWork(services, userId).catch(reportError);
         await session.end();
       }),
   });

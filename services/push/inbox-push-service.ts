@@ -4,7 +4,7 @@ import { ApiError } from "@/services/api/api-error";
 import type { ApiClient } from "@/services/api/client";
 import { getData } from "@/services/api/response";
 import type { Session } from "@/services/session";
-import { readPushState, updatePushState } from "@/storage/push-state";
+import { readDeliveredIds, readOrCreatePushToken, writeDeliveredIds } from "@/storage/push-state";
 import { getStrings, selectLanguage, usePreferencesStore } from "@/stores/preferences";
 import { createId } from "@/utils/id";
 import {
@@ -55,7 +55,7 @@ export function createInboxPushService(dependencies: InboxPushDependencies): Inb
 
   async function deliverNewMessages() {
     const unread = await fetchUnread();
-    const { deliveredIds } = await readPushState();
+    const deliveredIds = await readDeliveredIds();
     const undelivered = unread.filter(({ id }) => !deliveredIds.includes(id));
     if (undelivered.length === 0) return;
 
@@ -64,7 +64,7 @@ export function createInboxPushService(dependencies: InboxPushDependencies): Inb
       await Promise.all([...listeners].map((listener) => listener(message)));
     }
     const nextIds = [...undelivered.map(({ id }) => id), ...deliveredIds];
-    await updatePushState({ deliveredIds: nextIds.slice(0, MAX_DELIVERED_IDS) });
+    await writeDeliveredIds(nextIds.slice(0, MAX_DELIVERED_IDS));
   }
 
   return {
@@ -72,9 +72,7 @@ export function createInboxPushService(dependencies: InboxPushDependencies): Inb
       // Android shows its permission prompt only once a channel exists.
       await localNotifications.configureChannel(getStrings().notifications.channelName);
       if ((await localNotifications.permission.request()) !== "granted") return null;
-      const token = (await readPushState()).token ?? createId();
-      await updatePushState({ token });
-      return token;
+      return readOrCreatePushToken(createId);
     },
 
     onMessage(listener) {

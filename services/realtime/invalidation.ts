@@ -7,16 +7,17 @@ const SUBMISSION_ROOTS = ["review", "tasks", "payments", ...PROGRESS_ROOTS];
 
 /** The first elements of the query keys whose results can show each kind of record. */
 const QUERY_ROOTS_BY_ENTITY_TYPE: Record<string, string[] | undefined> = {
-  public_report: ["reports", "review", "map", "overview", "history"],
+  public_report: ["reports", "review", "overview", "history"],
   task: ["tasks", "overview", "history"],
   field_update: ["updates", ...SUBMISSION_ROOTS],
   survey_response: ["survey-responses", ...SUBMISSION_ROOTS],
-  asset: ["assets", "map", "history"],
+  // Map pins are cached under "reports".
+  asset: ["assets", "reports", "history"],
   component: ["assets", "history"],
   programme: PROGRESS_ROOTS,
-  project: ["map", ...PROGRESS_ROOTS],
+  project: PROGRESS_ROOTS,
   package: PROGRESS_ROOTS,
-  site: ["map", ...PROGRESS_ROOTS],
+  site: PROGRESS_ROOTS,
   contract: ["contracts", ...PROGRESS_ROOTS],
   tender: ["tenders", ...PROGRESS_ROOTS],
   payment_record: ["payments", "contracts", ...PROGRESS_ROOTS],

@@ -1,8 +1,10 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
 import { HttpError } from "@/dev/api-server/http";
 import { createApiServer, type ApiServer } from "@/dev/api-server/server";
+import { createDraftStorage } from "@/storage/drafts";
 import { renderApp } from "@/tests/support/render-app";
 import { buildReportContent } from "@/tests/support/sync-harness";
 
@@ -297,6 +299,21 @@ describe("account deletion", () => {
 
     expect(await screen.findByRole("button", { name: /Sign in/ })).toBeOnTheScreen();
     expect(app.services.outbox.store.getState().items).toEqual({});
+  });
+
+  test("deletes only that account's drafts", async () => {
+    const { server } = await renderApp(options);
+    server.addRoute("DELETE", "/me", () => {});
+    const storages = ["user-1", null].map((id) => createDraftStorage(AsyncStorage, id, "report"));
+    for (const storage of storages) await storage.write({ id: "a", values: {}, photoPaths: [] });
+
+    await confirmSheet("Delete account", "Delete your account?");
+    await screen.findByText("Your account was deleted");
+
+    expect(await Promise.all(storages.map(({ read }) => read()))).toMatchObject([
+      null,
+      { id: "a" },
+    ]);
   });
 
   test("keeps the session when the server fails", async () => {
