@@ -78,6 +78,7 @@ function OverviewFigures({ figures }: { figures: Schemas["Overview"] }) {
           {openReports.map(({ status, count }) => (
             <Touchable
               key={status}
+              aria-label={`${formatTotal(count)} ${statuses[status]}`}
               onPress={() => openTab("Review", { section: "reports", statuses: [status] })}
               style={styles.status}
             >

@@ -60,6 +60,29 @@ describe("Programmes", () => {
     );
   });
 
+  test.each([
+    ["3 Assigned", "assigned"],
+    ["4.5 days to fix", "fixed"],
+  ])("the figure %s opens the reports that are %s", async (name, expectedStatus) => {
+    const server = await openProgrammes();
+
+    fireEvent.press(await screen.findByRole("button", { name }));
+
+    await waitFor(() =>
+      expect(server.getRequests("GET /triage/reports").at(-1)?.query.getAll("status")).toEqual([
+        expectedStatus,
+      ]),
+    );
+  });
+
+  test("the pending figure opens the review queue", async () => {
+    const server = await openProgrammes();
+
+    fireEvent.press(await screen.findByRole("button", { name: "7 to review" }));
+
+    await waitFor(() => expect(server.getRequests("GET /review/submissions")).not.toEqual([]));
+  });
+
   test("field staff see projects, and the overview is not requested", async () => {
     const server = await openProgrammes({ role: "field" });
 
