@@ -1,6 +1,6 @@
 """Label sheets are HTML, because the browser shapes Bangla text, which PDF libraries do not."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 from typing import Literal
 
 import segno
@@ -26,7 +26,7 @@ def build_qr_data_uri(code: str) -> str:
 
 
 def render_label_sheet(
-    assets: Sequence[Asset], *, agency: Agency | None = None, language: LabelLanguage = "en"
+    assets: Iterable[Asset], *, agency: Agency | None = None, language: LabelLanguage = "en"
 ) -> str:
     """A printable HTML page with one label per asset. A label's QR code holds only the code."""
     labels = [{"asset": asset, "image_uri": build_qr_data_uri(asset.qr_code)} for asset in assets]
