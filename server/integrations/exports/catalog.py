@@ -1,14 +1,14 @@
 """The datasets and their columns. Assets, sites and projects use the import's column names."""
 
 from django.contrib.postgres.expressions import ArraySubquery
-from django.db.models import Case, F, OuterRef, Subquery, Value, When
+from django.db.models import Case, F, Model, OuterRef, Subquery, Value, When
 from django.db.models.functions import Coalesce, NullIf
 
 from accounts.models import User
 from assets.models import Asset
 from billing.models import PaymentRecord
 from core.text import convert_to_camel_case
-from fieldwork.models import FieldUpdate
+from fieldwork.models import FieldUpdate, Task
 from history.models import HistoryEntry
 from integrations.exports.dataset import Dataset
 from photos.links import build_photo_path
@@ -18,6 +18,11 @@ from reports.models import PublicReport
 
 def build_columns(*field_names: str) -> dict[str, str]:
     return {convert_to_camel_case(name): name for name in field_names}
+
+
+def build_related_value(model: type[Model], foreign_key: str, field_name: str = "name") -> Subquery:
+    """For a dataset with many relations: planning eight joins takes longer than reading a batch."""
+    return Subquery(model._default_manager.filter(pk=OuterRef(foreign_key)).values(field_name))
 
 
 def build_import_reference(relation: str) -> Coalesce:
@@ -37,13 +42,13 @@ PROJECT_COLUMNS = {
 }
 SUBMISSION_COLUMNS = {
     **build_columns("id", "captured_at", "synced_at"),
-    "submitter": "submitter__name",
+    "submitter": build_related_value(User, "submitter"),
     **PROJECT_COLUMNS,
-    "site": "site__name",
-    "assetCode": "asset__qr_code",
-    "task": "task__title",
+    "site": build_related_value(Site, "site"),
+    "assetCode": build_related_value(Asset, "asset", "qr_code"),
+    "task": build_related_value(Task, "task", "title"),
     **build_columns("accuracy_m", "distance_m", "radius_m", "flags", "review_status"),
-    "reviewer": "reviewed_by__name",
+    "reviewer": build_related_value(User, "reviewed_by"),
     **build_columns("reviewed_at", "review_comment", "supersedes_id"),
 }
 

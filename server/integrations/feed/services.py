@@ -19,6 +19,8 @@ INITIAL_CURSOR = "0.0"
 CURSOR_PATTERN = r"^[0-9]{1,18}\.[0-9]{1,18}$"
 
 # A writer locks a record before it adds history, so id order is the order of one record's changes.
+# With a plain `agency_id =`, the planner can walk the primary key through every numbered row.
+# ANY keeps agency_id in the sort order, which only the `feed_pending` index provides.
 ASSIGN_POSITIONS_SQL = """
 UPDATE integrations_feedentry AS entry
 SET position = pending.ordinal + (
@@ -26,10 +28,10 @@ SET position = pending.ordinal + (
     WHERE agency_id = %(agency_id)s AND position IS NOT NULL
 )
 FROM (
-    SELECT history_entry_id, row_number() OVER (ORDER BY history_entry_id) AS ordinal
+    SELECT history_entry_id, row_number() OVER (ORDER BY agency_id, history_entry_id) AS ordinal
     FROM integrations_feedentry
-    WHERE agency_id = %(agency_id)s AND position IS NULL
-    ORDER BY history_entry_id
+    WHERE agency_id = ANY(ARRAY[%(agency_id)s]) AND position IS NULL
+    ORDER BY agency_id, history_entry_id
     LIMIT %(limit)s
 ) AS pending
 WHERE entry.history_entry_id = pending.history_entry_id
@@ -58,7 +60,7 @@ def assign_positions(agency_id: str, *, limit: int) -> None:
 
 
 def resolve_position(agency_id: str, cursor: str) -> int:
-    """The history id in `cursor` exposes one from another agency, or from after a backup."""
+    """`cursor` is `<position>.<history id>`, so one that this feed never issued is detectable."""
     position, history_entry_id = map(int, cursor.split("."))
     cursor_entry = FeedEntry.objects.filter(
         pk=history_entry_id, agency_id=agency_id, position=position
@@ -75,11 +77,8 @@ def resolve_position(agency_id: str, cursor: str) -> int:
 def read_changes(agency_id: str, *, cursor: str, limit: int) -> ChangePage:
     position = resolve_position(agency_id, cursor)
     assign_positions(agency_id, limit=limit + 1)
-    feed_entries = list(
-        FeedEntry.objects.filter(agency_id=agency_id, position__gt=position).order_by("position")[
-            : limit + 1
-        ]
-    )
+    unread_entries = FeedEntry.objects.filter(agency_id=agency_id, position__gt=position)
+    feed_entries = list(unread_entries.order_by("position")[: limit + 1])
     entries = HistoryEntry.objects.in_bulk([feed_entry.pk for feed_entry in feed_entries])
     projects = Project.objects.filter(pk__in={entry.project_id for entry in entries.values()})
     external_refs: dict[str | None, str] = dict(projects.values_list("pk", "external_ref"))

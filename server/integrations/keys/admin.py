@@ -26,7 +26,7 @@ class ApiKeyAdmin(ScopedAdmin[ApiKey]):
     menu_position = 1
     form = ApiKeyForm
     list_display = ("name", "prefix", "render_status", "last_used_at")
-    readonly_fields = ("prefix", "render_status", "last_used_at")
+    readonly_fields = ("prefix", "render_status", "last_used_at", "get_jurisdiction_id")
     ordering = ("-is_active", "name")
 
     @admin.display(description="status", ordering="is_active")
@@ -34,6 +34,10 @@ class ApiKeyAdmin(ScopedAdmin[ApiKey]):
         if api_key.is_active:
             return render_chip("Active", "green")
         return render_chip("Revoked", "grey")
+
+    @admin.display(description="Open311 jurisdiction")
+    def get_jurisdiction_id(self, api_key: ApiKey) -> str:
+        return api_key.agency_id
 
     def has_change_permission(self, request: HttpRequest, obj: ApiKey | None = None) -> bool:
         return super().has_change_permission(request, obj) and (obj is None or obj.is_active)
@@ -43,6 +47,12 @@ class ApiKeyAdmin(ScopedAdmin[ApiKey]):
             return ["name"]
         fields = ["name", *self.readonly_fields]
         return [*fields, "should_revoke"] if self.has_change_permission(request, obj) else fields
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> HttpResponse:
+        context.update(show_save_and_add_another=False, show_save_and_continue=False)
+        return super().render_change_form(request, context, *args, **kwargs)
 
     def save_model(self, request: HttpRequest, obj: Any, form: Any, change: bool) -> None:
         if not change:

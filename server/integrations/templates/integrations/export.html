@@ -8,6 +8,8 @@
 
 {% block content %}
 <form class="narrow" method="get">
+  {# Enter in a date field would otherwise start the first download. #}
+  <button disabled hidden></button>
   <p class="lead">CSV opens in a spreadsheet, and GeoJSON in a mapping program such as QGIS.</p>
 
   <div class="card date-range">
