@@ -119,7 +119,7 @@ def load_contracts(demo: Demo, signed_date: date) -> None:
             value=Decimal(value),
             signed_date=signed_date,
         )
-    demo.users["north.contractor"].contracts.add("demo-contract-boreholes")
+    demo.users["north.contractor"].contracts.add(Contract.objects.get(pk="demo-contract-boreholes"))
     for key, project_key, contract_key, name in PACKAGES:
         contract_id = contract_key and f"demo-contract-{contract_key}"
         create_project_part(demo, Package, key, project_key, name=name, contract_id=contract_id)

@@ -5,9 +5,8 @@ import shutil
 import sys
 
 from django.conf import settings
-from django.core.management import call_command
 
-from nojor_dev.prepare import connect_to_postgres, create_database, set_up_django
+from nojor_dev.prepare import prepare_database, set_up_django
 
 set_up_django()
 
@@ -15,9 +14,7 @@ from nojor_dev.simulation.records import create_fixture, list_stored_records  # 
 
 if sys.argv[1] == "prepare":
     shutil.rmtree(settings.MEDIA_ROOT, ignore_errors=True)
-    with connect_to_postgres() as connection:
-        create_database(connection, drops_existing=True)
-    call_command("migrate", verbosity=0)
+    prepare_database(drops_existing=True, loads_demo_data=False)
     print(json.dumps(create_fixture(user_count=int(sys.argv[2]))))
 else:
     print(json.dumps(list(list_stored_records())))
