@@ -102,8 +102,9 @@ DATABASES: dict[str, dict[str, Any]] = {
 }
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
-    # JIT compilation takes longer than any query of this application.
-    options=f"-c jit=off -c statement_timeout={STATEMENT_TIMEOUT_MS}",
+    # JIT compilation takes longer than any query of this application, and so does trying every
+    # order of a list's `select_related` joins. Django puts the joins of filters first.
+    options=f"-c jit=off -c join_collapse_limit=3 -c statement_timeout={STATEMENT_TIMEOUT_MS}",
 )
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 

@@ -3,8 +3,8 @@
 import math
 
 from django.contrib.gis.db.models import PointField
-from django.contrib.gis.geos import Point, Polygon
-from django.db.models import F, Func, Value
+from django.contrib.gis.geos import Point
+from django.db.models import BooleanField, F, Func, Value
 from django.db.models.functions import Ln, Radians, Tan
 
 MERCATOR_SRID = 3857
@@ -14,10 +14,14 @@ MAX_LATITUDE = 85.0
 MAX_LONGITUDE = 180.0
 
 
-def project_point(lat: float, lng: float) -> Point:
+def project_coordinates(lat: float, lng: float) -> tuple[float, float]:
     x = MERCATOR_RADIUS * math.radians(lng)
     y = MERCATOR_RADIUS * math.log(math.tan(math.pi / 4 + math.radians(lat) / 2))
-    return Point(x, y, srid=MERCATOR_SRID)
+    return x, y
+
+
+def project_point(lat: float, lng: float) -> Point:
+    return Point(*project_coordinates(lat, lng), srid=MERCATOR_SRID)
 
 
 def build_projection_expression() -> Func:
@@ -33,10 +37,16 @@ def get_metres_per_unit(lat: float) -> float:
     return math.cos(math.radians(lat))
 
 
-def build_bounding_square(lat: float, lng: float, radius_m: float) -> Polygon:
-    """The projected square that contains the circle of `radius_m` around a location."""
-    x, y = project_point(lat, lng).coords
-    radius = radius_m / get_metres_per_unit(lat)
-    square = Polygon.from_bbox((x - radius, y - radius, x + radius, y + radius))
-    square.srid = MERCATOR_SRID
-    return square
+def build_box_filter(west: float, south: float, east: float, north: float) -> Func:
+    """Matches a `point` in projected bounds, through its index.
+
+    The box is text because a GEOS polygon takes longer to build than the query takes to run.
+    """
+    diagonal = f"SRID={MERCATOR_SRID};LINESTRING({west} {south}, {east} {north})"
+    return Func(
+        "point",
+        Value(diagonal),
+        template="(%(expressions)s::geometry)",
+        arg_joiner=" && ",
+        output_field=BooleanField(),
+    )

@@ -1,11 +1,26 @@
 import math
+from copy import copy, deepcopy
 from typing import Any
 
+from django.utils import timezone
 from rest_framework import serializers
 
 from core.geometry import MAX_LATITUDE, MAX_LONGITUDE
 from core.ids import ID_PATTERN
 from core.text import convert_to_camel_case, normalize_text
+
+AnyField = serializers.Field[Any, Any, Any, Any]
+
+
+def copy_field(field: AnyField) -> AnyField:
+    """DRF's `deepcopy` runs each constructor again, which costs more than a typical query."""
+    if isinstance(field, serializers.BaseSerializer):
+        return deepcopy(field)
+    field = copy(field)
+    if isinstance(field, serializers.ListField | serializers.DictField):
+        field.child = copy_field(field.child)
+        field.child.parent = field
+    return field
 
 
 class ApiSerializer(serializers.Serializer[Any]):
@@ -14,10 +29,14 @@ class ApiSerializer(serializers.Serializer[Any]):
     Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
     """
 
-    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+    def get_fields(self) -> dict[str, AnyField]:
         fields = {}
-        for name, field in super().get_fields().items():
+        for name, declared_field in self._declared_fields.items():
+            field = copy_field(declared_field)
             json_name = convert_to_camel_case(name)
+            if isinstance(field, serializers.DateTimeField):
+                # Without it, DRF looks up the active time zone for every value.
+                field.timezone = timezone.get_default_timezone()
             if isinstance(field, serializers.SerializerMethodField):
                 field.method_name = field.method_name or f"get_{name}"
             elif json_name != name:
@@ -63,7 +82,7 @@ class ErrorSerializer(ApiSerializer):
     detail = serializers.CharField()
     params = serializers.DictField(required=False)
 
-    def get_fields(self) -> dict[str, serializers.Field[Any, Any, Any, Any]]:
+    def get_fields(self) -> dict[str, AnyField]:
         # A declared attribute named `fields` would shadow `Serializer.fields`.
         codes_by_field = serializers.DictField(
             child=serializers.ListField(child=serializers.CharField())

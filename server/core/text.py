@@ -1,4 +1,5 @@
 import unicodedata
+from functools import lru_cache
 
 BANGLA_TO_ASCII_DIGITS = str.maketrans("০১২৩৪৫৬৭৮৯", "0123456789")
 ASCII_TO_BANGLA_DIGITS = str.maketrans("0123456789", "০১২৩৪৫৬৭৮৯")
@@ -17,6 +18,7 @@ def convert_digits_to_bangla(text: str) -> str:
     return text.translate(ASCII_TO_BANGLA_DIGITS)
 
 
+@lru_cache(maxsize=1024)
 def convert_to_camel_case(snake_case_name: str) -> str:
     first_word, *other_words = snake_case_name.split("_")
     return first_word + "".join(word.capitalize() for word in other_words)

@@ -2,21 +2,23 @@
 
 from collections.abc import Sequence
 
-from django.contrib.gis.db.models.functions import GeometryDistance
-from django.db.models import F, FloatField, Func, QuerySet, Value
+from django.db.models import FloatField, Func, QuerySet, Value
 
-from core.geometry import build_bounding_square, get_metres_per_unit, project_point
+from core.geometry import MERCATOR_SRID, build_box_filter, get_metres_per_unit, project_coordinates
 from reports.models import PublicReport
 from reports.selectors import select_report_summaries
 
-# The distance from this time orders by newest first. `-created_at` would disable the KNN scan.
-FAR_FUTURE_EPOCH = 1e10
-
 
 class IndexDistance(Func):
-    template = "(%(expressions)s::float8)"
+    """The distance of a column from a text literal, which PostgreSQL gives the column's type."""
+
+    template = "(%(expressions)s)"
     arg_joiner = " <-> "
     output_field = FloatField()
+
+
+# The distance from a far-future time. `-created_at` would disable the KNN scan.
+NEWEST_FIRST = IndexDistance("created_epoch", Value("1e10")).asc()
 
 
 def select_nearby_reports(
@@ -28,17 +30,20 @@ def select_nearby_reports(
     statuses: Sequence[str] = (),
 ) -> QuerySet[PublicReport]:
     """Reports within `radius_m`, by distance and then newest, each with `distance_m`."""
-    projected_distance = GeometryDistance("point", project_point(lat, lng))
+    x, y = project_coordinates(lat, lng)
+    metres_per_unit = get_metres_per_unit(lat)
+    radius = radius_m / metres_per_unit
+    projected_distance = IndexDistance("point", Value(f"SRID={MERCATOR_SRID};POINT({x} {y})"))
     reports = (
         select_report_summaries()
-        .filter(point__bboverlaps=build_bounding_square(lat, lng, radius_m))
-        .annotate(distance_m=projected_distance * get_metres_per_unit(lat))
-        .filter(distance_m__lte=radius_m)
+        .annotate(distance_m=projected_distance * metres_per_unit)
+        .filter(
+            build_box_filter(x - radius, y - radius, x + radius, y + radius),
+            distance_m__lte=radius_m,
+        )
     )
     if categories:
         reports = reports.filter(category__in=categories)
     if statuses:
         reports = reports.filter(status__in=statuses)
-    return reports.order_by(
-        projected_distance, IndexDistance(F("created_epoch"), Value(FAR_FUTURE_EPOCH))
-    )
+    return reports.order_by(projected_distance.asc(), NEWEST_FIRST)
