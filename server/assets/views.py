@@ -24,8 +24,7 @@ class AssetListView(ApiView):
     def get(self, request: Request) -> Response:
         """Assets that match `q`, ignoring case, Unicode form and digit script."""
         query = self.parse_query(AssetQuerySerializer)
-        # The one extra row shows whether a next page exists.
-        matches = search_assets(query["q"], limit=query["page"] * AssetPagination.page_size + 1)
+        matches = search_assets(query["q"], limit=AssetPagination.get_row_limit(query["page"]))
         page = sorted(self.paginate_queryset(matches) or [], key=attrgetter("rank", "name"))
         return self.get_paginated_response(AssetMatchSerializer(page, many=True).data)
 

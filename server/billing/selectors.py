@@ -1,7 +1,8 @@
 from dataclasses import dataclass
 from typing import Any
 
-from django.db.models import Prefetch, Q, QuerySet, Sum
+from django.db.models import OuterRef, Prefetch, QuerySet, Subquery, Sum
+from django.db.models.functions import Coalesce
 
 from accounts.models import User
 from accounts.scoping import get_scoped_record, scope_queryset
@@ -27,8 +28,10 @@ class BillDetail:
         return getattr(self.bill, name)
 
 
-def sum_bills(status: PaymentStatus) -> Sum:
-    return Sum("payments__amount", filter=Q(payments__status=status), default=ZERO)
+def sum_bills(status: PaymentStatus) -> Coalesce:
+    """A subquery runs only for the contracts of one page; a join would sum every bill."""
+    bills = PaymentRecord.objects.filter(contract=OuterRef("pk"), status=status).values("contract")
+    return Coalesce(Subquery(bills.annotate(total=Sum("amount")).values("total")), ZERO)
 
 
 def select_billed_contracts(user: User) -> QuerySet[Contract]:

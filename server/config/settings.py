@@ -93,7 +93,15 @@ TEMPLATES = [
     },
 ]
 
-STATEMENT_TIMEOUT_MS = env.int("STATEMENT_TIMEOUT_MS", default=0)
+POSTGRESQL_PARAMETERS = {
+    "statement_timeout": env.int("STATEMENT_TIMEOUT_MS", default=0),
+    # JIT compilation takes longer than any query of this application.
+    "jit": "off",
+    # So does trying every order of a list's joins. Django puts the joins of filters first.
+    "join_collapse_limit": 3,
+    # The default of 4 describes a spinning disk, and prefers a sort to an ordered index.
+    "random_page_cost": 1.1,
+}
 DATABASES: dict[str, dict[str, Any]] = {
     "default": {
         **env.db("DATABASE_URL", engine="django.contrib.gis.db.backends.postgis"),
@@ -102,9 +110,7 @@ DATABASES: dict[str, dict[str, Any]] = {
 }
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10)},
-    # JIT compilation takes longer than any query of this application, and so does trying every
-    # order of a list's `select_related` joins. Django puts the joins of filters first.
-    options=f"-c jit=off -c join_collapse_limit=3 -c statement_timeout={STATEMENT_TIMEOUT_MS}",
+    options=" ".join(f"-c {name}={value}" for name, value in POSTGRESQL_PARAMETERS.items()),
 )
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 

@@ -1,6 +1,7 @@
 """Web Mercator (EPSG:3857) is the plane of every spatial index. Its unit is not the metre."""
 
 import math
+from collections.abc import Iterable
 
 from django.contrib.gis.db.models import PointField
 from django.contrib.gis.geos import Point
@@ -12,6 +13,9 @@ MERCATOR_RADIUS = 6_378_137.0
 # The projection is undefined at the poles.
 MAX_LATITUDE = 85.0
 MAX_LONGITUDE = 180.0
+
+# West, south, east and north, in projected units.
+Box = tuple[float, float, float, float]
 
 
 def project_coordinates(lat: float, lng: float) -> tuple[float, float]:
@@ -37,16 +41,31 @@ def get_metres_per_unit(lat: float) -> float:
     return math.cos(math.radians(lat))
 
 
-def build_box_filter(west: float, south: float, east: float, north: float) -> Func:
-    """Matches a `point` in projected bounds, through its index.
+def build_bounding_box(lat: float, lng: float, radius_m: float) -> Box:
+    """The projected square that contains the circle of `radius_m` around a location."""
+    x, y = project_coordinates(lat, lng)
+    radius = radius_m / get_metres_per_unit(lat)
+    return x - radius, y - radius, x + radius, y + radius
 
-    The box is text because a GEOS polygon takes longer to build than the query takes to run.
-    """
-    diagonal = f"SRID={MERCATOR_SRID};LINESTRING({west} {south}, {east} {north})"
-    return Func(
-        "point",
-        Value(diagonal),
-        template="(%(expressions)s::geometry)",
-        arg_joiner=" && ",
-        output_field=BooleanField(),
-    )
+
+def format_box(box: Box) -> str:
+    """Text, because a GEOS polygon takes longer to build than its query takes to run."""
+    west, south, east, north = box
+    return f"SRID={MERCATOR_SRID};LINESTRING({west} {south}, {east} {north})"
+
+
+class Overlaps(Func):
+    template = "(%(expressions)s)"
+    arg_joiner = " && "
+    output_field = BooleanField()
+
+
+def build_box_filter(box: Box) -> Overlaps:
+    """Matches a `point` in `box`, through its index."""
+    return Overlaps("point", Value(format_box(box)))
+
+
+def build_any_box_filter(boxes: Iterable[Box]) -> Overlaps:
+    """One bitmap scan serves all `boxes`, but cannot order by distance as a KNN scan does."""
+    box_texts = Value([format_box(box) for box in boxes])
+    return Overlaps("point", Func(box_texts, template="ANY(%(expressions)s::text[]::geometry[])"))

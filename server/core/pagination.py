@@ -35,6 +35,11 @@ class PagePagination(pagination.BasePagination):
     page_size = 20
     next_page: int | None = None
 
+    @classmethod
+    def get_row_limit(cls, page: int) -> int:
+        """The rows up to the end of `page`, and one more that shows whether a next page exists."""
+        return page * cls.page_size + 1
+
     def paginate_queryset(
         self, queryset: QuerySet[Any, Any], request: Request, view: APIView | None = None
     ) -> list[Any]:
@@ -42,7 +47,7 @@ class PagePagination(pagination.BasePagination):
         query.is_valid(raise_exception=True)
         page = query.validated_data["page"]
         offset = (page - 1) * self.page_size
-        rows = list(queryset[offset : offset + self.page_size + 1])
+        rows = list(queryset[offset : self.get_row_limit(page)])
         if len(rows) > self.page_size and page < MAX_PAGE_NUMBER:
             self.next_page = page + 1
         return rows[: self.page_size]

@@ -26,6 +26,12 @@ class HistoryEntry(models.Model):
         verbose_name_plural = "history"
         indexes = [
             models.Index(fields=["entity_id", "at"], name="history_by_entity"),
+            # Finds the last entry of each day for a progress chart without reading the table.
+            models.Index(
+                fields=["entity_id", "at", "id"],
+                name="history_of_projects",
+                condition=models.Q(entity_type="project"),
+            ),
             models.Index(fields=["agency_id", "at"], name="history_by_agency"),
             models.Index(fields=["agency_id", "entity_type", "at"], name="history_by_type"),
             models.Index(

@@ -36,6 +36,25 @@ class EpochSeconds(Func):
     output_field = models.FloatField()
 
 
+def build_filtered_feed_indexes() -> list[GistIndex]:
+    """One partial index for each choice of the feed's category filter and status filter.
+
+    `report_nearby` would visit every report in the radius when few of them match. The trailing
+    columns let an index apply the other filter without reading the table.
+    """
+    order = ["point", "created_epoch"]
+    closed_statuses = [status for status in ReportStatus.values if status not in OPEN_STATUSES]
+    definitions = [
+        *((value, Q(category=value), ["status"]) for value in ReportCategory.values),
+        *((value, Q(status=value), ["category"]) for value in closed_statuses),
+        ("open", Q(status__in=OPEN_STATUSES), ["category", "status"]),
+    ]
+    return [
+        GistIndex(fields=[*order, *columns], condition=condition, name=f"report_nearby_{name}")
+        for name, condition, columns in definitions
+    ]
+
+
 class PublicReport(BaseModel, ClientCreatedModel, LocatedModel):
     category = models.CharField(max_length=20, choices=ReportCategory)
     description = models.TextField()
@@ -86,7 +105,10 @@ class PublicReport(BaseModel, ClientCreatedModel, LocatedModel):
     class Meta:
         indexes = [
             GistIndex(fields=["point", "created_epoch"], name="report_nearby"),
-            models.Index(fields=["category", "status"], name="report_by_category"),
+            *build_filtered_feed_indexes(),
+            models.Index(
+                fields=["agency", "status", "category", "created_at"], name="report_by_category"
+            ),
             models.Index(fields=["created_at"], name="report_list"),
             models.Index(fields=["agency", "created_at"], name="report_list_by_agency"),
             models.Index(fields=["agency", "status", "created_at"], name="report_by_agency"),

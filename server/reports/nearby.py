@@ -4,7 +4,13 @@ from collections.abc import Sequence
 
 from django.db.models import FloatField, Func, QuerySet, Value
 
-from core.geometry import MERCATOR_SRID, build_box_filter, get_metres_per_unit, project_coordinates
+from core.geometry import (
+    MERCATOR_SRID,
+    build_bounding_box,
+    build_box_filter,
+    get_metres_per_unit,
+    project_coordinates,
+)
 from reports.models import PublicReport
 from reports.selectors import select_report_summaries
 
@@ -31,16 +37,11 @@ def select_nearby_reports(
 ) -> QuerySet[PublicReport]:
     """Reports within `radius_m`, by distance and then newest, each with `distance_m`."""
     x, y = project_coordinates(lat, lng)
-    metres_per_unit = get_metres_per_unit(lat)
-    radius = radius_m / metres_per_unit
     projected_distance = IndexDistance("point", Value(f"SRID={MERCATOR_SRID};POINT({x} {y})"))
     reports = (
         select_report_summaries()
-        .annotate(distance_m=projected_distance * metres_per_unit)
-        .filter(
-            build_box_filter(x - radius, y - radius, x + radius, y + radius),
-            distance_m__lte=radius_m,
-        )
+        .annotate(distance_m=projected_distance * get_metres_per_unit(lat))
+        .filter(build_box_filter(build_bounding_box(lat, lng, radius_m)), distance_m__lte=radius_m)
     )
     if categories:
         reports = reports.filter(category__in=categories)

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
-from django.db.models import Count, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models import Count, Max, OuterRef, Q, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce, TruncDate
 
 from accounts.models import User
@@ -42,14 +42,16 @@ class ProjectTotals:
 
 def list_progress_points(project: Project) -> list[ProgressPoint]:
     """The project's progress at the end of each day on which it was changed, oldest first."""
-    last_entry_of_each_day = (
-        HistoryEntry.objects.filter(entity_type="project", entity_id=project.id)
-        .annotate(day=TruncDate("at"))
-        .order_by("-day", "-id")
-        .distinct("day")
-        .values_list("day", "after__progressPct")[:MAX_PROGRESS_POINTS]
+    entries = HistoryEntry.objects.annotate(day=TruncDate("at"))
+    last_id_of_each_day = (
+        entries.filter(entity_type="project", entity_id=project.id)
+        .values("day")
+        .annotate(last_id=Max("id"))
+        .order_by("-day")
+        .values("last_id")[:MAX_PROGRESS_POINTS]
     )
-    return [ProgressPoint(day, progress_pct) for day, progress_pct in last_entry_of_each_day][::-1]
+    last_entries = entries.filter(id__in=last_id_of_each_day).order_by("day")
+    return [ProgressPoint(*row) for row in last_entries.values_list("day", "after__progressPct")]
 
 
 def select_package_reviews(project: Project, user: User) -> QuerySet[Package]:

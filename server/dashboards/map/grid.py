@@ -1,14 +1,14 @@
 """The square grid on which the map counts records. A cell's side is 2**level microdegrees."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Any, NamedTuple
 
-from django.contrib.gis.geos import Polygon
 from django.db.models import Count, F, IntegerField, Q, QuerySet, Sum
 from django.db.models.expressions import Combinable
 from django.db.models.functions import Cast
 
-from core.geometry import MERCATOR_SRID, project_point
+from core.geometry import build_box_filter, project_coordinates
 from dashboards.models import MapCell
 
 MICRODEGREES_PER_DEGREE = 1e6
@@ -48,11 +48,9 @@ class Viewport:
 
     def build_location_filter(self) -> Q:
         """The exact coordinate filter, with a condition that the spatial index can serve."""
-        south_west = project_point(self.south, self.west)
-        north_east = project_point(self.north, self.east)
-        box = Polygon.from_bbox((south_west.x, south_west.y, north_east.x, north_east.y))
-        box.srid = MERCATOR_SRID
-        return Q(point__bboverlaps=box) & self.build_coordinate_filter()
+        south_west = project_coordinates(self.south, self.west)
+        north_east = project_coordinates(self.north, self.east)
+        return Q(build_box_filter((*south_west, *north_east))) & self.build_coordinate_filter()
 
 
 def read_stored_cells(cells: QuerySet[MapCell], viewport: Viewport) -> list[Cell]:
@@ -85,3 +83,17 @@ def count_cells(records: QuerySet[Any], viewport: Viewport) -> list[Cell]:
         .annotate(record_count=Count("*"), lat_sum=Sum(lat), lng_sum=Sum(lng))
     )
     return [Cell(*figures) for _, _, *figures in rows]
+
+
+def group_into_cells(locations: Iterable[tuple[float, float]], viewport: Viewport) -> list[Cell]:
+    """`count_cells` for (lat, lng) pairs that are aggregates, which SQL cannot group again."""
+    cells: dict[tuple[int, int], Cell] = {}
+    for lat, lng in locations:
+        index = viewport.get_cell_index(lng), viewport.get_cell_index(lat)
+        cell = cells.get(index, Cell(0, 0, 0))
+        cells[index] = Cell(
+            cell.record_count + 1,
+            cell.lat_sum + convert_to_microdegrees(lat),
+            cell.lng_sum + convert_to_microdegrees(lng),
+        )
+    return list(cells.values())

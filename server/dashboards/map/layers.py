@@ -4,16 +4,15 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from django.db.models import Avg, F, OuterRef, Q, QuerySet, Subquery
+from django.db.models import Avg, F, Q, QuerySet
 
 from accounts.models import User
 from accounts.scoping import scope_queryset
 from assets.models import Asset
-from core.categories import ReportCategory
-from dashboards.map.grid import STORED_LEVELS, Viewport
+from dashboards.map.grid import Viewport
 from dashboards.models import MapCell, MapLayer
 from projects.models import Project, Site
-from reports.models import PublicReport, ReportStatus
+from reports.models import PublicReport
 
 
 @dataclass(frozen=True)
@@ -27,31 +26,16 @@ class LayerSource:
     stored_cells: QuerySet[MapCell] | None = None
 
 
-def build_report_filter(
-    viewport: Viewport, categories: Sequence[str], statuses: Sequence[str]
-) -> Q:
-    """A filter that only the suitable index can serve; the planner misjudges dense areas.
-
-    The spatial index visits every report in the viewport. `report_map_pins` reads the matching
-    reports of the viewport's longitudes, and is faster with filters or a narrow viewport.
-    """
-    if not categories and not statuses and viewport.level in STORED_LEVELS:
-        return viewport.build_location_filter()
-    return viewport.build_coordinate_filter() & Q(
-        category__in=categories or ReportCategory.values,
-        status__in=statuses or ReportStatus.values,
-    )
-
-
 def build_report_source(
     viewport: Viewport, categories: Sequence[str], statuses: Sequence[str]
 ) -> LayerSource:
-    stored_cells = MapCell.objects.filter(layer=MapLayer.REPORTS)
+    report_filter = Q()
     if categories:
-        stored_cells = stored_cells.filter(category__in=categories)
+        report_filter &= Q(category__in=categories)
     if statuses:
-        stored_cells = stored_cells.filter(status__in=statuses)
-    reports = PublicReport.objects.filter(build_report_filter(viewport, categories, statuses))
+        report_filter &= Q(status__in=statuses)
+    stored_cells = MapCell.objects.filter(report_filter, layer=MapLayer.REPORTS)
+    reports = PublicReport.objects.filter(report_filter, viewport.build_location_filter())
     return LayerSource(MapLayer.REPORTS, reports, ("category", "status"), stored_cells)
 
 
@@ -72,14 +56,11 @@ def build_site_source(viewport: Viewport, user: User) -> LayerSource:
 
 def build_project_source(viewport: Viewport, user: User) -> LayerSource:
     """A project is at the mean location of its sites, and has no pin without one."""
-    sites = Site.objects.filter(project=OuterRef("pk"), is_archived=False).values("project")
     projects = (
         scope_queryset(Project.objects.all(), user)
-        .annotate(
-            lat=Subquery(sites.annotate(mean=Avg("lat")).values("mean")),
-            lng=Subquery(sites.annotate(mean=Avg("lng")).values("mean")),
-        )
-        .filter(viewport.build_coordinate_filter(), is_archived=False)
+        .filter(is_archived=False, sites__is_archived=False)
+        .annotate(lat=Avg("sites__lat"), lng=Avg("sites__lng"))
+        .filter(viewport.build_coordinate_filter())
     )
     return LayerSource(MapLayer.PROJECTS, projects, ("name", "status", "progress_pct"))
 

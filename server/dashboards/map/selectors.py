@@ -23,9 +23,10 @@ def read_pins(source: LayerSource, limit: int | None = None) -> list[JsonObject]
     return [dict(zip(json_names, row, strict=True)) for row in rows]
 
 
-def read_cells(source: LayerSource, viewport: grid.Viewport) -> list[grid.Cell]:
-    if source.stored_cells is not None and viewport.level in grid.STORED_LEVELS:
-        return grid.read_stored_cells(source.stored_cells, viewport)
+def count_live_cells(source: LayerSource, viewport: grid.Viewport) -> list[grid.Cell]:
+    if source.layer == MapLayer.PROJECTS:
+        rows = source.records.values_list("id", "lat", "lng")
+        return grid.group_into_cells(((lat, lng) for _, lat, lng in rows), viewport)
     return grid.count_cells(source.records, viewport)
 
 
@@ -42,12 +43,19 @@ def read_layer(
     source: LayerSource, viewport: grid.Viewport
 ) -> tuple[list[JsonObject], list[JsonObject]]:
     """The layer's pins and its weighted points. At most one of the two lists has items."""
-    cells = read_cells(source, viewport)
-    if 0 < sum(cell.record_count for cell in cells) <= MAX_COUNT_FOR_PIN_QUERY:
-        # The count bounds this query. A LIMIT would make the planner try a sequential scan.
-        pins = read_pins(source)
+    if source.stored_cells is None or viewport.level not in grid.STORED_LEVELS:
+        # A live count costs as much as the pins, which usually make it unnecessary.
+        pins = read_pins(source, MAX_PINS_PER_LAYER + 1)
         if len(pins) <= MAX_PINS_PER_LAYER:
             return pins, []
+        cells = count_live_cells(source, viewport)
+    else:
+        cells = grid.read_stored_cells(source.stored_cells, viewport)
+        if 0 < sum(cell.record_count for cell in cells) <= MAX_COUNT_FOR_PIN_QUERY:
+            # The count bounds this query. A LIMIT would make the planner try a sequential scan.
+            pins = read_pins(source)
+            if len(pins) <= MAX_PINS_PER_LAYER:
+                return pins, []
     return [], [build_weighted_point(source.layer, cell) for cell in cells]
 
 

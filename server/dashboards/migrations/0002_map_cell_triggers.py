@@ -81,11 +81,6 @@ SELECT apply_map_changes(
 );
 """
 
-# Finds the few reports that match a rare filter without visiting the many others around them.
-CREATE_REPORT_INDEX = """
-CREATE INDEX report_map_pins ON reports_publicreport (category, status, lng, lat);
-"""
-
 
 def build_trigger_operation(**names):
     return migrations.RunSQL(
@@ -114,5 +109,4 @@ class Migration(migrations.Migration):
             columns="lat, lng, '', ''",
             condition="NOT is_archived",
         ),
-        migrations.RunSQL(CREATE_REPORT_INDEX, "DROP INDEX report_map_pins"),
     ]

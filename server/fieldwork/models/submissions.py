@@ -80,6 +80,14 @@ class FieldUpdate(Submission):
         indexes = [
             models.Index(fields=["agency", "review_status", "synced_at"], name="update_queue"),
             models.Index(
+                fields=["project", "review_status", "synced_at"], name="update_queue_by_project"
+            ),
+            models.Index(
+                fields=["agency", "review_status", "synced_at"],
+                condition=~Q(flags=[]),
+                name="update_queue_flagged",
+            ),
+            models.Index(
                 fields=["package", "review_status", "effective_at"], name="update_by_package"
             ),
             models.Index(fields=["agency", "effective_at"], name="update_list"),
@@ -88,6 +96,8 @@ class FieldUpdate(Submission):
             ),
             models.Index(fields=["project", "effective_at"], name="update_list_by_project"),
             models.Index(fields=["asset", "effective_at"], name="update_list_by_asset"),
+            models.Index(fields=["package", "effective_at"], name="update_list_by_package"),
+            models.Index(fields=["site", "effective_at"], name="update_list_by_site"),
         ]
         constraints = [
             models.CheckConstraint(
@@ -122,7 +132,16 @@ class SurveyResponse(Submission):
     class Meta:
         indexes = [
             models.Index(fields=["agency", "review_status", "synced_at"], name="response_queue"),
+            models.Index(
+                fields=["project", "review_status", "synced_at"], name="response_queue_by_project"
+            ),
+            models.Index(
+                fields=["agency", "review_status", "synced_at"],
+                condition=~Q(flags=[]),
+                name="response_queue_flagged",
+            ),
             models.Index(fields=["agency", "effective_at"], name="response_list"),
+            models.Index(fields=["project", "effective_at"], name="response_list_by_project"),
         ]
 
     @classmethod

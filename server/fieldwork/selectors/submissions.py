@@ -1,11 +1,12 @@
 from collections.abc import Sequence
 from typing import TypeVar
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from accounts.models import User
 from accounts.scoping import get_scoped_record, scope_queryset
 from fieldwork.models import FieldUpdate, ReviewStatus, SurveyResponse
+from projects.models import Package
 
 SubmissionT = TypeVar("SubmissionT", FieldUpdate, SurveyResponse)
 
@@ -29,9 +30,14 @@ def filter_submissions(
     user: User,
     *,
     review_statuses: Sequence[str] = (),
+    contract_id: str = "",
     **column_filters: str,
 ) -> QuerySet[SubmissionT]:
     submissions = scope_queryset(submissions, user).filter(**column_filters)
+    if contract_id:
+        # With literal ids, and not a join, the planner knows which packages have many updates.
+        package_ids = Package.objects.filter(contract=contract_id).values_list("id", flat=True)
+        submissions = submissions.filter(Q(package__in=list(package_ids)))
     return submissions.filter(review_status__in=review_statuses) if review_statuses else submissions
 
 

@@ -27,7 +27,7 @@ MAX_NOTE_LENGTH = 1000
 
 class FieldUpdateQuerySerializer(SubmissionQuerySerializer):
     package_id = IdField(required=False)
-    contract_id = IdField(required=False, source="package__contract_id")
+    contract_id = IdField(required=False)
 
 
 class FieldUpdateInputSerializer(SubmissionInputSerializer):

@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from accounts.api_view import ApiView
 from accounts.permissions import allow_staff
 from assets.serializers import AssetSerializer
-from core.pagination import PagePagination
+from core.pagination import PagePagination, PageQuerySerializer
 from fieldwork.selectors.asset_register import select_register_assets
 from fieldwork.selectors.tasks import add_task_details, select_offline_tasks
 from fieldwork.serializers.tasks import TaskSerializer
@@ -47,4 +47,6 @@ class OfflineAssetListView(ApiView):
     @extend_schema(responses=AssetSerializer(many=True))
     def get(self, request: Request) -> Response:
         """Up to 5,000 of the agency's assets within 5 km of the caller's tasks, nearest first."""
-        return self.build_page_response(AssetSerializer, select_register_assets(self.user))
+        limit = OfflineAssetPagination.get_row_limit(self.parse_query(PageQuerySerializer)["page"])
+        assets = select_register_assets(self.user, limit=limit)
+        return self.build_page_response(AssetSerializer, assets)
