@@ -1,3 +1,4 @@
+import { useRoute } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useServices } from "@/context/AppProvider";
@@ -22,7 +23,11 @@ interface PhotoCaptureOptions {
 
 export function usePhotoCapture({ target, saveDraft, onCapture }: PhotoCaptureOptions) {
   const { photoCapture, reportError } = useServices();
+  const { name, params } = useRoute();
   const permission = usePermission(cameraPermission);
+  // Android also reports "denied" once an "Only this time" grant has expired, so that state is a
+  // refusal only after this form has asked.
+  const [hasRequested, setHasRequested] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
   const [errorCode, setErrorCode] = useState<PhotoErrorCode | null>(null);
   // State alone would let a double tap open two pickers before the next render.
@@ -37,6 +42,12 @@ export function usePhotoCapture({ target, saveDraft, onCapture }: PhotoCaptureOp
     photoCapture.recover(target).then((photos) => handleRecoveredPhotos(photos), reportError);
   }, [photoCapture, target, reportError]);
 
+  async function requestCamera(): Promise<boolean> {
+    const state = await permission.request();
+    setHasRequested(true);
+    return state === "granted";
+  }
+
   /** Asks for the camera permission when needed. Never rejects: a failure sets `errorCode`. */
   async function capture(source: PhotoSource, limit = 1) {
     if (isPickerOpen.current) return;
@@ -44,9 +55,9 @@ export function usePhotoCapture({ target, saveDraft, onCapture }: PhotoCaptureOp
     setIsCapturing(true);
     setErrorCode(null);
     try {
-      if (source === "camera" && (await permission.request()) !== "granted") return;
+      if (source === "camera" && !(await requestCamera())) return;
       await saveDraft();
-      handlePhotos(await photoCapture.capture(target, source, limit));
+      handlePhotos(await photoCapture.capture({ target, route: { name, params } }, source, limit));
     } catch (error) {
       setErrorCode(error instanceof PhotoError ? error.code : "storage_full");
     } finally {
@@ -59,7 +70,7 @@ export function usePhotoCapture({ target, saveDraft, onCapture }: PhotoCaptureOp
     capture,
     isCapturing,
     errorCode,
-    cameraPermission: permission.state,
-    isCameraDenied: permission.state === "denied" || permission.state === "blocked",
+    isCameraDenied:
+      permission.state === "blocked" || (permission.state === "denied" && hasRequested),
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 
 import { useLocation } from "@/hooks/use-location";
 
@@ -9,9 +9,14 @@ export function useTrackedLocation(isTracking: boolean) {
   const { permission, requestPermission, fix, refresh } = useLocation();
   const shouldRefresh = isTracking && permission === "granted";
 
+  // Android also reports "denied" once an "Only this time" grant has expired.
+  const canRequest = permission === "undetermined" || permission === "denied";
+  const hasRequested = useRef(false);
   useEffect(() => {
-    if (permission === "undetermined") void requestPermission();
-  }, [permission, requestPermission]);
+    if (!canRequest || hasRequested.current) return;
+    hasRequested.current = true;
+    void requestPermission();
+  }, [canRequest, requestPermission]);
 
   useEffect(() => {
     if (!shouldRefresh) return;

@@ -5,6 +5,8 @@ export interface PhotoFiles {
   /** Returns a URI for display or upload. It must not be persisted. */
   getUri(fileName: string): string;
   exists(fileName: string): Promise<boolean>;
+  /** Resolves to the name of every stored photo. */
+  list(): Promise<string[]>;
   /** Does nothing when the file is absent. */
   delete(fileName: string): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
@@ -5,6 +6,7 @@ import { sessionStore } from "@/stores/session";
 
 import type { AppServices } from "./app-services";
 import { refreshConnectivity, watchConnectivity } from "./connectivity";
+import { deleteOrphanPhotos } from "./orphan-photos";
 import { startLiveUpdates } from "./realtime/live-updates";
 import { clearUserMedia } from "./user-media";
 
@@ -74,6 +76,7 @@ function watchUser(services: AppServices) {
 /** Starts what runs while the app has a UI. Call it after `restoreAppState`. Returns the stop function. */
 export function startForegroundServices(services: AppServices): () => void {
   services.adapters.backgroundTask.schedule().catch(services.reportError);
+  deleteOrphanPhotos(services.adapters.photoFiles, AsyncStorage).catch(services.reportError);
   const stopFunctions = [
     ...startSyncTriggers(services),
     ...watchUser(services),

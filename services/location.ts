@@ -45,10 +45,15 @@ export function isFixFresh({ timestamp }: LocationFix): boolean {
  * second, uncached fix with a later time proves that the receiver is live.
  */
 async function requestLiveFix(): Promise<LocationFix | null> {
-  const accuracy = Location.Accuracy.High;
-  const fix = toLocationFix(await Location.getCurrentPositionAsync({ accuracy }));
+  const options = {
+    accuracy: Location.Accuracy.High,
+    // On an Android phone with GPS but without Google's network location, the dialog would open
+    // on every request, and declining it would reject the request.
+    mayShowUserSettingsDialog: !(await Location.hasServicesEnabledAsync()),
+  };
+  const fix = toLocationFix(await Location.getCurrentPositionAsync(options));
   if (isFixFresh(fix)) return fix;
-  const nextLocation = await Location.getCurrentPositionAsync({ accuracy, timeInterval: 0 });
+  const nextLocation = await Location.getCurrentPositionAsync({ ...options, timeInterval: 0 });
   if (nextLocation.timestamp <= fix.timestamp) return null;
   return { ...toLocationFix(nextLocation), timestamp: Date.now() };
 }

@@ -7,6 +7,7 @@ import {
   deletePendingCapture,
   readPendingCapture,
   writePendingCapture,
+  type PendingCapture,
 } from "@/storage/pending-capture";
 import { createId } from "@/utils/id";
 import { getPhotoPath } from "@/utils/photo-path";
@@ -100,14 +101,30 @@ export function createPhotoCapture(photoFiles: PhotoFiles) {
     return photos;
   }
 
+  async function pickPhotos(source: PhotoSource, limit: number) {
+    const { assets } = await launchPicker(source, limit);
+    const capturedAt = new Date().toISOString();
+    return storePhotos(assets?.slice(0, limit) ?? [], { capturedAt, isRecovered: false });
+  }
+
   return {
     /** Resolves to no photos when the user cancels. Rejects with a `PhotoError`. */
-    async capture(target: string, source: PhotoSource, limit: number): Promise<CapturedPhoto[]> {
+    async capture(
+      field: Omit<PendingCapture, "openedAt">,
+      source: PhotoSource,
+      limit: number,
+    ): Promise<CapturedPhoto[]> {
       const openedAt = new Date().toISOString();
-      await writePendingCapture({ target, openedAt }).catch(rejectWith("storage_full"));
-      const { assets } = await launchPicker(source, limit).finally(deletePendingCapture);
-      const capturedAt = new Date().toISOString();
-      return storePhotos(assets?.slice(0, limit) ?? [], { capturedAt, isRecovered: false });
+      await writePendingCapture({ ...field, openedAt }).catch(rejectWith("storage_full"));
+      return pickPhotos(source, limit).finally(deletePendingCapture);
+    },
+
+    /** Resolves, once, to the screen of the form whose capture the process's death interrupted. */
+    async takeInterruptedRoute(): Promise<PendingCapture["route"]> {
+      const pendingCapture = await readPendingCapture();
+      if (!pendingCapture?.route) return null;
+      await writePendingCapture({ ...pendingCapture, route: null });
+      return pendingCapture.route;
     },
 
     /** Returns the photos that `target` was waiting for when Android destroyed the activity. */

@@ -4,6 +4,7 @@ import { parseJson } from "@/utils/parse-json";
 
 import type { KeyValueStore } from "./key-value-store";
 
+export const DRAFT_KEY_PREFIX = "draft/";
 const SCHEMA_VERSION = 1;
 
 const draftSchema = z.object({
@@ -17,7 +18,7 @@ const recordSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION), draft:
 
 export type StoredDraft = z.infer<typeof draftSchema>;
 
-const getKeyPrefix = (ownerId: string | null) => `draft/${ownerId ?? "anonymous"}/`;
+const getKeyPrefix = (ownerId: string | null) => `${DRAFT_KEY_PREFIX}${ownerId ?? "anonymous"}/`;
 
 export async function listDraftFormKeys(keyValueStore: KeyValueStore, ownerId: string | null) {
   const prefix = getKeyPrefix(ownerId);

@@ -4,7 +4,7 @@ import { parseJson } from "@/utils/parse-json";
 
 import type { KeyValueStore } from "./key-value-store";
 
-const KEY_PREFIX = "outbox/";
+export const OUTBOX_KEY_PREFIX = "outbox/";
 const SCHEMA_VERSION = 1;
 
 // Times are milliseconds since the epoch, by the phone's clock.
@@ -37,23 +37,23 @@ export function createOutboxStorage(keyValueStore: KeyValueStore) {
     async listIds(): Promise<string[]> {
       const keys = await keyValueStore.getAllKeys();
       return keys
-        .filter((key) => key.startsWith(KEY_PREFIX))
-        .map((key) => key.slice(KEY_PREFIX.length));
+        .filter((key) => key.startsWith(OUTBOX_KEY_PREFIX))
+        .map((key) => key.slice(OUTBOX_KEY_PREFIX.length));
     },
 
     /** Resolves to null when the value is corrupt or has an unknown schema version. */
     async read(id: string): Promise<StoredOutboxItem | null> {
-      const record = parseJson(await keyValueStore.getItem(KEY_PREFIX + id));
+      const record = parseJson(await keyValueStore.getItem(OUTBOX_KEY_PREFIX + id));
       return recordSchema.safeParse(record).data?.item ?? null;
     },
 
     write: (item: StoredOutboxItem) =>
       keyValueStore.setItem(
-        KEY_PREFIX + item.id,
+        OUTBOX_KEY_PREFIX + item.id,
         JSON.stringify({ schemaVersion: SCHEMA_VERSION, item }),
       ),
 
-    delete: (id: string) => keyValueStore.removeItem(KEY_PREFIX + id),
+    delete: (id: string) => keyValueStore.removeItem(OUTBOX_KEY_PREFIX + id),
   };
 }
 

@@ -6,7 +6,12 @@ import { parseJson } from "@/utils/parse-json";
 const STORAGE_KEY = "pendingCapture";
 const SCHEMA_VERSION = 1;
 
-const captureSchema = z.object({ target: z.string(), openedAt: z.string() });
+const captureSchema = z.object({
+  target: z.string(),
+  openedAt: z.string(),
+  /** The form's screen. Null once a launch has reopened it. */
+  route: z.object({ name: z.string(), params: z.custom<object>().optional() }).nullable(),
+});
 const recordSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION), capture: captureSchema });
 
 /** The form field that opened the camera or gallery, for recovery after process death. */

@@ -5,6 +5,7 @@ import { useMemo } from "react";
 import { navigationRef } from "@/app/navigation/navigation-ref";
 import { RootStack } from "@/app/navigation/RootStack";
 import { ROUTE_GROUPS } from "@/app/navigation/route-groups";
+import { InterruptedCaptureListener } from "@/components/app/InterruptedCaptureListener";
 import { useTheme } from "@/hooks/use-theme";
 
 export function AppNavigator() {
@@ -22,6 +23,7 @@ export function AppNavigator() {
       {/* Sheets render in this provider's portal, which needs the navigation context. */}
       <BottomSheetModalProvider>
         <RootStack />
+        <InterruptedCaptureListener />
         {ROUTE_GROUPS.map(({ Root }, index) => Root && <Root key={index} />)}
       </BottomSheetModalProvider>
     </NavigationContainer>

@@ -1,7 +1,7 @@
 import type { Permission, PermissionState } from "@/platform/permission";
 
 export interface PermissionStandIn extends Permission {
-  /** `promptResult` is the state after the system prompt, which only "undetermined" shows. */
+  /** `promptResult` is the state after the system prompt, which "undetermined" and "denied" show. */
   setState(state: PermissionState, promptResult?: PermissionState): void;
 }
 
@@ -11,10 +11,11 @@ export function createPermissionStandIn(initialState: PermissionState): Permissi
   return {
     getState: async () => currentState,
     async request() {
-      if (currentState === "undetermined") currentState = currentPromptResult;
+      if (currentState === "undetermined" || currentState === "denied")
+        currentState = currentPromptResult;
       return currentState;
     },
-    setState(state, promptResult = "granted") {
+    setState(state, promptResult = state === "denied" ? "denied" : "granted") {
       currentState = state;
       currentPromptResult = promptResult;
     },

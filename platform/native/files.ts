@@ -1,9 +1,13 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
 import type { PhotoFiles } from "@/platform/photo-files";
 import type { TextFiles } from "@/platform/text-files";
 
-const getPhotoFile = (fileName: string) => new File(Paths.document, "photos", fileName);
+const photoDirectoryUri = Paths.join(Paths.document, "photos");
+
+// Lists call this for every unsent photo, so it parses no URL and creates no native object.
+const getPhotoUri = (fileName: string) => `${photoDirectoryUri}/${fileName}`;
+const getPhotoFile = (fileName: string) => new File(getPhotoUri(fileName));
 const getTextFile = (fileName: string) => new File(Paths.document, "data", fileName);
 
 function createParentDirectory(file: File) {
@@ -20,8 +24,12 @@ export const nativePhotoFiles: PhotoFiles = {
     createParentDirectory(file);
     await new File(sourceUri).move(file);
   },
-  getUri: (fileName) => getPhotoFile(fileName).uri,
+  getUri: getPhotoUri,
   exists: async (fileName) => getPhotoFile(fileName).exists,
+  async list() {
+    const directory = new Directory(photoDirectoryUri);
+    return directory.exists ? directory.list().map((file) => file.name) : [];
+  },
   delete: (fileName) => deleteFile(getPhotoFile(fileName)),
 };
 

@@ -25,7 +25,7 @@ function assertSameId(record: { id: string }, id: string) {
 
 export function createOutboxTransport(
   apiClient: ApiClient,
-  photoFiles: PhotoFiles,
+  photoFiles: Pick<PhotoFiles, "exists" | "getUri">,
 ): OutboxTransport {
   return {
     async uploadPhoto({ ownerId }, path, onProgress) {

@@ -96,6 +96,27 @@ describe("Field Update", () => {
     },
   );
 
+  test.each(["cameraPermission", "locationPermission"] as const)(
+    "asks again after a one-time %s has expired",
+    async (permission) => {
+      device[permission].setState("denied", "granted");
+      await renderForm();
+
+      await pressButton(/^Take photo/);
+
+      expect(await screen.findByText("23.79250, 90.40780 · ±8 m")).toBeOnTheScreen();
+    },
+  );
+
+  test("offers Open Settings after the camera prompt is refused", async () => {
+    device.cameraPermission.setState("undetermined", "denied");
+    await renderForm();
+
+    await pressButton(/^Take photo/);
+
+    expect(await screen.findByRole("button", { name: "Open Settings" })).toBeOnTheScreen();
+  });
+
   test("restores its stamped photo and note after a restart with no network", async () => {
     const app = await renderForm();
     await takePhoto();
@@ -108,7 +129,7 @@ describe("Field Update", () => {
     expect(screen.getByText("23.79250, 90.40780 · ±8 m")).toBeOnTheScreen();
   });
 
-  test("stamps a photo recovered after process death with the position at which the camera opened", async () => {
+  test("reopens after process death with the photo, stamped where the camera opened", async () => {
     const app = await renderForm();
     await screen.findByText("Package progress");
     await act(async () => {});
@@ -119,7 +140,7 @@ describe("Field Update", () => {
     (imagePickerModule.getPendingResultAsync as jest.Mock).mockResolvedValueOnce(pendingResult);
     device.position = LOCATION_500_M_NORTH;
 
-    await app.restart(UPDATE_ROUTE);
+    await app.restart();
 
     expect(await screen.findByText("23.79250, 90.40780 · ±8 m")).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createApiServer } from "@/dev/api-server/server";
 import { device } from "@/tests/support/device";
@@ -76,12 +76,17 @@ test("with location denied, the feed loads for an area chosen on the map", async
   expect(getLastFeedQuery(server)).toMatchObject({ lat: "22.35", lng: "91.8" });
 });
 
-test("a cold start with no network and no GPS shows the cached feed", async () => {
+async function renderWithCachedFeed() {
   const app = await renderApp({ server: createServerWithReport() });
   await waitFor(
     async () => expect(await app.adapters.textFiles.read("query-cache.json")).toMatch(/the gate/),
     { timeout: 5000 },
   );
+  return app;
+}
+
+test("a cold start with no network and no GPS shows the cached feed", async () => {
+  const app = await renderWithCachedFeed();
   await app.setOnline(false);
   device.position = null;
 
@@ -89,6 +94,19 @@ test("a cold start with no network and no GPS shows the cached feed", async () =
 
   expect(await screen.findByText("Deep pothole at the gate")).toBeOnTheScreen();
   expect(screen.getByText("Offline · updated just now")).toBeOnTheScreen();
+});
+
+test("a cold start shows the cached feed while the server and the GPS have not answered", async () => {
+  const app = await renderWithCachedFeed();
+  let answer = () => {};
+  const until = new Promise<void>((resolve) => (answer = resolve));
+  app.server.injectFault("*", { type: "delay", until });
+  device.positionDelay = until;
+
+  await app.restart();
+
+  expect(await screen.findByText("Deep pothole at the gate")).toBeOnTheScreen();
+  await act(async () => answer());
 });
 
 test("the header switches the language", async () => {

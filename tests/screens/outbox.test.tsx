@@ -5,6 +5,9 @@ import { AppState } from "react-native";
 import { createApiServer } from "@/dev/api-server/server";
 import { getAppServices } from "@/services/app-services";
 import { runBackgroundJobs } from "@/services/background-jobs";
+import { INITIAL_ATTEMPT_STATE } from "@/services/outbox/item";
+import { createOutboxStorage } from "@/storage/outbox-items";
+import { createTestAdapters } from "@/tests/support/create-test-adapters";
 import { renderApp } from "@/tests/support/render-app";
 import { buildReportContent } from "@/tests/support/sync-harness";
 
@@ -183,6 +186,52 @@ describe("triggers", () => {
     await runBackgroundJobs(getAppServices({ ...app.adapters }));
 
     expect(app.server.getRequests("POST /reports").map(({ user }) => user?.id)).toEqual(["user-1"]);
+  });
+});
+
+describe("with 500 items", () => {
+  /** A row asks for its photo's URI once in each render, so `getUri` counts row renders. */
+  async function renderLargeOutbox() {
+    const storage = createOutboxStorage(AsyncStorage);
+    for (let index = 0; index < 500; index += 1) {
+      const id = `report-${index}`;
+      const content = buildReportContent({ localPhotoPaths: [`${id}.jpg`] });
+      const metadata = { id, ownerId: null, uploadedPhotoUrls: {}, createdAt: index };
+      await storage.write({ ...content, ...INITIAL_ATTEMPT_STATE, ...metadata });
+    }
+    const server = createApiServer();
+    server.injectFault("POST /media", { type: "delay", until: new Promise(() => {}) });
+    const adapters = createTestAdapters(server.network);
+    await adapters.photoFiles.save("file:///cache/photo.jpg", "report-0.jpg");
+    const { services } = await renderApp({ server, adapters, route });
+    await screen.findByRole("progressbar", { value: { now: 50 } });
+    return { store: services.outbox.store, getUri: jest.spyOn(adapters.photoFiles, "getUri") };
+  }
+
+  test("mounts only the rows near the viewport", async () => {
+    await renderLargeOutbox();
+
+    expect(screen.getAllByText("Pothole report").length).toBeLessThan(20);
+  });
+
+  test("upload progress moves its bar and renders no row again", async () => {
+    const { store, getUri } = await renderLargeOutbox();
+
+    act(() => store.setState({ upload: { itemId: "report-0", fraction: 0.8 } }));
+
+    expect(screen.getByRole("progressbar", { value: { now: 80 } })).toBeOnTheScreen();
+    expect(getUri).not.toHaveBeenCalled();
+  });
+
+  test("a change to one item renders only its row again", async () => {
+    const { store, getUri } = await renderLargeOutbox();
+    const { items } = store.getState();
+
+    act(() =>
+      store.setState({ items: { ...items, "report-1": { ...items["report-1"]!, attempts: 1 } } }),
+    );
+
+    expect(getUri.mock.calls).toEqual([["report-1.jpg"]]);
   });
 });
 

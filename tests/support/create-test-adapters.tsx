@@ -51,6 +51,7 @@ function createPhotoFiles(): PhotoFiles {
     save: async (_sourceUri, fileName) => void fileNames.add(fileName),
     getUri: (fileName) => `file:///documents/${fileName}`,
     exists: async (fileName) => fileNames.has(fileName),
+    list: async () => [...fileNames],
     delete: async (fileName) => void fileNames.delete(fileName),
   };
 }

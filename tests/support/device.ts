@@ -10,6 +10,8 @@ function createDeviceState() {
     isOnline: true,
     /** Null when the phone has no GPS fix. */
     position: NORTH_LOCATION as Position | null,
+    /** The GPS answers once this resolves. */
+    positionDelay: Promise.resolve(),
     locationPermission: createPermissionStandIn("granted"),
     /** Shared by the scanner and the photo camera, as on a phone. */
     cameraPermission: createPermissionStandIn("granted"),
@@ -51,6 +53,7 @@ function toPermissionResponse(state: PermissionState) {
 }
 
 async function getPosition() {
+  await device.positionDelay;
   if (!device.position || (await device.locationPermission.getState()) !== "granted") {
     throw new Error("The current location is unavailable");
   }
@@ -65,6 +68,7 @@ export const locationModule = {
     device.locationPermission.getState().then(toPermissionResponse),
   requestForegroundPermissionsAsync: () =>
     device.locationPermission.request().then(toPermissionResponse),
+  hasServicesEnabledAsync: async () => true,
   getLastKnownPositionAsync: jest.fn(getPosition),
   getCurrentPositionAsync: jest.fn(getPosition),
 };

@@ -47,6 +47,7 @@ export function createSyncHarness() {
     save: async (_uri, path) => void photoPaths.add(path),
     getUri: (path) => `file:///photos/${path}`,
     exists: async (path) => photoPaths.has(path),
+    list: async () => [...photoPaths],
     delete: async (path) => void photoPaths.delete(path),
   };
 

@@ -41,7 +41,7 @@ export const newReport: typeof en.newReport = {
   locationRequired: "ম্যাপে চাপ দিয়ে পিন বসান।",
   locationMap: "পিন বসানোর ম্যাপ",
   pin: "সমস্যার জায়গা",
-  dragHint: "দরকার হলে পিন টেনে সরান",
+  dragHint: "ম্যাপে চাপ দিন, বা পিন চেপে ধরে সরান",
   tapHint: "ম্যাপে চাপ দিয়ে পিন বসান",
   locating: "লোকেশন খোঁজা হচ্ছে…",
   placePin: "মাঝখানে পিন বসান",

@@ -38,7 +38,7 @@ export const newReport = {
   locationRequired: "Tap the map to place the pin.",
   locationMap: "Map for placing the pin",
   pin: "Location of the problem",
-  dragHint: "Drag the pin to adjust",
+  dragHint: "Tap the map, or hold and drag the pin",
   tapHint: "Tap the map to place the pin",
   locating: "Finding your location…",
   placePin: "Put the pin in the middle",

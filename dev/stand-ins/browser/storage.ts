@@ -35,6 +35,7 @@ export async function loadPhotoFiles(): Promise<PhotoFiles> {
     },
     getUri: (fileName) => uris.get(fileName) ?? "data:,",
     exists: async (fileName) => uris.has(fileName),
+    list: async () => [...uris.keys()],
     async delete(fileName) {
       await del(fileName, store);
       uris.delete(fileName);

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useState } from "react";
 import { Pressable, StyleSheet, Text, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import Svg, { Circle, Defs, Path, Pattern, Polyline, Rect } from "react-native-svg";
+import Svg, { Circle, Path, Polyline } from "react-native-svg";
 
 import type { MapMarker, MapViewProps } from "@/platform/map-view";
 import { createProjection, panRegion, zoomRegion, type Point, type Size } from "./grid-projection";
@@ -9,6 +9,18 @@ import { createProjection, panRegion, zoomRegion, type Point, type Size } from "
 const CELL_SIZE = 40;
 const LIGHT_COLORS = { background: "#e8e1c7", grid: "#d2caae", text: "#090908" };
 const DARK_COLORS = { background: "#252520", grid: "#3c3b34", text: "#f0ede0" };
+
+function listLinePositions(origin: number, length: number): number[] {
+  const lineCount = Math.ceil(length / CELL_SIZE) + 1;
+  return Array.from({ length: lineCount }, (_, index) => (origin % CELL_SIZE) + index * CELL_SIZE);
+}
+
+// Not a `Pattern`, whose offset react-native-svg ignores on Android: the grid would not pan.
+function buildGridPath(origin: Point, { width, height }: Size): string {
+  const columns = listLinePositions(origin.x, width).map((x) => `M${x} 0V${height}`);
+  const rows = listLinePositions(origin.y, height).map((y) => `M0 ${y}H${width}`);
+  return [...columns, ...rows].join("");
+}
 
 function GridMarker({ marker, point }: { marker: MapMarker; point: Point }) {
   const translateY = marker.anchor === "center" ? "-50%" : "-100%";
@@ -36,12 +48,14 @@ function GridMarker({ marker, point }: { marker: MapMarker; point: Point }) {
 export function GridMapView(props: MapViewProps) {
   const { ref, markers = [], circles = [], lines = [], isStatic = false, onRegionChange } = props;
   const [region, setRegion] = useState(props.initialRegion);
+  // Callers pass their live region as `initialRegion`, which would make the grid jump.
+  const [gridAnchor] = useState(props.initialRegion);
   const [size, setSize] = useState<Size>({ width: 1, height: 1 });
   const projection = createProjection(region, size);
   const colors = props.isDark ? DARK_COLORS : LIGHT_COLORS;
   const draggableMarker = markers.find((marker) => marker.onDragEnd);
   const { lat, lng } = draggableMarker?.position ?? region;
-  const gridOrigin = projection.toPoint(props.initialRegion);
+  const gridOrigin = projection.toPoint(gridAnchor);
 
   useImperativeHandle(ref, () => ({
     animateToRegion(nextRegion) {
@@ -79,19 +93,7 @@ export function GridMapView(props: MapViewProps) {
           }}
         >
           <Svg width={size.width} height={size.height} pointerEvents="none">
-            <Defs>
-              <Pattern
-                id="grid"
-                patternUnits="userSpaceOnUse"
-                x={gridOrigin.x % CELL_SIZE}
-                y={gridOrigin.y % CELL_SIZE}
-                width={CELL_SIZE}
-                height={CELL_SIZE}
-              >
-                <Path d={`M0 ${CELL_SIZE}V0H${CELL_SIZE}`} fill="none" stroke={colors.grid} />
-              </Pattern>
-            </Defs>
-            <Rect width={size.width} height={size.height} fill="url(#grid)" />
+            <Path d={buildGridPath(gridOrigin, size)} fill="none" stroke={colors.grid} />
             {circles.map(({ id, center, radiusM, strokeColor, fillColor }) => {
               const { x, y } = projection.toPoint(center);
               const radius = projection.toPixels(radiusM);

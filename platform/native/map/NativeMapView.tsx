@@ -1,8 +1,8 @@
-import { useImperativeHandle, useRef } from "react";
+import { useImperativeHandle, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Circle, Polyline } from "react-native-maps";
 
-import type { MapViewProps } from "@/platform/map-view";
+import type { MapRegion, MapViewProps } from "@/platform/map-view";
 import { fromLatLng, fromNativeRegion, toLatLng, toNativeRegion } from "./conversions";
 import { NativeMarker } from "./NativeMarker";
 
@@ -23,12 +23,22 @@ export function NativeMapView({
   ...viewProps
 }: MapViewProps) {
   const mapRef = useRef<MapView>(null);
+  // Google Maps drops an animation until it is ready, and reads `initialRegion` at that moment.
+  // Passing the latest region covers that case and the new map after a theme change.
+  const [latestRegion, setLatestRegion] = useState(initialRegion);
   const colorScheme = isDark ? "dark" : "light";
 
   useImperativeHandle(ref, () => ({
-    animateToRegion: (region) =>
-      mapRef.current?.animateToRegion(toNativeRegion(region), ANIMATION_DURATION_MS),
+    animateToRegion(region) {
+      setLatestRegion(region);
+      mapRef.current?.animateToRegion(toNativeRegion(region), ANIMATION_DURATION_MS);
+    },
   }));
+
+  function handleRegionChange(region: MapRegion) {
+    setLatestRegion(region);
+    onRegionChange?.(region);
+  }
 
   return (
     <View {...viewProps} pointerEvents={isStatic ? "none" : "auto"}>
@@ -37,7 +47,7 @@ export function NativeMapView({
         key={Platform.OS === "android" ? colorScheme : undefined}
         ref={mapRef}
         style={StyleSheet.absoluteFill}
-        initialRegion={toNativeRegion(initialRegion)}
+        initialRegion={toNativeRegion(latestRegion)}
         userInterfaceStyle={colorScheme}
         showsUserLocation={showsUserLocation}
         showsMyLocationButton={false}
@@ -47,7 +57,7 @@ export function NativeMapView({
         pitchEnabled={false}
         scrollEnabled={!isStatic}
         zoomEnabled={!isStatic}
-        onRegionChangeComplete={(region) => onRegionChange?.(fromNativeRegion(region))}
+        onRegionChangeComplete={(region) => handleRegionChange(fromNativeRegion(region))}
         onPress={({ nativeEvent }) => {
           if (nativeEvent.action !== "marker-press") onPress?.(fromLatLng(nativeEvent.coordinate));
         }}

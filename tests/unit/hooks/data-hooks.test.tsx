@@ -1,3 +1,4 @@
+import { NavigationRouteContext } from "@react-navigation/native";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 import { AppState } from "react-native";
@@ -27,7 +28,11 @@ afterEach(() => services.queryClient.clear());
 
 async function renderAppHook<Result>(useHook: () => Result) {
   const wrapper = ({ children }: { children: ReactNode }) => (
-    <AppProvider adapters={services.adapters}>{children}</AppProvider>
+    <AppProvider adapters={services.adapters}>
+      <NavigationRouteContext value={{ key: "form", name: "NewReport" }}>
+        {children}
+      </NavigationRouteContext>
+    </AppProvider>
   );
   const { result } = renderHook(useHook, { wrapper });
   await waitFor(() => expect(result.current).not.toBeNull());

@@ -30,6 +30,16 @@ describe("photo files", () => {
     );
   });
 
+  test("list is empty before the first photo", async () => {
+    expect(await nativePhotoFiles.list()).toEqual([]);
+  });
+
+  test("list gives the file names", async () => {
+    await nativePhotoFiles.save(createCachedPhoto().uri, "photo-1.jpg");
+
+    expect(await nativePhotoFiles.list()).toEqual(["photo-1.jpg"]);
+  });
+
   test("delete removes a photo and can be repeated", async () => {
     await nativePhotoFiles.save(createCachedPhoto().uri, "photo-1.jpg");
 

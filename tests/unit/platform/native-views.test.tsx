@@ -52,9 +52,27 @@ describe("NativeMapView", () => {
     const ref = createRef<MapViewHandle>();
     render(<NativeMapView ref={ref} initialRegion={region} />);
 
-    ref.current?.animateToRegion(region);
+    act(() => ref.current?.animateToRegion(region));
 
     expect(getMap().instance.animateToRegion).toHaveBeenCalledWith(nativeRegion, 350);
+  });
+
+  test("a map that is not ready yet opens on the target of an animation", () => {
+    const ref = createRef<MapViewHandle>();
+    render(<NativeMapView ref={ref} initialRegion={region} />);
+
+    act(() => ref.current?.animateToRegion({ ...region, lat: 22.35 }));
+
+    expect(getMap().props.initialRegion.latitude).toBe(22.35);
+  });
+
+  test("keeps the panned region after a theme change", () => {
+    render(<NativeMapView initialRegion={region} />);
+    fireEvent(getMap(), "regionChangeComplete", { ...nativeRegion, latitude: 22.35 });
+
+    screen.rerender(<NativeMapView initialRegion={region} isDark />);
+
+    expect(getMap().props.initialRegion.latitude).toBe(22.35);
   });
 
   test("reports a tap on the map but not on a marker", () => {

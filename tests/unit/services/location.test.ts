@@ -2,7 +2,11 @@ import * as Location from "expo-location";
 
 import { getFreshFix } from "@/services/location";
 
-jest.mock("expo-location", () => ({ Accuracy: { High: 4 }, getCurrentPositionAsync: jest.fn() }));
+jest.mock("expo-location", () => ({
+  Accuracy: { High: 4 },
+  getCurrentPositionAsync: jest.fn(),
+  hasServicesEnabledAsync: jest.fn(),
+}));
 
 const NOW = 1_800_000_000_000;
 const getCurrentPosition = Location.getCurrentPositionAsync as jest.Mock;
@@ -42,6 +46,24 @@ test("there is no fix when location services are off", async () => {
 
   expect(await getFreshFix()).toBeNull();
 });
+
+test.each([
+  [true, false],
+  [false, true],
+])(
+  "with location services enabled=%s, the system dialog is allowed=%s",
+  async (isEnabled, expected) => {
+    jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(isEnabled);
+    getCurrentPosition.mockResolvedValue({ coords, timestamp: NOW });
+
+    await getFreshFix();
+
+    expect(getCurrentPosition).toHaveBeenLastCalledWith({
+      accuracy: 4,
+      mayShowUserSettingsDialog: expected,
+    });
+  },
+);
 
 test("the wait for a fix ends after 20 s", async () => {
   getCurrentPosition.mockReturnValue(new Promise(() => {}));

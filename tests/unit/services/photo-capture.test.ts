@@ -13,6 +13,7 @@ jest.mock("expo-image-picker", () => ({
   getPendingResultAsync: jest.fn(),
 }));
 
+const FIELD = { target: "draft-1", route: { name: "FieldUpdate", params: { taskId: "task-1" } } };
 const launchCamera = ImagePicker.launchCameraAsync as jest.Mock;
 const pickedResult = { canceled: false, assets: [{ uri: "file:///cache/picked.heic" }] };
 
@@ -33,6 +34,7 @@ function createHarness(size = { width: 4000, height: 3000 }) {
     save: jest.fn().mockResolvedValue(undefined),
     delete: jest.fn(),
     exists: jest.fn(),
+    list: jest.fn(),
     getUri: jest.fn(),
   };
   return { image, context, photoFiles, photoCapture: createPhotoCapture(photoFiles) };
@@ -49,7 +51,7 @@ test.each([
 ])("a %j photo gets the resizes %j", async (size, expectedResizes) => {
   const { context, photoCapture } = createHarness(size);
 
-  await photoCapture.capture("draft-1", "camera", 1);
+  await photoCapture.capture(FIELD, "camera", 1);
 
   expect(context.resize.mock.calls).toEqual(expectedResizes);
 });
@@ -57,7 +59,7 @@ test.each([
 test("a small photo is still re-encoded as JPEG and stored under a relative name", async () => {
   const { image, photoFiles, photoCapture } = createHarness({ width: 640, height: 480 });
 
-  await photoCapture.capture("draft-1", "camera", 1);
+  await photoCapture.capture(FIELD, "camera", 1);
 
   expect(image.saveAsync).toHaveBeenCalledWith({ format: "jpeg", compress: 0.7 });
   expect(photoFiles.save).toHaveBeenCalledWith(
@@ -73,7 +75,7 @@ test("capturedAt is the time at which the camera returned", async () => {
     return pickedResult;
   });
 
-  const photos = await photoCapture.capture("draft-1", "camera", 1);
+  const photos = await photoCapture.capture(FIELD, "camera", 1);
 
   expect(photos).toMatchObject([{ capturedAt: "2027-01-10T03:02:00.000Z", isRecovered: false }]);
 });
@@ -82,7 +84,7 @@ test("a cancelled picker gives no photos", async () => {
   const { photoCapture } = createHarness();
   launchCamera.mockResolvedValue({ canceled: true, assets: null });
 
-  expect(await photoCapture.capture("draft-1", "camera", 1)).toEqual([]);
+  expect(await photoCapture.capture(FIELD, "camera", 1)).toEqual([]);
 });
 
 test("a gallery that ignores the limit is cut to it", async () => {
@@ -91,14 +93,14 @@ test("a gallery that ignores the limit is cut to it", async () => {
     assets: [{ uri: "a" }, { uri: "b" }, { uri: "c" }],
   });
 
-  expect(await photoCapture.capture("draft-1", "gallery", 2)).toHaveLength(2);
+  expect(await photoCapture.capture(FIELD, "gallery", 2)).toHaveLength(2);
 });
 
 test("a file that cannot be decoded gives photo_unreadable", async () => {
   const { context, photoCapture } = createHarness();
   context.renderAsync.mockRejectedValue(new Error("Could not load the image"));
 
-  await expect(photoCapture.capture("draft-1", "camera", 1)).rejects.toMatchObject({
+  await expect(photoCapture.capture(FIELD, "camera", 1)).rejects.toMatchObject({
     code: "photo_unreadable",
   });
 });
@@ -107,7 +109,7 @@ test("a full disk gives storage_full", async () => {
   const { photoFiles, photoCapture } = createHarness();
   photoFiles.save.mockRejectedValue(new Error("Disk is full"));
 
-  await expect(photoCapture.capture("draft-1", "camera", 1)).rejects.toMatchObject({
+  await expect(photoCapture.capture(FIELD, "camera", 1)).rejects.toMatchObject({
     code: "storage_full",
   });
 });
@@ -117,7 +119,7 @@ describe("after the activity is destroyed with the camera open", () => {
     const harness = createHarness();
     launchCamera.mockReturnValue(new Promise(() => {}));
     (ImagePicker.getPendingResultAsync as jest.Mock).mockResolvedValue(pickedResult);
-    void harness.photoCapture.capture("draft-1", "camera", 1);
+    void harness.photoCapture.capture(FIELD, "camera", 1);
     await jest.advanceTimersByTimeAsync(300_000);
     return harness;
   }
@@ -128,6 +130,17 @@ describe("after the activity is destroyed with the camera open", () => {
     expect(await photoCapture.recover("draft-1")).toMatchObject([
       { capturedAt: "2027-01-10T03:00:00.000Z", isRecovered: true },
     ]);
+  });
+
+  test("only the first launch reopens the form", async () => {
+    const { photoCapture } = await createInterruptedHarness();
+
+    const routes = [
+      await photoCapture.takeInterruptedRoute(),
+      await photoCapture.takeInterruptedRoute(),
+    ];
+
+    expect(routes).toEqual([{ name: "FieldUpdate", params: { taskId: "task-1" } }, null]);
   });
 
   test("another form recovers nothing", async () => {
