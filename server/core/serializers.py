@@ -16,11 +16,11 @@ def copy_field(field: AnyField) -> AnyField:
     """DRF's `deepcopy` runs each constructor again, which costs more than a typical query."""
     if isinstance(field, serializers.BaseSerializer):
         return deepcopy(field)
-    field = copy(field)
-    if isinstance(field, serializers.ListField | serializers.DictField):
-        field.child = copy_field(field.child)
-        field.child.parent = field
-    return field
+    clone = copy(field)
+    if isinstance(clone, (serializers.ListField, serializers.DictField)):
+        clone.child = copy_field(clone.child)
+        clone.child.parent = clone  # type: ignore[assignment]
+    return clone
 
 
 class ApiSerializer(serializers.Serializer[Any]):

@@ -15,6 +15,15 @@ def test_register_lists_assets_within_5_km_of_a_task_nearest_first(field_client,
     assert get_result_ids(field_client.get("/offline/assets")) == ["at-100", "at-4900"]
 
 
+def test_limited_register_holds_the_nearest_assets(field_user, task):
+    for distance_m in (900, 50, 3000, 400):
+        AssetFactory(id=f"at-{distance_m}", agency=task.agency, lat=offset_lat(distance_m))
+
+    assets = select_register_assets(field_user, limit=3)
+
+    assert [asset.id for asset in assets] == ["at-50", "at-400", "at-900"]
+
+
 def test_register_leaves_out_assets_of_another_agency(field_client, task):
     AssetFactory()
 
