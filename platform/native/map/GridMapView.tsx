@@ -87,7 +87,9 @@ export function GridMapView(props: MapViewProps) {
         <Pressable
           accessibilityLabel={props.accessibilityLabel}
           style={StyleSheet.absoluteFill}
-          onPress={({ nativeEvent: { locationX, locationY } }) => {
+          onPress={({ nativeEvent }) => {
+            // A press from a screen reader or a keyboard has no position, and means the centre.
+            const { locationX = size.width / 2, locationY = size.height / 2 } = nativeEvent;
             const handlePress = props.onPress ?? draggableMarker?.onDragEnd;
             handlePress?.(projection.toCoordinates({ x: locationX, y: locationY }));
           }}

@@ -23,14 +23,16 @@ export async function queueReport(
       .then((chooser) => chooser.setFiles(generatePhoto(payload.category))),
     phone.control(
       ({ services }, report) =>
-        services.photoCapture.capture(report.id, "gallery", 1).then((photos) =>
-          services.outbox.submit({
-            ...report,
-            kind: "report",
-            ownerId: null,
-            localPhotoPaths: photos.map((photo) => photo.path),
-          }),
-        ),
+        services.photoCapture
+          .capture({ target: report.id, route: null }, "gallery", 1)
+          .then((photos) =>
+            services.outbox.submit({
+              ...report,
+              kind: "report",
+              ownerId: null,
+              localPhotoPaths: photos.map((photo) => photo.path),
+            }),
+          ),
       { id, payload },
     ),
   ]);

@@ -135,6 +135,15 @@ describe("GridMapView", () => {
     expect(screen.getByText("23.80000, 90.40000")).toBeOnTheScreen();
   });
 
+  test("a press from a screen reader reports the centre", () => {
+    const onPress = jest.fn();
+    render(<GridMapView accessibilityLabel="Map" initialRegion={region} onPress={onPress} />);
+
+    fireEvent.press(screen.getByLabelText("Map"), { nativeEvent: {} });
+
+    expect(onPress).toHaveBeenCalledWith({ lat: 23.8, lng: 90.4 });
+  });
+
   test("a tap moves the draggable marker", () => {
     const onDragEnd = jest.fn();
     render(
