@@ -27,8 +27,19 @@ class EncodedPhoto:
     webp_thumbnail: bytes
 
 
+def convert_and_shrink(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # Pillow clips 16-bit samples to 255 instead of scaling them.
+        image = image.point(lambda sample: sample / 256)
+    # An opaque photo is not converted, because each copy takes 8 MB of a worker's memory.
+    if image.mode != "RGB" or image.has_transparency_data:
+        image = image.convert("RGBA")
+    image.thumbnail((LONG_EDGE_PX, LONG_EDGE_PX))
+    return image
+
+
 def decode_image(content: bytes) -> Image.Image:
-    """Decode `content` to upright RGBA pixels of at most `LONG_EDGE_PX`."""
+    """Decode `content` to upright RGB or RGBA pixels of at most `LONG_EDGE_PX`."""
     too_many_pixels = TooLargeError(
         "photo_too_large", f"photo must have at most {MAX_PIXEL_COUNT} pixels", field="photo"
     )
@@ -37,19 +48,14 @@ def decode_image(content: bytes) -> Image.Image:
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise too_many_pixels
         image.draft(None, (LONG_EDGE_PX, LONG_EDGE_PX))
-        upright_image = ImageOps.exif_transpose(image)
+        ImageOps.exif_transpose(image, in_place=True)
     except Image.DecompressionBombError as error:
         raise too_many_pixels from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError(
             "invalid_photo", "photo must be a complete JPEG, PNG or WebP image", field="photo"
         ) from error
-    if upright_image.mode == "I;16":
-        # Pillow clips 16-bit samples to 255 instead of scaling them.
-        upright_image = upright_image.point(lambda sample: sample / 256)
-    rgba_image = upright_image.convert("RGBA")
-    rgba_image.thumbnail((LONG_EDGE_PX, LONG_EDGE_PX))
-    return rgba_image
+    return convert_and_shrink(image)
 
 
 def encode_image(image: Image.Image, image_format: str, quality: int) -> bytes:
@@ -62,7 +68,7 @@ def encode_photo(content: bytes) -> EncodedPhoto:
     decoded_image = decode_image(content)
     # A new image inherits no EXIF, XMP, comment or colour profile.
     image = Image.new("RGB", decoded_image.size, "white")
-    image.paste(decoded_image, mask=decoded_image)
+    image.paste(decoded_image, mask=decoded_image if decoded_image.mode == "RGBA" else None)
     thumbnail = ImageOps.fit(image, THUMBNAIL_SIZE_PX)
     return EncodedPhoto(
         jpeg=encode_image(image, "JPEG", JPEG_QUALITY),
