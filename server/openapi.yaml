@@ -9,6 +9,12 @@ paths:
       description: Assets that match `q`, ignoring case, Unicode form and digit script.
       parameters:
       - in: query
+        name: agencyId
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+      - in: query
         name: page
         schema:
           type: integer
@@ -3970,6 +3976,11 @@ components:
             * `duplicate` - duplicate
           x-spec-enum-id: 05e131c87f9b0f9b
           nullable: true
+        supersededById:
+          type: string
+          nullable: true
+          readOnly: true
+          description: The latest resubmission.
         targetLat:
           type: number
           format: double
@@ -4013,6 +4024,7 @@ components:
       - siteName
       - submitterId
       - submitterName
+      - supersededById
       - supersedesId
       - syncedAt
       - targetLat
@@ -6836,6 +6848,11 @@ components:
             * `duplicate` - duplicate
           x-spec-enum-id: 05e131c87f9b0f9b
           nullable: true
+        supersededById:
+          type: string
+          nullable: true
+          readOnly: true
+          description: The latest resubmission.
         template:
           $ref: '#/components/schemas/SurveyTemplate'
         photoStamps:
@@ -6884,6 +6901,7 @@ components:
       - siteName
       - submitterId
       - submitterName
+      - supersededById
       - supersedesId
       - syncedAt
       - targetLat

@@ -7,6 +7,7 @@ import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Section } from "@/components/ui/Section";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
+import type { Asset } from "@/hooks/queries/assets";
 import { getQueryPhase } from "@/hooks/queries/query-state";
 import { useAssetSurveyResponses, useUpdates } from "@/hooks/queries/submissions";
 import { useLocalSubmissions } from "@/hooks/use-local-submissions";
@@ -40,10 +41,11 @@ function FillSurveyButton({ assetId }: { assetId: string }) {
   );
 }
 
-/** The staff's section of Asset Detail: past updates and surveys, and a way to start a survey. */
-export function AssetFieldWork({ assetId }: { assetId: string }) {
-  const { submissions } = useStrings();
-  const { canSubmit } = useStaffAccess();
+/** The staff's section of Asset Detail: past updates and surveys, and ways to add more. */
+export function AssetFieldWork({ asset: { id: assetId, name } }: { asset: Asset }) {
+  const navigation = useNavigation();
+  const { submissions, taskForm } = useStrings();
+  const { canSubmit, canAssign } = useStaffAccess();
   const updates = useUpdates({ assetId });
   const responses = useAssetSurveyResponses(assetId);
   const localItems = useLocalSubmissions(updates.dataUpdatedAt)
@@ -70,6 +72,14 @@ export function AssetFieldWork({ assetId }: { assetId: string }) {
         />
       )}
       {canSubmit && <FillSurveyButton assetId={assetId} />}
+      {canAssign && (
+        <Button
+          variant="secondary"
+          icon="account-arrow-right"
+          label={taskForm.title}
+          onPress={() => navigation.navigate("TaskCreate", { asset: { id: assetId, name } })}
+        />
+      )}
     </Section>
   );
 }

@@ -14,12 +14,37 @@ interface ReportQueueFilterBarProps {
   onChange: (filters: ReportQueueFilters) => void;
 }
 
+export function CategoryAndOrderChips({ filters, onChange }: ReportQueueFilterBarProps) {
+  const { common, categories, reviewQueue } = useStrings();
+  const { isOldestFirst = false } = filters;
+  return (
+    <>
+      <DropdownChip
+        label={common.category}
+        options={REPORT_CATEGORIES.map((category) => ({
+          value: category,
+          label: categories[category],
+          icon: CATEGORY_ICONS[category],
+        }))}
+        value={filters.category ?? null}
+        onChange={(category) => onChange({ ...filters, category: category ?? undefined })}
+      />
+      <FilterChip
+        icon="sort-clock-ascending-outline"
+        label={reviewQueue.oldestFirst}
+        isSelected={isOldestFirst}
+        onPress={() => onChange({ ...filters, isOldestFirst: !isOldestFirst })}
+      />
+    </>
+  );
+}
+
 export function ReportQueueFilterBar({ filters, onChange }: ReportQueueFilterBarProps) {
   const strings = useStrings();
-  const { common, categories, reviewQueue } = strings;
+  const { common, reviewQueue } = strings;
   const { appendCount } = useFormatCount();
   const counts = useReportCounts().data;
-  const { statuses = [], isFlagged = false, isUnrouted = false, isOldestFirst = false } = filters;
+  const { statuses = [], isFlagged = false, isUnrouted = false } = filters;
   const countsByStatus: Partial<Record<ReportStatus, number>> = {
     submitted: counts?.submitted,
     acknowledged: counts?.acknowledged,
@@ -55,22 +80,7 @@ export function ReportQueueFilterBar({ filters, onChange }: ReportQueueFilterBar
         isSelected={isUnrouted}
         onPress={() => onChange({ ...filters, isUnrouted: !isUnrouted })}
       />
-      <DropdownChip
-        label={common.category}
-        options={REPORT_CATEGORIES.map((category) => ({
-          value: category,
-          label: categories[category],
-          icon: CATEGORY_ICONS[category],
-        }))}
-        value={filters.category ?? null}
-        onChange={(category) => onChange({ ...filters, category: category ?? undefined })}
-      />
-      <FilterChip
-        icon="sort-clock-ascending-outline"
-        label={reviewQueue.oldestFirst}
-        isSelected={isOldestFirst}
-        onPress={() => onChange({ ...filters, isOldestFirst: !isOldestFirst })}
-      />
+      <CategoryAndOrderChips filters={filters} onChange={onChange} />
     </ChipBar>
   );
 }

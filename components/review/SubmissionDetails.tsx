@@ -6,10 +6,12 @@ import { MenuRow } from "@/components/ui/MenuRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { StatusChip } from "@/components/ui/StatusChip";
+import { useOfflineTasks } from "@/hooks/queries/tasks";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useOpenSubmission } from "@/hooks/use-open-submission";
 import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
+import { useCurrentUser } from "@/stores/session";
 import type { Submission, SubmissionType } from "@/types/review";
 
 interface SubmissionDetailsProps {
@@ -24,7 +26,11 @@ export function SubmissionDetails({ type, submission }: SubmissionDetailsProps) 
   const { review } = useStrings();
   const { formatTimestamp } = useFormatter();
   const canReadHistory = useStaffAccess().isSupervisor;
-  const { id, taskId, taskTitle, reportId, reportStatus, supersedesId } = submission;
+  const { id, taskId, taskTitle, reportId, reportStatus, supersedesId, supersededById } =
+    submission;
+  // A contractor reads every update of its packages, but only its own tasks.
+  const isOwnTask = useOfflineTasks().data?.tasks.some((task) => task.id === taskId);
+  const canReadTask = !useCurrentUser()?.isContractor || isOwnTask;
 
   const pushScreen = (name: string, params: object) =>
     navigation.dispatch(StackActions.push(name, params));
@@ -45,6 +51,14 @@ export function SubmissionDetails({ type, submission }: SubmissionDetailsProps) 
             onPress={() => openSubmission({ type, id: supersedesId })}
           />
         )}
+        {supersededById && (
+          <MenuRow
+            icon="redo"
+            tone="green"
+            title={review.openCorrection}
+            onPress={() => openSubmission({ type, id: supersededById })}
+          />
+        )}
         {reportId && reportStatus && (
           <MenuRow
             icon="account-voice"
@@ -54,7 +68,7 @@ export function SubmissionDetails({ type, submission }: SubmissionDetailsProps) 
             onPress={() => pushScreen("ReportDetail", { reportId })}
           />
         )}
-        {taskId && (
+        {taskId && canReadTask && (
           <MenuRow
             icon="clipboard-text"
             tone="blue"

@@ -3,12 +3,14 @@ import type { PropsWithChildren } from "react";
 import { DecisionActions, type SubmissionProps } from "@/components/review/DecisionActions";
 import { ReopenAction } from "@/components/review/ReopenAction";
 import { SubmissionDetails } from "@/components/review/SubmissionDetails";
+import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import { STATUS_TONES } from "@/constants/statuses";
 import type { QueryState } from "@/hooks/queries/query-state";
 import { useFormatter } from "@/hooks/use-formatter";
+import { useOpenCorrection } from "@/hooks/use-open-correction";
 import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import { useCurrentUser } from "@/stores/session";
@@ -43,14 +45,18 @@ interface SubmissionLayoutProps extends SubmissionProps, PropsWithChildren {
 
 /** Surrounds a submission's evidence with its review state and the caller's decisions. */
 export function SubmissionLayout({ query, children, ...props }: SubmissionLayoutProps) {
-  const { review, reviewQueue } = useStrings();
+  const { review, reviewQueue, taskDetail } = useStrings();
   const user = useCurrentUser();
   const canDecide = useStaffAccess().canAssign;
   const { type, submission } = props;
   const isOwn = submission.submitterId === user?.id;
   const isPending = submission.reviewStatus === "pending";
+  const openCorrection = useOpenCorrection(type, submission);
 
   function renderFooter() {
+    if (openCorrection) {
+      return <Button icon="pencil" label={taskDetail.resubmit} onPress={openCorrection} />;
+    }
     if (!canDecide || isOwn) return null;
     if (isPending) return <DecisionActions {...props} />;
     const canReopen = submission.reviewStatus === "approved" && user?.role === "manager";

@@ -24,8 +24,6 @@ interface RecordFieldProps extends FieldProps, RecordInputProps {
   options: Option<string>[] | undefined;
   /** Makes the field optional, and names the option that clears it. */
   noneLabel?: string;
-  /** Shown in place of options that are fetched only after a search. */
-  prompt?: string;
   onSearch?: (text: string) => void;
 }
 
@@ -34,7 +32,6 @@ export function RecordField({
   query,
   options = [],
   noneLabel,
-  prompt,
   value,
   onChange,
   onSearch,
@@ -72,7 +69,7 @@ export function RecordField({
         onClose={() => setIsOpen(false)}
         title={label}
         options={noneLabel ? [{ value: null, label: noneLabel }, ...options] : options}
-        emptyMessage={prompt ?? (phase === "loading" ? strings.common.loading : loadError)}
+        emptyMessage={phase === "loading" ? strings.common.loading : loadError}
         value={value?.id ?? null}
         onSearch={onSearch}
         onSelect={selectOption}

@@ -7,6 +7,7 @@ import { reportKeys } from "@/hooks/queries/reports";
 import { useAssetRegister } from "@/hooks/use-asset-register";
 import { hasErrorStatus } from "@/services/api/api-error";
 import { getData } from "@/services/api/response";
+import { useCurrentUser } from "@/stores/session";
 import type { Schemas } from "@/types/api";
 import { findAssetByCode, searchAssets } from "@/utils/asset-matching";
 
@@ -72,6 +73,17 @@ export function useAssetSearch(text: string) {
   );
   if (!savedMatches) return { ...query, isFromRegister };
   return { ...query, isFromRegister, data: savedMatches, dataUpdatedAt: register.updatedAt ?? 0 };
+}
+
+/** The assets of the user's agency that match `q`, or all of them while it is empty. */
+export function useAgencyAssets(q: string) {
+  const api = useApi();
+  const agencyId = useCurrentUser()?.agencyId ?? undefined;
+  return usePagedQuery({
+    queryKey: ["assets", "agency", q],
+    fetchPage: (page, signal) =>
+      api.GET("/assets", { params: { query: { q, agencyId, page } }, signal }),
+  });
 }
 
 export function useOpenAssetReports(assetId: string) {

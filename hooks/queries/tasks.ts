@@ -1,6 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
-import { OPEN_REPORT_STATUSES } from "@/constants/statuses";
 import { useApi, useServices } from "@/context/AppProvider";
 import { PERSISTED_QUERY, usePagedQuery } from "@/hooks/queries/query-options";
 import type { QueryState } from "@/hooks/queries/query-state";
@@ -8,6 +7,7 @@ import { getData } from "@/services/api/response";
 import { useCurrentUser } from "@/stores/session";
 import type { Schemas } from "@/types/api";
 import type { Task, TaskFilters } from "@/types/fieldwork";
+import type { ReportQueueFilters } from "@/types/review";
 
 const getTaskKey = (id: string) => ["tasks", "detail", id];
 
@@ -59,14 +59,18 @@ export function useTask(id: string): QueryState<Task> {
   return { data: offlineTask ?? detailQuery.data, error, fetchStatus, dataUpdatedAt, refetch };
 }
 
-/** The agency's newest open reports. An older one is assigned from the Review tab. */
-export function useAssignableReports() {
+/** The agency's own open reports. An unrouted one is claimed from its Report Detail. */
+export function useAssignableReports({ category, isOldestFirst }: ReportQueueFilters) {
   const api = useApi();
-  const query = { routing: "own" as const, status: [...OPEN_REPORT_STATUSES] };
-  return useQuery({
-    queryKey: ["reports", "assignable"],
-    queryFn: ({ signal }) => getData(api.GET("/triage/reports", { params: { query }, signal })),
-    select: (page) => page.results,
+  const query = {
+    routing: "own" as const,
+    category: category ? [category] : [],
+    order: isOldestFirst ? ("oldest" as const) : ("newest" as const),
+  };
+  return usePagedQuery({
+    queryKey: ["reports", "assignable", query],
+    fetchPage: (cursor: string | undefined, signal) =>
+      api.GET("/triage/reports", { params: { query: { ...query, cursor } }, signal }),
   });
 }
 

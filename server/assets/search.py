@@ -20,20 +20,23 @@ def build_name_filter(text: str) -> Q:
     return Q(*(Q(search_name__contains=build_search_key(Value(word))) for word in text.split()))
 
 
-def search_assets(text: str, *, limit: int) -> QuerySet[Asset]:
+def search_assets(text: str, *, limit: int, agency_id: str = "") -> QuerySet[Asset]:
     """Matches by `rank`: the exact code, a name or part of a code, then a component name.
 
     Only the first `limit` rows are in their final order. Each has `matched_component_name`.
     """
+    agency_filter = Q(agency=agency_id) if agency_id else Q()
     if not text:
-        return select_asset_summaries().annotate(rank=Value(0)).order_by("id")
+        return select_asset_summaries().filter(agency_filter).annotate(rank=Value(0)).order_by("id")
 
     code_filter = build_code_filter(text)
     asset_filter = build_name_filter(text)
     if len(text) >= PARTIAL_CODE_MIN_LENGTH:
         asset_filter |= Q(search_code__contains=build_code_key(Value(text)))
-    assets = Asset.objects.filter(is_archived=False).values("id")
+    assets = Asset.objects.filter(agency_filter, is_archived=False).values("id")
     components = Component.objects.filter(build_name_filter(text), is_archived=False)
+    if agency_id:
+        components = components.filter(asset__agency=agency_id)
     component_asset_ids = components.filter(asset__is_archived=False).values("asset_id").distinct()
     candidate_ids = assets.filter(code_filter).union(
         assets.filter(asset_filter).order_by("id")[:limit],

@@ -3,7 +3,7 @@ from rest_framework import serializers
 from assets.codes import CODE_MAX_LENGTH
 from assets.models import AssetType, Condition
 from core.pagination import PageQuerySerializer
-from core.serializers import ApiSerializer
+from core.serializers import ApiSerializer, IdField
 
 
 class AssetQuerySerializer(PageQuerySerializer):
@@ -13,6 +13,7 @@ class AssetQuerySerializer(PageQuerySerializer):
         default="",
         help_text="Words of an asset's or a component's name, or a code or part of one.",
     )
+    agency_id = IdField(required=False)
 
 
 class AssetSummarySerializer(ApiSerializer):

@@ -24,7 +24,8 @@ class AssetListView(ApiView):
     def get(self, request: Request) -> Response:
         """Assets that match `q`, ignoring case, Unicode form and digit script."""
         query = self.parse_query(AssetQuerySerializer)
-        matches = search_assets(query["q"], limit=AssetPagination.get_row_limit(query["page"]))
+        limit = AssetPagination.get_row_limit(query["page"])
+        matches = search_assets(query["q"], limit=limit, agency_id=query.get("agency_id", ""))
         page = sorted(self.paginate_queryset(matches) or [], key=attrgetter("rank", "name"))
         return self.get_paginated_response(AssetMatchSerializer(page, many=True).data)
 

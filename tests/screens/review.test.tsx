@@ -1,5 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { addAssetRoutes, buildAsset } from "@/dev/api-server/routes/assets";
+import {
+  buildSurveyResponse,
+  buildSurveyTemplate,
+} from "@/dev/api-server/routes/fieldwork-records";
 import { renderApp } from "@/tests/support/render-app";
 import { AUDITOR, createReviewServer, pressButton, SUPERVISOR } from "@/tests/support/review";
 import type { Schemas, User } from "@/types/api";
@@ -18,6 +23,7 @@ async function openFirstInQueue(...taskTitles: string[]) {
 
 async function openUpdate(user: Partial<User>, fields: UpdateFields = {}) {
   const server = createReviewServer();
+  addAssetRoutes(server.addRoute, [buildAsset()]);
   const updateId = server.fieldwork.addUpdate(fields).id;
   const app = await renderApp({
     server,
@@ -125,4 +131,51 @@ test.each<[string, Partial<User>, UpdateFields]>([
   await openUpdate(user, fields);
 
   expect(screen.queryByRole("button", { name: /^(Approve|Return|Reopen)$/ })).toBeNull();
+});
+
+test("a contractor gets no link to someone else's task", async () => {
+  await openUpdate({ role: "field", isContractor: true }, { taskId: "task-1" });
+
+  expect(screen.queryByRole("button", { name: /^Task/ })).toBeNull();
+});
+
+describe("a returned submission with no task", () => {
+  const SUBMITTER = { id: "submitter", role: "field", agencyId: "north" } as const;
+  const RETURNED = { reviewStatus: "returned", assetId: "asset-1" } as const;
+
+  test("opens its correction with the returned note", async () => {
+    await openUpdate(SUBMITTER, { ...RETURNED, note: "Handle replaced." });
+
+    await pressButton("Correct and resubmit");
+
+    expect(await screen.findByDisplayValue("Handle replaced.")).toBeOnTheScreen();
+  });
+
+  test("links to its correction once that has arrived", async () => {
+    await openUpdate(SUBMITTER, { ...RETURNED, supersededById: "update-2" });
+
+    expect(screen.getByRole("button", { name: "The corrected version" })).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Correct and resubmit" })).toBeNull();
+  });
+
+  test("is superseded by a survey that starts from its answers", async () => {
+    const server = createReviewServer();
+    const template = buildSurveyTemplate([{ key: "remarks", type: "text" }]);
+    const response = buildSurveyResponse({ ...RETURNED, template, answers: { remarks: "Dry" } });
+    addAssetRoutes(server.addRoute, [buildAsset()]);
+    server.fieldwork.surveyTemplates.push(template);
+    server.fieldwork.surveyResponses.set(response.id, response);
+    const route = { name: "SurveyResponseReview", params: { responseId: response.id } } as const;
+    await renderApp({ server, user: SUBMITTER, route });
+
+    await pressButton("Correct and resubmit");
+    await pressButton("Submit survey");
+
+    await waitFor(() =>
+      expect(server.getRequests("POST /survey-responses")[0]?.body).toMatchObject({
+        supersedesId: response.id,
+        answers: { remarks: "Dry" },
+      }),
+    );
+  });
 });

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { addAssetRoutes, buildAsset } from "@/dev/api-server/routes/assets";
 import { buildUpdate } from "@/dev/api-server/routes/fieldwork-records";
 import { createApiServer } from "@/dev/api-server/server";
 import { runBackgroundJobs } from "@/services/background-jobs";
 import { pressButton, renderWithTask, STAFF, SUPERVISOR } from "@/tests/support/fieldwork";
 import { renderApp } from "@/tests/support/render-app";
+import { createReviewServer } from "@/tests/support/review";
 
 const DETAIL_ROUTE = { name: "TaskDetail", params: { taskId: "task-1" } } as const;
 const AUDITOR = { ...SUPERVISOR, role: "manager", isReadOnly: true } as const;
@@ -137,6 +139,16 @@ describe("Task Detail", () => {
     expect(await screen.findByText("Access denied")).toBeOnTheScreen();
   });
 
+  test("leads a supervisor to the pending submission", async () => {
+    const server = createReviewServer();
+    const updates = [server.fieldwork.addUpdate()];
+    await renderWithTask({ updates }, { server, user: SUPERVISOR, route: DETAIL_ROUTE });
+
+    await pressButton("Review the work");
+
+    expect(await screen.findByRole("button", { name: "Approve" })).toBeOnTheScreen();
+  });
+
   test("lets a supervisor reassign", async () => {
     const server = createServerWithStaff();
     await renderWithTask({}, { server, user: SUPERVISOR, route: DETAIL_ROUTE });
@@ -198,6 +210,50 @@ describe("Task Create", () => {
       reportId: "report-1",
       assigneeId: "assistant",
     });
+  });
+
+  test("reaches a report beyond the first page", async () => {
+    const server = createReviewServer();
+    for (let index = 0; index < 20; index += 1) server.reports.add();
+    server.reports.add({ description: "Open manhole by the clinic" });
+    await renderApp({ server, user: SUPERVISOR, route });
+    fireEvent.press(await screen.findByRole("radio", { name: "Report" }));
+    await pressButton("Report");
+
+    await pressButton("Show more");
+
+    expect(await screen.findByRole("radio", { name: /Open manhole/ })).toBeOnTheScreen();
+  });
+
+  test("lists the agency's facilities before anything is typed", async () => {
+    const server = createApiServer();
+    addAssetRoutes(server.addRoute, [buildAsset()]);
+    await renderApp({ server, user: SUPERVISOR, route });
+    fireEvent.press(await screen.findByRole("radio", { name: "Facility" }));
+
+    await chooseOption(/^Facility/, /School pump/);
+
+    expect(server.getRequests("GET /assets")[0]?.query.get("agencyId")).toBe("north");
+  });
+
+  test("starts with the facility whose screen opened it", async () => {
+    const server = createApiServer();
+    addAssetRoutes(server.addRoute, [buildAsset()]);
+    const assetRoute = { name: "AssetDetail", params: { assetId: "asset-1" } } as const;
+    await renderApp({ server, user: SUPERVISOR, route: assetRoute });
+
+    await pressButton("New task");
+
+    expect(await screen.findByRole("button", { name: "Facility: School pump" })).toBeOnTheScreen();
+  });
+
+  test("returns to the agency's tasks, where a colleague's new task is listed", async () => {
+    await renderWithTask({}, { user: SUPERVISOR });
+    await pressButton("New task");
+
+    await pressButton("Back");
+
+    expect(await screen.findByText("Borehole to 120 m")).toBeOnTheScreen();
   });
 
   test("says that it needs a connection", async () => {

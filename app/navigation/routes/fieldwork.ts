@@ -5,14 +5,22 @@ import { TaskCreateScreen } from "@/app/screens/tasks/TaskCreateScreen";
 import { TaskDetailScreen } from "@/app/screens/tasks/TaskDetailScreen";
 import { TasksScreen } from "@/app/screens/tasks/TasksScreen";
 import { OfflineDatasetSync } from "@/components/fieldwork/OfflineDatasetSync";
+import type { NamedRecord } from "@/components/tasks/RecordField";
 
 declare module "@/types/navigation" {
   interface StackParams {
     TaskDetail: { taskId: string };
-    TaskCreate: undefined;
-    FieldUpdate: { taskId: string } | { assetId: string } | { editedItemId: string };
+    TaskCreate: { asset: NamedRecord } | undefined;
+    FieldUpdate:
+      | { taskId: string }
+      | { assetId: string }
+      | { returnedUpdateId: string }
+      | { editedItemId: string };
     SurveyFill:
-      { taskId: string } | { assetId: string; templateId: string } | { editedItemId: string };
+      | { taskId: string }
+      | { assetId: string; templateId: string }
+      | { returnedResponseId: string }
+      | { editedItemId: string };
   }
 }
 

@@ -82,7 +82,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<"AssetDetai
               onReport={(component) => openNewReport(asset, component)}
             />
             <AssetIssues asset={asset} />
-            {isAgencyAsset(asset) && <AssetFieldWork assetId={assetId} />}
+            {isAgencyAsset(asset) && <AssetFieldWork asset={asset} />}
             <MapSnippet
               position={asset}
               icon={ASSET_ICONS[asset.type]}

@@ -5,7 +5,7 @@ import { DraftView } from "@/components/ui/DraftView";
 import { Screen } from "@/components/ui/Screen";
 import { NotFoundState } from "@/components/ui/states";
 import { useAsset } from "@/hooks/queries/assets";
-import { useUpdates } from "@/hooks/queries/submissions";
+import { useUpdate, useUpdates } from "@/hooks/queries/submissions";
 import { useTask } from "@/hooks/queries/tasks";
 import { useOutboxItem } from "@/hooks/use-outbox";
 import { useStrings } from "@/hooks/use-strings";
@@ -76,10 +76,7 @@ function TaskUpdate({ taskId }: { taskId: string }) {
   );
 }
 
-function AssetUpdate({ assetId }: { assetId: string }) {
-  const userId = useCurrentUser()?.id;
-  const updates = useUpdates({ assetId }).data ?? [];
-  const ownUpdates = updates.filter((update) => update.submitterId === userId && !update.taskId);
+function AssetDraft({ assetId, ownUpdates }: { assetId: string; ownUpdates: UpdateSummary[] }) {
   return (
     <SnapshotView query={useAsset(assetId)}>
       {(asset) => (
@@ -88,6 +85,27 @@ function AssetUpdate({ assetId }: { assetId: string }) {
           earlierUpdates={ownUpdates}
         />
       )}
+    </SnapshotView>
+  );
+}
+
+function AssetUpdate({ assetId }: { assetId: string }) {
+  const userId = useCurrentUser()?.id;
+  const updates = useUpdates({ assetId }).data ?? [];
+  const ownUpdates = updates.filter((update) => update.submitterId === userId && !update.taskId);
+  return <AssetDraft assetId={assetId} ownUpdates={ownUpdates} />;
+}
+
+function ReturnedUpdate({ returnedUpdateId }: { returnedUpdateId: string }) {
+  return (
+    <SnapshotView query={useUpdate(returnedUpdateId)}>
+      {(update) =>
+        update.assetId ? (
+          <AssetDraft assetId={update.assetId} ownUpdates={[update]} />
+        ) : (
+          <NotFoundState />
+        )
+      }
     </SnapshotView>
   );
 }
@@ -107,6 +125,7 @@ export function FieldUpdateScreen({ route: { params } }: ScreenProps<"FieldUpdat
     <Screen title={fieldUpdate.title}>
       {"taskId" in params && <TaskUpdate {...params} />}
       {"assetId" in params && <AssetUpdate {...params} />}
+      {"returnedUpdateId" in params && <ReturnedUpdate {...params} />}
       {"editedItemId" in params && <EditedUpdate {...params} />}
     </Screen>
   );

@@ -5,9 +5,11 @@ import { DraftView } from "@/components/ui/DraftView";
 import { Screen } from "@/components/ui/Screen";
 import { NotFoundState } from "@/components/ui/states";
 import { useAsset } from "@/hooks/queries/assets";
+import { useSurveyResponse } from "@/hooks/queries/submissions";
 import { useOfflineTasks, useTask } from "@/hooks/queries/tasks";
 import { useOutboxItem } from "@/hooks/use-outbox";
 import { useStrings } from "@/hooks/use-strings";
+import type { Schemas } from "@/types/api";
 import type { ScreenProps } from "@/types/navigation";
 import { buildSurveyValues, listPhotoPaths, surveyDraftSchema } from "@/utils/survey-form";
 import {
@@ -48,24 +50,51 @@ function TaskSurvey({ taskId }: { taskId: string }) {
   );
 }
 
-function AssetSurvey({ assetId, templateId }: { assetId: string; templateId: string }) {
+interface AssetSurveyProps {
+  assetId: string;
+  templateId: string;
+  /** The response to correct. Its template may have a newer version by now. */
+  returned?: Schemas["SurveyResponse"];
+}
+
+function AssetSurvey({ assetId, templateId, returned }: AssetSurveyProps) {
   const assetQuery = useAsset(assetId);
   return (
     <SnapshotView query={useOfflineTasks()}>
       {({ surveyTemplates }) => {
-        const template = surveyTemplates.find(({ id }) => id === templateId);
+        const template = surveyTemplates.find(
+          ({ id, seriesId }) => id === templateId || seriesId === returned?.template.seriesId,
+        );
         if (!template) return <NotFoundState />;
         return (
           <SnapshotView query={assetQuery}>
             {(asset) => (
               <SurveyDraft
-                subject={buildAssetSubject(asset, [])}
-                initialValues={buildSurveyValues(template)}
+                subject={buildAssetSubject(asset, returned ? [returned] : [])}
+                initialValues={buildSurveyValues(template, returned?.answers)}
               />
             )}
           </SnapshotView>
         );
       }}
+    </SnapshotView>
+  );
+}
+
+function ReturnedSurvey({ returnedResponseId }: { returnedResponseId: string }) {
+  return (
+    <SnapshotView query={useSurveyResponse(returnedResponseId)}>
+      {(response) =>
+        response.assetId ? (
+          <AssetSurvey
+            assetId={response.assetId}
+            templateId={response.templateId}
+            returned={response}
+          />
+        ) : (
+          <NotFoundState />
+        )
+      }
     </SnapshotView>
   );
 }
@@ -83,6 +112,7 @@ export function SurveyFillScreen({ route: { params } }: ScreenProps<"SurveyFill"
     <Screen title={survey.title}>
       {"taskId" in params && <TaskSurvey {...params} />}
       {"assetId" in params && <AssetSurvey {...params} />}
+      {"returnedResponseId" in params && <ReturnedSurvey {...params} />}
       {"editedItemId" in params && <EditedSurvey {...params} />}
     </Screen>
   );

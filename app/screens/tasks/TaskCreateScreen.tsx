@@ -3,16 +3,25 @@ import { DraftView } from "@/components/ui/DraftView";
 import { Screen } from "@/components/ui/Screen";
 import { useStrings } from "@/hooks/use-strings";
 import type { ScreenProps } from "@/types/navigation";
-import { taskDraftSchema } from "@/utils/task-form";
+import { EMPTY_TASK_VALUES, taskDraftSchema, type TaskValues } from "@/utils/task-form";
 
-export function TaskCreateScreen({ navigation }: ScreenProps<"TaskCreate">) {
+export function TaskCreateScreen({ navigation, route }: ScreenProps<"TaskCreate">) {
   const { taskForm } = useStrings();
+  const asset = route.params?.asset;
+  const initialValues: TaskValues = asset
+    ? { ...EMPTY_TASK_VALUES, subjectKind: "asset", asset }
+    : EMPTY_TASK_VALUES;
   return (
     <Screen title={taskForm.title}>
-      <DraftView formKey="task" schema={taskDraftSchema} getPhotoPaths={() => []}>
+      <DraftView
+        formKey={asset ? `task/asset/${asset.id}` : "task"}
+        schema={taskDraftSchema}
+        getPhotoPaths={() => []}
+      >
         {(draft) => (
           <TaskForm
             draft={draft}
+            initialValues={initialValues}
             onCreated={() => navigation.replace("TaskDetail", { taskId: draft.id })}
           />
         )}

@@ -53,6 +53,12 @@ export function TasksScreen() {
     };
   }
 
+  // The new task is usually someone else's, and must be in the list on the way back.
+  function openTaskCreate() {
+    navigation.setParams({ scope: "all", filter: undefined });
+    navigation.navigate("TaskCreate");
+  }
+
   const emptyAction = isSupervisor
     ? { label: strings.showAll, onPress: () => navigation.setParams({ scope: "all" }) }
     : { label: strings.scanFacility, onPress: () => openTab("Scan") };
@@ -87,9 +93,7 @@ export function TasksScreen() {
         offlineMessage={isMine ? strings.offlineMessage : undefined}
         hasFloatingButton={canAssign}
       />
-      {canAssign && (
-        <FloatingButton label={taskForm.title} onPress={() => navigation.navigate("TaskCreate")} />
-      )}
+      {canAssign && <FloatingButton label={taskForm.title} onPress={openTaskCreate} />}
     </Screen>
   );
 }

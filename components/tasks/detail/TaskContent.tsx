@@ -16,6 +16,7 @@ import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 import type { QueryState } from "@/hooks/queries/query-state";
 import { useLocalSubmissions } from "@/hooks/use-local-submissions";
+import { useOpenSubmission } from "@/hooks/use-open-submission";
 import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import { useCurrentUser } from "@/stores/session";
@@ -40,21 +41,41 @@ function SubmitButton({ task }: { task: Task }) {
   );
 }
 
+function ReviewButton({ submission }: { submission: Task["updates" | "surveyResponses"][number] }) {
+  const openSubmission = useOpenSubmission();
+  const { taskDetail } = useStrings();
+  const type = "templateId" in submission ? "survey_response" : "field_update";
+  return (
+    <Button
+      icon="check-decagram"
+      label={taskDetail.reviewWork}
+      onPress={() => openSubmission({ type, id: submission.id })}
+    />
+  );
+}
+
 export function TaskContent({ fetchedTask, query }: { fetchedTask: Task; query: QueryState }) {
   const { taskDetail, tasks } = useStrings();
   const { canAssign } = useStaffAccess();
-  const isOwn = useCurrentUser()?.id === fetchedTask.assigneeId;
+  const userId = useCurrentUser()?.id;
+  const isOwn = userId === fetchedTask.assigneeId;
   const localSubmissions = useLocalSubmissions(query.dataUpdatedAt).filter(
     ({ taskId }) => taskId === fetchedTask.id,
   );
   const task = applyLocalSubmissions(fetchedTask, localSubmissions);
   const subtitle = joinMetadata(task.projectName, task.packageName);
+  const submissions = [...task.updates, ...task.surveyResponses];
+
+  function renderFooter() {
+    if (isOwn) return task.status !== "cancelled" && <SubmitButton task={task} />;
+    const pendingSubmission = submissions.find(
+      ({ reviewStatus, submitterId }) => reviewStatus === "pending" && submitterId !== userId,
+    );
+    return canAssign && pendingSubmission && <ReviewButton submission={pendingSubmission} />;
+  }
 
   return (
-    <ScrollContent
-      onRefresh={query.refetch}
-      footer={isOwn && task.status !== "cancelled" && <SubmitButton task={task} />}
-    >
+    <ScrollContent onRefresh={query.refetch} footer={renderFooter()}>
       <View>
         <Text role="heading" variant="title">
           {task.title}
@@ -76,7 +97,7 @@ export function TaskContent({ fetchedTask, query }: { fetchedTask: Task; query: 
       <Section title={taskDetail.submissions}>
         <SubmissionList
           localItems={localSubmissions.map(({ item }) => item)}
-          submissions={[...task.updates, ...task.surveyResponses]}
+          submissions={submissions}
           emptyMessage={taskDetail.noSubmissions}
         />
       </Section>

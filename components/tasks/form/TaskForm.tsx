@@ -5,12 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
 import { AssigneeField } from "@/components/tasks/AssigneeField";
 import { DueDateField } from "@/components/tasks/DueDateField";
-import {
-  AssetField,
-  ProjectField,
-  ProjectPartFields,
-  ReportField,
-} from "@/components/tasks/form/SubjectFields";
+import { ReportField } from "@/components/tasks/form/ReportField";
+import { AssetField, ProjectField, ProjectPartFields } from "@/components/tasks/form/SubjectFields";
 import { RecordField, type NamedRecord } from "@/components/tasks/RecordField";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
@@ -33,20 +29,20 @@ import type { Draft } from "@/services/drafts";
 import {
   buildTaskBody,
   createTaskSchema,
-  EMPTY_TASK_VALUES,
   TASK_SUBJECT_KINDS,
   type TaskValues,
 } from "@/utils/task-form";
 
 type RecordName = Exclude<keyof TaskValues, "title" | "subjectKind" | "dueDate">;
 
-export function TaskForm({
-  draft,
-  onCreated,
-}: {
+interface TaskFormProps {
   draft: Draft<TaskValues>;
+  /** The values when there is no draft to restore. */
+  initialValues: TaskValues;
   onCreated: () => void;
-}) {
+}
+
+export function TaskForm({ draft, initialValues, onCreated }: TaskFormProps) {
   const strings = useStrings();
   const { errors: errorStrings, taskForm } = strings;
   const { reportError } = useServices();
@@ -55,7 +51,7 @@ export function TaskForm({
   const surveys = useSurveyOptions();
   const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
   const { control, formState, handleSubmit, reset, setValue, subscribe } = useForm({
-    defaultValues: draft.restoredValues ?? EMPTY_TASK_VALUES,
+    defaultValues: draft.restoredValues ?? initialValues,
     resolver: zodResolver(createTaskSchema(strings)),
     shouldFocusError: false,
   });
@@ -120,7 +116,7 @@ export function TaskForm({
   return (
     <ScrollContent scrollRef={scrollRef} footer={footer}>
       {Boolean(draft.restoredValues?.title) && (
-        <RestoredDraftNotice onDiscard={() => reset(EMPTY_TASK_VALUES)} />
+        <RestoredDraftNotice onDiscard={() => reset(initialValues)} />
       )}
       <FormTextField
         control={control}

@@ -140,6 +140,7 @@ export const review = {
   openTask: "Task",
   openReport: "Citizen report",
   openSuperseded: "The returned version",
+  openCorrection: "The corrected version",
   openHistory: "History",
   formatPosition: (position: string, total: string) => `${position} of ${total}`,
   formatDecidedBy: {

@@ -19,6 +19,7 @@ const SUBMISSION_DEFAULTS = {
   submitterId: "submitter",
   submitterName: "Field engineer",
   supersedesId: null,
+  supersededById: null,
   capturedAt: CAPTURED_AT,
   syncedAt: CAPTURED_AT,
   reviewStatus: "pending",

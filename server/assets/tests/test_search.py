@@ -104,3 +104,12 @@ def test_search_makes_one_query(client):
 
 def test_search_refuses_text_over_100_characters(client):
     assert get_error(client.get("/assets", {"q": "a" * 101})) == (400, "invalid_input")
+
+
+@pytest.mark.parametrize("text", ["", "pump", "handle"])
+def test_search_with_agency_id_omits_other_agencies(client, agency, text):
+    asset = AssetFactory(name="School pump", agency=agency)
+    ComponentFactory(name="Handle", asset=asset)
+    ComponentFactory(name="Handle", asset__name="Market pump")
+
+    assert get_result_ids(client.get("/assets", {"q": text, "agencyId": agency.id})) == [asset.id]

@@ -3,7 +3,7 @@
 from rest_framework import serializers
 
 from core.serializers import ApiSerializer, IdField
-from fieldwork.models import ReviewFlag, ReviewStatus
+from fieldwork.models import FieldUpdate, ReviewFlag, ReviewStatus, SurveyResponse
 from fieldwork.serializers.stamps import CaptureTimeField
 from reports.models import ReportStatus
 
@@ -56,3 +56,8 @@ class SubmissionDetailSerializer(ApiSerializer):
     report_status = serializers.ChoiceField(
         ReportStatus.values, source="task.report.status", allow_null=True
     )
+    superseded_by_id = serializers.SerializerMethodField(help_text="The latest resubmission.")
+
+    def get_superseded_by_id(self, submission: FieldUpdate | SurveyResponse) -> str | None:
+        resubmissions = type(submission).objects.filter(supersedes=submission.id)
+        return resubmissions.order_by("-synced_at").values_list("id", flat=True).first()

@@ -171,6 +171,14 @@ def test_resubmission_keeps_the_returned_update(field_client, task):
     assert FieldUpdate.objects.get(pk=returned.id).review_status == "returned"
 
 
+def test_returned_update_names_its_resubmission(field_client, task):
+    returned = FieldUpdateFactory(package=task.package, task=task, review_status="returned")
+
+    update = post_update(field_client, taskId=task.id, supersedesId=returned.id).json()
+
+    assert field_client.get(f"/updates/{returned.id}").json()["supersededById"] == update["id"]
+
+
 def test_resubmission_cannot_supersede_an_update_of_another_task(field_client, task):
     returned = FieldUpdateFactory(package=task.package, review_status="returned")
 
