@@ -1,7 +1,6 @@
 import { UpdateRow } from "@/components/fieldwork/SubmissionRows";
 import { EmbeddedList } from "@/components/ui/EmbeddedList";
 import { Icon } from "@/components/ui/Icon";
-import { StatusChip } from "@/components/ui/StatusChip";
 import { Thumbnail } from "@/components/ui/Thumbnail";
 import { useUpdates } from "@/hooks/queries/submissions";
 import { useStrings } from "@/hooks/use-strings";
@@ -43,7 +42,6 @@ export function EvidencePicker({
             color={isSelected ? colors.brandText : colors.inputBorder}
           />
         }
-        footer={<StatusChip status={update.reviewStatus} />}
         onPress={() => onToggle(update)}
       />
     );

@@ -1,4 +1,4 @@
-import type { ComponentProps } from "react";
+import type { ComponentProps, PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
@@ -18,11 +18,13 @@ export const SUBMISSION_THUMBNAIL_SIZE = 56;
 type RowOverrides = Partial<ComponentProps<typeof Row>>;
 type ResponseSummary = Schemas["SurveyResponseSummary"];
 
-export function ReviewFlagChips({ flags }: { flags: ReviewFlag[] }) {
+/** `children` are chips that precede the flags. */
+export function ReviewFlagChips({ flags, children }: PropsWithChildren<{ flags: ReviewFlag[] }>) {
   const { reviewFlags } = useStrings();
-  if (flags.length === 0) return null;
+  if (flags.length === 0 && !children) return null;
   return (
     <View style={styles.chips}>
+      {children}
       {flags.map((flag) => (
         <Chip key={flag} label={reviewFlags[flag].title} {...REVIEW_FLAG_STYLES[flag]} />
       ))}
@@ -36,14 +38,14 @@ interface SubmissionRowProps extends RowOverrides {
 }
 
 /** A thumbnail is too small to carry a stamp, so the stamp is the row's subtitle. */
-function SubmissionRow({ submission, children, ...rowProps }: SubmissionRowProps) {
+function SubmissionRow({ submission, ...rowProps }: SubmissionRowProps) {
   const { submissions } = useStrings();
   const { formatDateTime } = useFormatter();
   const isOnSite = submission.distanceM !== null && !submission.flags.includes("off_site");
   const stamp = joinMetadata(formatDateTime(submission.capturedAt), isOnSite && submissions.onSite);
   return (
     <Row
-      subtitle={`${stamp}\n${submission.submitterName}`}
+      subtitle={stamp}
       leading={
         <Thumbnail
           source={submission.thumbnailUrl}
@@ -51,12 +53,14 @@ function SubmissionRow({ submission, children, ...rowProps }: SubmissionRowProps
           size={SUBMISSION_THUMBNAIL_SIZE}
         />
       }
-      trailing={<StatusChip status={submission.reviewStatus} />}
+      footer={
+        <ReviewFlagChips flags={submission.flags}>
+          <StatusChip status={submission.reviewStatus} />
+        </ReviewFlagChips>
+      }
+      footerText={submission.submitterName}
       {...rowProps}
-    >
-      <ReviewFlagChips flags={submission.flags} />
-      {children}
-    </Row>
+    />
   );
 }
 
@@ -65,7 +69,7 @@ export function UpdateRow({ update, ...rowProps }: { update: UpdateSummary } & R
   const { formatPercent } = useFormatter();
   const { packageName, componentName, assetName, taskTitle, siteName, condition } = update;
   const title = joinMetadata(
-    packageName ?? componentName ?? assetName ?? taskTitle ?? siteName,
+    packageName ?? componentName ?? taskTitle ?? assetName ?? siteName,
     condition && !packageName ? statuses[condition] : formatPercent(update.progressPct),
   );
   return <SubmissionRow submission={update} title={title} {...rowProps} />;
@@ -81,5 +85,5 @@ export function SurveyResponseRow({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
+  chips: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs },
 });

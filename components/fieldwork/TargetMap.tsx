@@ -38,12 +38,14 @@ export function TargetMap({ target, capture }: TargetMapProps) {
   const { submissions } = useStrings();
   const { isDark, tones } = useTheme();
   const region = fitRegion({ target, capture });
-  const isOffSite = capture !== undefined && calculateDistanceM(capture, target) > target.radiusM;
-  const captureTone = isOffSite ? "red" : "blue";
+  const distanceM = capture ? calculateDistanceM(capture, target) : Infinity;
+  const captureTone = distanceM > target.radiusM ? "red" : "blue";
 
-  const markers: MapMarker[] = [
-    { id: "target", position: target, content: <MapPin icon="flag" tone="green" /> },
-  ];
+  const markers: MapMarker[] = [];
+  // Any nearer, the capture's pin would half cover this one, and the circle marks the site.
+  if (distanceM > target.radiusM / 2) {
+    markers.push({ id: "target", position: target, content: <MapPin icon="flag" tone="green" /> });
+  }
   if (capture) {
     const content = <MapPin icon="camera" tone={captureTone} />;
     markers.push({ id: "capture", position: capture, content, zIndex: 1 });

@@ -36,7 +36,8 @@ export function TenderRow({ tender }: { tender: Tender }) {
       title={contracts.formatTender(tender.reference)}
       subtitle={`${formatDate(tender.openDate)} – ${formatDate(tender.closeDate)}`}
       leading={<IconTile icon={ENTITY_ICONS.tender} tone={STATUS_TONES[tender.status]} />}
-      trailing={<StatusChip status={tender.status} />}
+      footer={<StatusChip status={tender.status} />}
+      hasChevron
       onPress={() => navigation.navigate("TenderDetail", { tenderId: tender.id })}
     />
   );

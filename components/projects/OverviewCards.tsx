@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { QueryFallback } from "@/components/ui/QueryView";
-import { Skeleton } from "@/components/ui/Skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
 import { StackedBar } from "@/components/ui/StackedBar";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
@@ -113,10 +113,30 @@ function OverviewFigures({ figures }: { figures: Schemas["Overview"] }) {
   );
 }
 
+function OverviewSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Card>
+        <Skeleton width="45%" height={36} />
+        <Skeleton height={8} />
+        <Skeleton width="80%" height={32} />
+        <Skeleton width="80%" height={32} />
+      </Card>
+      <View style={styles.tiles}>
+        {[0, 1, 2].map((index) => (
+          <Card key={index} style={styles.tile}>
+            <Skeleton width="60%" height={38} />
+          </Card>
+        ))}
+      </View>
+    </SkeletonGroup>
+  );
+}
+
 export function OverviewCards() {
   const query = useOverview();
   if (query.data) return <OverviewFigures figures={query.data} />;
-  return <QueryFallback query={query} skeleton={<Skeleton height={290} />} />;
+  return <QueryFallback query={query} skeleton={<OverviewSkeleton />} />;
 }
 
 const styles = StyleSheet.create({
@@ -131,12 +151,13 @@ const styles = StyleSheet.create({
   statuses: { flexDirection: "row", flexWrap: "wrap" },
   status: {
     minHeight: MIN_TOUCH_SIZE,
-    minWidth: "50%",
-    maxWidth: "100%",
-    paddingRight: SPACING.sm,
+    width: "50%",
+    paddingVertical: SPACING.xs,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.sm,
+    alignContent: "center",
+    columnGap: SPACING.sm,
   },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   tile: { minWidth: "30%", flexGrow: 1 },

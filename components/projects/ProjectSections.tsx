@@ -54,7 +54,6 @@ export function PhotosSection({ project }: ProjectSectionProps) {
         renderItem={(update) => (
           <UpdateRow
             update={update}
-            trailing={null}
             onPress={() => navigation.navigate("UpdateReview", { updateId: update.id })}
           />
         )}

@@ -1,12 +1,15 @@
 import { ReviewFlagChips } from "@/components/fieldwork/SubmissionRows";
 import { useSheetAction, type SheetState } from "@/components/triage/use-sheet-action";
 import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
+import { KeyValueLine } from "@/components/ui/KeyValueLine";
 import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
 import { useApproveSubmission } from "@/hooks/queries/review";
+import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
 import type { Submission, SubmissionType } from "@/types/review";
 
@@ -14,6 +17,25 @@ interface ApproveSheetProps extends SheetState {
   type: SubmissionType;
   submission: Submission;
   onApproved: () => void;
+}
+
+/** Repeats what is being approved, which a small phone shows only after scrolling. */
+function ApprovalSummary({ submission }: { submission: Submission }) {
+  const { fieldUpdate } = useStrings();
+  const { formatPercent } = useFormatter();
+  return (
+    <>
+      {"progressPct" in submission && (
+        <Card>
+          <KeyValueLine
+            label={submission.packageName ?? fieldUpdate.workProgress}
+            value={formatPercent(submission.progressPct)}
+          />
+        </Card>
+      )}
+      <ReviewFlagChips flags={submission.flags} />
+    </>
+  );
 }
 
 export function ApproveSheet({ type, submission, onApproved, ...sheetState }: ApproveSheetProps) {
@@ -45,7 +67,7 @@ export function ApproveSheet({ type, submission, onApproved, ...sheetState }: Ap
         confirmLabel={review.approve}
         onConfirm={() => void approve(false)}
       >
-        <ReviewFlagChips flags={submission.flags} />
+        <ApprovalSummary submission={submission} />
       </ConfirmSheet>
     );
   }
@@ -53,7 +75,7 @@ export function ApproveSheet({ type, submission, onApproved, ...sheetState }: Ap
   return (
     <Sheet isOpen={sheetProps.isOpen} onClose={sheetProps.onClose} title={review.approveTitle}>
       <Text color="textMuted">{review.approveMessage}</Text>
-      <ReviewFlagChips flags={submission.flags} />
+      <ApprovalSummary submission={submission} />
       <Notice
         tone="green"
         icon="account-voice"

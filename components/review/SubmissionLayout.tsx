@@ -15,7 +15,6 @@ import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import { useCurrentUser } from "@/stores/session";
 import type { Submission } from "@/types/review";
-import { joinMetadata } from "@/utils/text";
 
 const DECISION_ICONS = {
   approved: "check-circle",
@@ -34,7 +33,7 @@ function LastDecisionNotice({ submission }: { submission: Submission }) {
       tone={STATUS_TONES[reviewStatus]}
       icon={DECISION_ICONS[reviewStatus]}
       title={review.formatDecidedBy[reviewStatus](reviewedByName)}
-      message={joinMetadata(formatDateTime(reviewedAt), reviewComment)}
+      message={[reviewComment, formatDateTime(reviewedAt)].filter(Boolean).join("\n")}
     />
   );
 }

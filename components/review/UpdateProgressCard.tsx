@@ -22,14 +22,9 @@ export function UpdateProgressCard({ update }: { update: Schemas["FieldUpdate"] 
   return (
     <Card>
       <View style={styles.heading}>
-        <View style={styles.titles}>
-          <Text variant="labelStrong">{title}</Text>
-          {subtitle !== "" && (
-            <Text variant="caption" color="textMuted">
-              {subtitle}
-            </Text>
-          )}
-        </View>
+        <Text variant="bodyStrong" style={styles.title}>
+          {title}
+        </Text>
         <View style={styles.figures}>
           {previousApprovedUpdate && (
             <Text variant="bodyStrong" color="textMuted">
@@ -40,6 +35,11 @@ export function UpdateProgressCard({ update }: { update: Schemas["FieldUpdate"] 
         </View>
       </View>
       <ProgressBar percent={update.progressPct} label={fieldUpdate.workProgress} />
+      {subtitle !== "" && (
+        <Text variant="caption" color="textMuted">
+          {subtitle}
+        </Text>
+      )}
       {update.condition && (
         <KeyValueLine
           label={joinMetadata(fieldUpdate.condition, update.componentName)}
@@ -52,7 +52,7 @@ export function UpdateProgressCard({ update }: { update: Schemas["FieldUpdate"] 
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },
-  titles: { flexGrow: 1, flexBasis: 150, gap: 2 },
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
   figures: { flexDirection: "row", alignItems: "baseline", gap: SPACING.sm },
 });

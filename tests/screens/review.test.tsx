@@ -61,6 +61,15 @@ test("the last decision returns to the empty queue", async () => {
   expect(await screen.findByText("All caught up")).toBeOnTheScreen();
 });
 
+test("the approval sheet repeats the progress that it approves", async () => {
+  await openUpdate(SUPERVISOR, { progressPct: 55, packageName: "Boreholes" });
+  const countBefore = screen.getAllByText("55%").length;
+
+  await pressButton("Approve");
+
+  expect(screen.getAllByText("55%")).toHaveLength(countBefore + 1);
+});
+
 test("a comment of only spaces is not sent", async () => {
   const { server } = await openUpdate(SUPERVISOR);
   await pressButton("Return");

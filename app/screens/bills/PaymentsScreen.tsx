@@ -6,6 +6,7 @@ import { FilterChip } from "@/components/ui/FilterChip";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { ENTITY_ICONS } from "@/constants/history";
 import { useBills } from "@/hooks/queries/bills";
 import { useStaffAccess } from "@/hooks/use-staff-access";
@@ -44,6 +45,7 @@ export function PaymentsScreen({ navigation }: ScreenProps<"Payments">) {
           title: bills.emptyTitle,
           message: bills.emptyMessage,
         }}
+        skeleton={<RowsSkeleton leadingSize={0} />}
         onClearFilters={status && (() => setStatus(undefined))}
         hasFloatingButton={canWriteBills}
       />

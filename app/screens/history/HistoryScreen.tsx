@@ -6,6 +6,7 @@ import { ChipBar } from "@/components/ui/ChipBar";
 import { DropdownChip } from "@/components/ui/DropdownChip";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { ENTITY_ICONS } from "@/constants/history";
 import { useHistory } from "@/hooks/queries/history";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -54,6 +55,7 @@ export function HistoryScreen({ route: { params: scope } }: ScreenProps<"History
           </ChipBar>
         }
         empty={{ icon: "history", title: history.emptyTitle, message: history.emptyMessage }}
+        skeleton={<RowsSkeleton leadingSize={36} />}
         onClearFilters={isFiltered ? clearFilters : undefined}
       />
     </Screen>

@@ -8,6 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { ENTITY_ICONS } from "@/constants/history";
 import { useProgrammes, useProjects } from "@/hooks/queries/projects";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
@@ -20,9 +21,9 @@ import type { Schemas } from "@/types/api";
 
 function ProgrammesHeader() {
   const navigation = useNavigation();
-  const { bills, history, tabs } = useStrings();
+  const { bills, tabs } = useStrings();
   const { selectTranslation } = useFormatter();
-  const { isSupervisor, canReadBills } = useStaffAccess();
+  const { canReadBills } = useStaffAccess();
   const user = useCurrentUser();
   return (
     <HeaderCard
@@ -30,20 +31,11 @@ function ProgrammesHeader() {
       subtitle={selectTranslation(user?.agencyName ?? "", user?.agencyNameBn)}
       actions={
         canReadBills && (
-          <>
-            <IconButton
-              icon={ENTITY_ICONS.payment_record}
-              label={bills.payments}
-              onPress={() => navigation.navigate("Payments")}
-            />
-            {isSupervisor && (
-              <IconButton
-                icon="history"
-                label={history.title}
-                onPress={() => navigation.navigate("History")}
-              />
-            )}
-          </>
+          <IconButton
+            icon={ENTITY_ICONS.payment_record}
+            label={bills.payments}
+            onPress={() => navigation.navigate("Payments")}
+          />
         )
       }
     />
@@ -86,6 +78,7 @@ export function ProgrammesScreen() {
           title: projects.emptyTitle,
           message: projects.emptyMessage,
         }}
+        skeleton={<RowsSkeleton leadingSize={0} />}
         onClearFilters={q ? () => setSearchText("") : undefined}
       />
     </Screen>

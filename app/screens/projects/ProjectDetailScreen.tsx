@@ -74,9 +74,13 @@ export function ProjectDetailScreen({ route }: ScreenProps<"ProjectDetail">) {
                 {joinMetadata(
                   project.programmeName,
                   projects.formatSiteCount(project.sites.length),
-                  project.externalRef && projects.formatReference(project.externalRef),
                 )}
               </Text>
+              {project.externalRef ? (
+                <Text variant="caption" color="textMuted">
+                  {projects.formatReference(project.externalRef)}
+                </Text>
+              ) : null}
             </View>
             {project.isArchived && <Notice icon="archive-outline" title={projects.archived} />}
             <StatisticCard

@@ -5,7 +5,7 @@ export const bills: typeof en.bills = {
   payments: "বিল ও পরিশোধ",
   bill: "বিল",
   newBill: "নতুন বিল",
-  editBill: "বিল সম্পাদনা",
+  editBill: "বিল সংশোধন",
   emptyTitle: "এখনো কোনো বিল নেই",
   emptyMessage: "কাজের প্রমাণ হিসেবে মাঠের আপডেট যুক্ত করে ম্যানেজার বিলের খসড়া করেন।",
   flagged: "প্রমাণ আবার খোলা হয়েছে",
@@ -25,7 +25,7 @@ export const bills: typeof en.bills = {
   paidOn: "পরিশোধের তারিখ",
   reference: "পরিশোধের রেফারেন্স",
   referencePlaceholder: "চেক বা ট্রান্সফার নম্বর",
-  overrideReason: "গড় সীমার বেশি হওয়ার কারণ",
+  overrideReason: "সীমা ছাড়ানোর কারণ",
   verify: "বিল যাচাই করুন",
   verifyTitle: "বিলটি যাচাই করবেন?",
   verifiedToast: "বিল যাচাই হয়েছে",
@@ -41,7 +41,7 @@ export const bills: typeof en.bills = {
   formatClaim: (percent) => `${percent} অগ্রগতির দাবি`,
   formatUpdateCount: (count) => `${toBanglaDigits(count)}টি আপডেট`,
   formatVerifyMessage: (amount, contractor) =>
-    `${contractor}-কে ${amount} দেওয়া যাবে, আর বিলটি আর সম্পাদনা করা যাবে না।`,
+    `${contractor}-কে ${amount} দেওয়া যাবে। এরপর বিলটি আর বদলানো যাবে না।`,
 };
 
 export const billRefusals: typeof en.billRefusals = {

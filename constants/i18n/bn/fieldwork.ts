@@ -22,7 +22,7 @@ export const reviewFlags: typeof en.reviewFlags = {
 
 export const submissions: typeof en.submissions = {
   onSite: "সাইটের ভেতরে",
-  mapLabel: "কাজের জায়গার মানচিত্র",
+  mapLabel: "কাজের জায়গার ম্যাপ",
   noAnswer: "উত্তর নেই",
   reportLocation: "রিপোর্টের জায়গা",
   pastUpdates: "মাঠের আপডেট",
@@ -42,7 +42,7 @@ export const submissions: typeof en.submissions = {
   formatOffSite: (distance, radius) => `সাইট থেকে ${distance} দূরে তোলা। সীমা ${radius}।`,
   formatOnSite: (distance) => `সাইট থেকে ${distance} দূরে তোলা।`,
   formatLowAccuracy: (accuracy) => `অবস্থানে ${accuracy} পর্যন্ত ভুল থাকতে পারে।`,
-  formatDistanceFrom: (distance, name) => `${name} থেকে ${distance}`,
+  formatDistanceFrom: (distance, name) => `${name} থেকে ${distance} দূরে`,
 };
 
 export const fieldUpdate: typeof en.fieldUpdate = {

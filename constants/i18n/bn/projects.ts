@@ -2,13 +2,13 @@ import type * as en from "@/constants/i18n/en/projects";
 import { toBanglaDigits } from "@/constants/i18n/numerals";
 
 export const overview: typeof en.overview = {
-  openReports: "খোলা রিপোর্ট",
+  openReports: "চলমান রিপোর্ট",
   daysToFix: "দিনে সমাধান",
   pendingReviews: "যাচাই বাকি",
-  overdueTasks: "কাজের সময় পার",
+  overdueTasks: "কাজে দেরি",
   formatMedianNote: (reportCount, dayCount) =>
     toBanglaDigits(
-      `সমাধানের সময় হলো গত ${dayCount} দিনে সমাধান হওয়া শেষ ${reportCount}টি রিপোর্টের মধ্যক।`,
+      `গত ${dayCount} দিনে সমাধান হওয়া শেষ ${reportCount}টি রিপোর্টের অর্ধেকে এই সময় বা তার কম লেগেছে।`,
     ),
   formatNoFixesNote: (dayCount) => toBanglaDigits(`গত ${dayCount} দিনে কোনো রিপোর্টের সমাধান হয়নি।`),
   formatLimitNote: (limit) => `${limit} পর্যন্ত গোনা হয়।`,
@@ -42,7 +42,7 @@ export const projects: typeof en.projects = {
   formatSince: (month) => `${month} থেকে`,
   formatReference: (reference) => `রেফারেন্স ${reference}`,
   formatSiteCount: (count) => `${toBanglaDigits(count)}টি সাইট`,
-  formatRadius: (distance) => `${distance}-এর মধ্যে তোলা ছবি সাইটের বলে ধরা হয়`,
+  formatRadius: (distance) => `ছবি তোলার সীমা ${distance}`,
   formatApprovedOn: (date) => `অনুমোদন ${date}`,
   formatPendingCount: (count) => `${toBanglaDigits(count)}টি আপডেট অপেক্ষমাণ`,
   formatChartLabel: (date, percent) => `${date} থেকে অনুমোদিত অগ্রগতি, এখন ${percent}`,

@@ -45,7 +45,7 @@ export const taskDetail: typeof en.taskDetail = {
   keep: "কাজটি থাক",
   changed: "কাজটি বদলানো হয়েছে",
   formatAway: (distance) => `${distance} দূরে`,
-  formatRadius: (radius) => `${radius}-এর মধ্যে ছবি তুলুন`,
+  formatRadius: (radius) => `ছবি তোলার সীমা ${radius}`,
 };
 
 export const taskForm: typeof en.taskForm = {

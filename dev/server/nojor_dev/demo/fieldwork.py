@@ -14,7 +14,13 @@ from fieldwork.services.survey_responses import SurveyResponseRequest, submit_su
 from fieldwork.services.tasks import TaskRequest, create_task, update_task
 from fieldwork.services.updates import UpdateRequest, submit_update
 from nojor_dev.demo.context import Demo
-from nojor_dev.demo.fieldwork_samples import TASKS, SubmissionSample, TaskSample
+from nojor_dev.demo.fieldwork_samples import (
+    REPAIR,
+    REPAIR_TASK_ID,
+    TASKS,
+    SubmissionSample,
+    TaskSample,
+)
 from review.services import approve_submission, return_submission
 
 CAPTURE_TO_RECEIPT = timedelta(minutes=25)
@@ -112,3 +118,4 @@ def load_task(demo: Demo, sample: TaskSample) -> None:
 def load_records(demo: Demo) -> None:
     for sample in TASKS:
         load_task(demo, sample)
+    load_submissions(demo, Task.objects.get(pk=REPAIR_TASK_ID), (REPAIR,))

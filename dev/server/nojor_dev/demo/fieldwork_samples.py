@@ -90,6 +90,7 @@ TASKS = [
     TaskSample(
         "hand-pump", "Fit hand pump on borehole 2", "north.field", 2, 6, "school", "boreholes"
     ),
+    TaskSample("flush", "Flush and test borehole 1", "north.field", 8, -2, "school", "boreholes"),
     TaskSample(
         "survey",
         "Tubewell inspection",
@@ -287,3 +288,7 @@ TASKS = [
         submissions=(SubmissionSample("south", 1, "drain", 45, "Sixty metres lined."),),
     ),
 ]
+
+# Pending, so that the review queue has work whose approval can close a citizen's report.
+REPAIR_TASK_ID = "demo-report-road-2-task"
+REPAIR = SubmissionSample("repair", 0.5, "broken_road", note="Edge rebuilt and rolled.")
