@@ -71,7 +71,8 @@ export const darkTheme: Theme = {
   },
   shadows: {
     card: "0 1px 3px rgba(0, 0, 0, 0.3)",
-    floating: "0 6px 18px rgba(0, 0, 0, 0.5)",
+    // A shadow alone does not separate a dark surface from a dark map.
+    floating: "0 0 0 1px rgba(255, 255, 255, 0.12), 0 6px 18px rgba(0, 0, 0, 0.5)",
   },
 };
 

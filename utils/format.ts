@@ -12,6 +12,7 @@ import { groupDigits, localizeDigits } from "@/utils/numbers";
 /** An ISO 8601 date or timestamp, epoch milliseconds, or a Date. */
 export type DateInput = string | number | Date;
 
+const SAME_LOCATION_RADIUS_M = 15;
 const DATE_LOCALES = { en: enUS, bn };
 const MAX_RELATIVE_AGE_DAYS = 30;
 
@@ -49,6 +50,12 @@ export function createFormatter(language: Language) {
     const roundedM = Math.round(distanceM);
     if (roundedM < 1000) return `${formatNumber(roundedM)} ${units.meters}`;
     return `${formatNumber(Math.round(distanceM / 100) / 10)} ${units.kilometers}`;
+  }
+
+  /** The distance from the user, no more precise than a phone's GPS: in steps of 10 m. */
+  function formatProximity(distanceM: number, formatAway = (distance: string) => distance) {
+    if (distanceM < SAME_LOCATION_RADIUS_M) return units.rightHere;
+    return formatAway(formatDistance(Math.round(distanceM / 10) * 10));
   }
 
   /** `pattern` is a date-fns format pattern. */
@@ -100,6 +107,7 @@ export function createFormatter(language: Language) {
     formatDistance,
     formatNumber,
     formatPercent,
+    formatProximity,
     formatTaka,
     formatTime,
     formatTimestamp,

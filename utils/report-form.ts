@@ -19,7 +19,7 @@ export interface ReportPrefill {
 }
 
 /** The form's values at any moment, complete or not. */
-export const reportDraftSchema = z.object({
+const reportDraftSchema = z.object({
   category: z.enum(REPORT_CATEGORIES).nullable(),
   photoPaths: z.array(z.string()),
   description: z.string(),
@@ -62,6 +62,14 @@ export function getDraftKey({ asset, component, assetCode, previousReport }: Rep
   return ["report", asset?.id, component?.id, assetCode, previousReport?.id]
     .filter(Boolean)
     .join("/");
+}
+
+export function getReportDraftOptions(prefill: ReportPrefill = {}) {
+  return {
+    formKey: getDraftKey(prefill),
+    schema: reportDraftSchema,
+    getPhotoPaths: (values: ReportFormValues) => values.photoPaths,
+  };
 }
 
 export function hasUserContent({ photoPaths, description }: ReportFormValues): boolean {

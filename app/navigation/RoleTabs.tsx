@@ -1,12 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import { getRegisteredTabs, renderTabBadge } from "@/app/navigation/registered-tabs";
+import { getRegisteredTabs } from "@/app/navigation/registered-tabs";
 import { MoreScreen } from "@/app/screens/more/MoreScreen";
 import { Icon } from "@/components/ui/Icon";
 import { TabBar } from "@/components/ui/TabBar";
 import { ROLE_TABS, TAB_ICONS } from "@/constants/tabs";
 import { useRole } from "@/hooks/use-role";
 import { useStrings } from "@/hooks/use-strings";
+import { useTabBadgeCounts } from "@/hooks/use-tab-badge-counts";
 import type { TabParamList } from "@/types/navigation";
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -14,12 +15,14 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function RoleTabs() {
   const role = useRole();
   const { tabs } = useStrings();
+  const badgeCounts = useTabBadgeCounts();
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} renderBadge={renderTabBadge} />}
+      tabBar={(props) => <TabBar {...props} />}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: tabs[route.name],
+        tabBarBadge: badgeCounts[route.name],
         tabBarIcon: ({ color, size }) => (
           <Icon name={TAB_ICONS[route.name]} color={color} size={size} />
         ),

@@ -8,8 +8,6 @@ export interface RouteGroup {
   stackScreens?: { [Name in keyof StackParams]?: ComponentType<ScreenProps<Name>> };
   /** A tab appears for the roles in `ROLE_TABS` once its screen is registered. */
   tabScreens?: Partial<Record<TabName, ComponentType>>;
-  /** Each renders a `CountBadge` for a tab's icon, or for its row on More. */
-  tabBadges?: Partial<Record<TabName, ComponentType>>;
   /** Rendered on More, above the destinations. */
   MoreHeader?: ComponentType;
   /** Each renders one `MenuRow` among More's destinations; `roles` defaults to every role. */

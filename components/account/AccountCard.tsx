@@ -56,7 +56,7 @@ export function AccountCard() {
         subtitle={
           user.agencyName ? selectTranslation(user.agencyName, user.agencyNameBn) : account.signedIn
         }
-        trailing={<Chip label={account.roles[getRoleName(user)]} tone="amber" />}
+        trailing={!isCitizen && <Chip label={account.roles[getRoleName(user)]} tone="amber" />}
       />
       {isCitizen && <UnattachedRecordsNotice />}
     </>

@@ -5,6 +5,7 @@ import { Section } from "@/components/ui/Section";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
+import { useCurrentUser } from "@/stores/session";
 import type { Schemas } from "@/types/api";
 
 interface AssetComponentsProps {
@@ -15,9 +16,10 @@ interface AssetComponentsProps {
 export function AssetComponents({ components, onReport }: AssetComponentsProps) {
   const { asset } = useStrings();
   const { formatDate } = useFormatter();
+  const canReport = !useCurrentUser()?.isReadOnly;
   if (components.length === 0) return null;
   return (
-    <Section title={asset.components} detail={asset.componentHint}>
+    <Section title={asset.components} detail={canReport ? asset.componentHint : undefined}>
       <RowGroup>
         {components.map((component) => (
           <Row
@@ -30,7 +32,7 @@ export function AssetComponents({ components, onReport }: AssetComponentsProps) 
             }
             leading={<IconTile icon="wrench" />}
             trailing={<StatusChip status={component.condition} />}
-            onPress={() => onReport(component)}
+            onPress={canReport ? () => onReport(component) : undefined}
           />
         ))}
       </RowGroup>

@@ -42,7 +42,7 @@ function useOpenPin() {
 /** Shows what the pin itself carries, so it needs no request. */
 function BasicPreviewRow({ pin, origin }: PinPreviewRowProps) {
   const strings = useStrings();
-  const { formatDistance, formatPercent } = useFormatter();
+  const { formatProximity, formatPercent } = useFormatter();
   const openPin = useOpenPin();
   const { icon, tone, title, kind, status } = getPinAppearance(pin, strings);
   return (
@@ -50,7 +50,7 @@ function BasicPreviewRow({ pin, origin }: PinPreviewRowProps) {
       title={title}
       subtitle={joinMetadata(
         pin.layer === "sites" ? pin.projectName : kind,
-        origin && formatDistance(calculateDistanceM(origin, pin)),
+        origin && formatProximity(calculateDistanceM(origin, pin)),
         pin.layer === "projects" && strings.map.formatProgress(formatPercent(pin.progressPct)),
       )}
       stripeTone={tone}

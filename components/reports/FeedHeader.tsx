@@ -1,6 +1,7 @@
 import { LanguageSwitch } from "@/components/app/LanguageSwitch";
 import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { UnsentNotice } from "@/components/outbox/UnsentNotice";
+import { UnfinishedReportNotice } from "@/components/reports/UnfinishedReportNotice";
 import { HeaderCard } from "@/components/ui/HeaderCard";
 import { FEED_RADIUS_M } from "@/constants/limits";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -24,6 +25,7 @@ export function FeedHeader({ isAreaChosen }: { isAreaChosen: boolean }) {
         }
       />
       <UnsentNotice />
+      <UnfinishedReportNotice />
     </>
   );
 }

@@ -8,6 +8,7 @@ import { useFeed } from "@/hooks/queries/reports";
 import { useStrings } from "@/hooks/use-strings";
 import type { Coordinates } from "@/platform/map-view";
 import { clearReportFilters, hasReportFilters, useReportFilters } from "@/stores/report-filters";
+import { useCurrentUser } from "@/stores/session";
 
 interface FeedListProps {
   center: Coordinates;
@@ -20,6 +21,8 @@ export function FeedList({ center, isAreaChosen, onRefresh }: FeedListProps) {
   const navigation = useNavigation();
   const { feed } = useStrings();
   const filters = useReportFilters();
+  const canReport = !useCurrentUser()?.isReadOnly;
+  const reportAction = { label: feed.emptyAction, onPress: () => navigation.navigate("NewReport") };
   const query = useFeed(center, isAreaChosen, filters);
 
   function refetch() {
@@ -49,7 +52,7 @@ export function FeedList({ center, isAreaChosen, onRefresh }: FeedListProps) {
         icon: "map-marker-plus-outline",
         title: feed.emptyTitle,
         message: feed.emptyMessage,
-        action: { label: feed.emptyAction, onPress: () => navigation.navigate("NewReport") },
+        action: canReport ? reportAction : undefined,
       }}
       onClearFilters={hasReportFilters(filters) ? clearReportFilters : undefined}
       hasFloatingButton

@@ -22,8 +22,8 @@ interface ReportRowProps extends Partial<ComponentProps<typeof Row>> {
 
 export function ReportRow({ report, origin, detail, ...rowProps }: ReportRowProps) {
   const strings = useStrings();
-  const { formatAge, formatDistance } = useFormatter();
-  const distance = origin && formatDistance(calculateDistanceM(origin, report));
+  const { formatAge, formatProximity } = useFormatter();
+  const distance = origin && formatProximity(calculateDistanceM(origin, report));
   return (
     <Row
       title={report.isHidden ? strings.report.hiddenTitle : report.description}

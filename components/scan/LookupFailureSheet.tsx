@@ -6,6 +6,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useStrings } from "@/hooks/use-strings";
 import { hasErrorStatus } from "@/services/api/api-error";
+import { useCurrentUser } from "@/stores/session";
 
 interface LookupFailureSheetProps {
   code: string;
@@ -19,6 +20,7 @@ export function LookupFailureSheet({ code, error, onRetry, onClose }: LookupFail
   const navigation = useNavigation();
   const { assetSearch, common, scan, states } = useStrings();
   const isOnline = useIsOnline();
+  const canReport = !useCurrentUser()?.isReadOnly;
 
   if (hasErrorStatus(error, 404)) {
     return (
@@ -41,12 +43,18 @@ export function LookupFailureSheet({ code, error, onRetry, onClose }: LookupFail
   }
   return (
     <Sheet isOpen title={isOnline ? scan.lookupErrorTitle : states.offlineTitle} onClose={onClose}>
-      <Notice icon="cloud-off-outline" title={code} message={scan.unresolvedMessage} />
-      <Button
-        icon="plus"
-        label={scan.reportWithCode}
-        onPress={() => navigation.navigate("NewReport", { assetCode: code })}
+      <Notice
+        icon="cloud-off-outline"
+        title={code}
+        message={canReport ? scan.unresolvedMessage : undefined}
       />
+      {canReport && (
+        <Button
+          icon="plus"
+          label={scan.reportWithCode}
+          onPress={() => navigation.navigate("NewReport", { assetCode: code })}
+        />
+      )}
       <Button variant="secondary" icon="refresh" label={common.retry} onPress={onRetry} />
     </Sheet>
   );

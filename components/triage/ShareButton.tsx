@@ -1,10 +1,11 @@
 import { IconButton } from "@/components/ui/IconButton";
+import type { HeaderButtonVariant } from "@/components/ui/PhotoHeader";
 import { showToast } from "@/components/ui/Toast";
 import { useAdapters } from "@/context/AppProvider";
 import type { Report } from "@/hooks/queries/reports";
 import { useStrings } from "@/hooks/use-strings";
 
-export function ShareButton({ report }: { report: Report }) {
+export function ShareButton({ report, variant }: { report: Report; variant: HeaderButtonVariant }) {
   const { sharing, categories, statuses } = useStrings();
   const { network, system } = useAdapters();
 
@@ -20,7 +21,7 @@ export function ShareButton({ report }: { report: Report }) {
 
   return (
     <IconButton
-      variant="floating"
+      variant={variant}
       icon="share-variant"
       label={sharing.share}
       onPress={shareReport}

@@ -6,7 +6,10 @@ import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { IconName } from "@/constants/icons";
 import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone } from "@/constants/theme";
+import { useTextScale } from "@/hooks/use-text-scale";
 import { useTheme } from "@/hooks/use-theme";
+
+const MIN_TEXT_WIDTH = 130;
 
 interface NoticeProps {
   tone?: Tone;
@@ -18,11 +21,16 @@ interface NoticeProps {
 
 export function Notice({ tone = "grey", icon, title, message, action }: NoticeProps) {
   const { text, fill } = useTheme().tones[tone];
+  const flexBasis = MIN_TEXT_WIDTH * useTextScale();
   return (
     <View style={[styles.notice, { backgroundColor: fill }]}>
       <Icon name={icon} color={text} />
       <View style={styles.body}>
-        <View role={tone === "red" ? "alert" : undefined} aria-live="polite" style={styles.texts}>
+        <View
+          role={tone === "red" ? "alert" : undefined}
+          aria-live="polite"
+          style={[styles.texts, { flexBasis }]}
+        >
           <Text variant="labelStrong" tone={tone}>
             {title}
           </Text>
@@ -60,7 +68,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: SPACING.sm,
   },
-  texts: { flexGrow: 1, flexBasis: 150, gap: 2, paddingVertical: SPACING.sm },
+  texts: { flexGrow: 1, gap: 2, paddingVertical: SPACING.sm },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -19,15 +19,16 @@ export function PickerField({ valueLabel, icon, onPress, ...fieldProps }: Picker
   const styles = useInputStyles();
   const { colors } = useTheme();
   const { common } = useStrings();
+  const visibleText = valueLabel ?? common.choose;
   return (
     <Field {...fieldProps}>
       <Touchable
-        aria-label={valueLabel ? `${fieldProps.label}: ${valueLabel}` : fieldProps.label}
+        aria-label={`${fieldProps.label}: ${visibleText}`}
         onPress={onPress}
         style={[styles.frame, Boolean(fieldProps.error) && styles.invalid]}
       >
         <Text color={valueLabel ? "text" : "textMuted"} style={styles.content}>
-          {valueLabel ?? common.choose}
+          {visibleText}
         </Text>
         <View style={styles.icon}>
           <Icon name={icon} color={colors.textMuted} />

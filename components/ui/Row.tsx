@@ -6,7 +6,10 @@ import { IsInRowSlotContext } from "@/components/ui/RowGroup";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADII, SPACING, type Tone } from "@/constants/theme";
+import { useTextScale } from "@/hooks/use-text-scale";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
+
+const MIN_TITLE_WIDTH = 110;
 
 interface RowProps extends PropsWithChildren, Pick<PressableProps, "role" | "aria-checked"> {
   title: string;
@@ -41,6 +44,7 @@ export function Row({
 }: RowProps) {
   const styles = useStyles();
   const { colors, tones } = useTheme();
+  const textScale = useTextScale();
   const rowStyle = [styles.row, !use(IsInRowSlotContext) && styles.standalone];
   const content = (
     <>
@@ -48,7 +52,7 @@ export function Row({
       {leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.body}>
         <View style={styles.line}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * textScale }]}>
             <Text variant="labelStrong" numberOfLines={titleLineCount}>
               {title}
             </Text>
@@ -109,5 +113,5 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  titles: { flexGrow: 1, flexBasis: 110, gap: 2 },
+  titles: { flexGrow: 1, gap: 2 },
 }));

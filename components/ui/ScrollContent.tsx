@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode, type Ref } from "react";
-import { View } from "react-native";
+import { View, type ScrollViewProps } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -12,7 +12,7 @@ import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
 import { createThemedStyles } from "@/hooks/use-theme";
 
-export interface ScrollContentProps extends PropsWithChildren {
+export interface ScrollContentProps extends PropsWithChildren, Pick<ScrollViewProps, "onScroll"> {
   /** Fixed under the content, and above the keyboard while it is open. */
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
@@ -26,6 +26,7 @@ export function ScrollContent({
   onRefresh,
   hasFloatingButton = false,
   scrollRef,
+  onScroll,
   children,
 }: ScrollContentProps) {
   const styles = useStyles();
@@ -39,6 +40,7 @@ export function ScrollContent({
         bottomOffset={footerHeight + SPACING.xxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={onScroll}
         style={styles.scrollView}
         contentContainerStyle={[
           styles.content,

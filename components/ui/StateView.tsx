@@ -1,10 +1,13 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Button, type Action } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import type { IconName } from "@/constants/icons";
 import { SPACING, type Tone } from "@/constants/theme";
+
+/** Under this window height, the full-size state pushes its action behind the tab bar. */
+const MIN_FULL_SIZE_HEIGHT = 700;
 
 export interface StateViewProps {
   icon: IconName;
@@ -24,9 +27,10 @@ export function StateView({
   action,
   secondaryAction,
 }: StateViewProps) {
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   return (
-    <View style={styles.container}>
-      <IconTile icon={icon} tone={tone} size={80} />
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <IconTile icon={icon} tone={tone} size={isCompact ? 48 : 80} />
       <View aria-live="polite" style={styles.texts}>
         <Text role="heading" variant="heading" style={styles.centered}>
           {title}
@@ -52,6 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xxxl,
   },
+  compact: { gap: SPACING.md, paddingHorizontal: 0, paddingVertical: 0 },
   texts: { alignSelf: "stretch", gap: SPACING.sm },
   centered: { textAlign: "center" },
   button: { minWidth: 180, maxWidth: "100%" },

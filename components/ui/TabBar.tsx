@@ -1,10 +1,12 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 import { Text, View } from "react-native";
 import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 
+import { CountBadge } from "@/components/ui/CountBadge";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, RADII, SPACING, SPRING, TAB_BAR, TYPOGRAPHY } from "@/constants/theme";
+import { useStrings } from "@/hooks/use-strings";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 
 const MAX_PILL_WIDTH = 136;
@@ -12,13 +14,10 @@ const ICON_SIZE = 22;
 /** Under this pill width, the label moves below the icon so that it is not truncated. */
 const MIN_INLINE_PILL_WIDTH = 124;
 
-interface TabBarProps extends BottomTabBarProps {
-  renderBadge: (routeName: string) => ReactNode;
-}
-
-export function TabBar({ state, descriptors, navigation, insets, renderBadge }: TabBarProps) {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { common } = useStrings();
   const [trackWidth, setTrackWidth] = useState(0);
   const inactiveCount = state.routes.length - 1;
   const pillWidth = Math.max(
@@ -43,12 +42,14 @@ export function TabBar({ state, descriptors, navigation, insets, renderBadge }: 
         {state.routes.map((route, index) => {
           const options = descriptors[route.key]?.options;
           const focused = index === state.index;
+          const title = options?.title ?? route.name;
+          const badgeCount = focused ? 0 : Number(options?.tabBarBadge ?? 0);
           const color = focused ? colors.onBrand : colors.textMuted;
           return (
             <Touchable
               key={route.key}
               role="tab"
-              aria-label={options?.title}
+              aria-label={badgeCount > 0 ? common.formatBadgeLabel(title, badgeCount) : title}
               aria-selected={focused}
               onPress={() => {
                 navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
@@ -62,7 +63,9 @@ export function TabBar({ state, descriptors, navigation, insets, renderBadge }: 
             >
               <View>
                 {options?.tabBarIcon?.({ focused, color, size: ICON_SIZE })}
-                {!focused && <View style={styles.badge}>{renderBadge(route.name)}</View>}
+                <View style={styles.badge}>
+                  <CountBadge count={badgeCount} />
+                </View>
               </View>
               {focused && (
                 // The bar's height is fixed, so its label does not scale, as in the system tab bars.
@@ -71,7 +74,7 @@ export function TabBar({ state, descriptors, navigation, insets, renderBadge }: 
                   numberOfLines={1}
                   style={[styles.label, isStacked && TYPOGRAPHY.captionStrong]}
                 >
-                  {options?.title}
+                  {title}
                 </Text>
               )}
             </Touchable>

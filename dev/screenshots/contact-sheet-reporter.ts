@@ -1,6 +1,6 @@
 import { chromium } from "@playwright/test";
 import type { Reporter, TestCase, TestResult } from "@playwright/test/reporter";
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { mkdirSync, readFileSync, rmSync } from "node:fs";
 import path from "node:path";
 
 import { launchOptions } from "@/tests/e2e/support/config";
@@ -9,7 +9,6 @@ import { OUTPUT_DIRECTORY, SELECTED_VARIANTS } from "./variants";
 
 const SHEET_DIRECTORY = path.join(OUTPUT_DIRECTORY, "sheets");
 const PHONES_PER_SHEET = 5;
-const PRINTED_VIOLATION_COUNT = 20;
 
 function renderSheet(screenshotPaths: string[]): string {
   const figures = screenshotPaths.map(
@@ -22,15 +21,13 @@ function renderSheet(screenshotPaths: string[]): string {
     background: #58564c; color: #fff; font: bold 16px Roboto, sans-serif">${figures.join("")}</main>`;
 }
 
-/** Writes contact sheets and the accessibility report for the scenes of this run. */
+/** Writes contact sheets for the scenes of this run. */
 export default class ContactSheetReporter implements Reporter {
   private readonly screenshotPaths: string[] = [];
-  private readonly violations: string[] = [];
 
   onTestEnd(_test: TestCase, result: TestResult): void {
     for (const { type, description = "" } of result.annotations) {
       if (type === "screenshot") this.screenshotPaths.push(description);
-      if (type === "violation") this.violations.push(description);
     }
   }
 
@@ -39,11 +36,6 @@ export default class ContactSheetReporter implements Reporter {
     rmSync(SHEET_DIRECTORY, { recursive: true, force: true });
     mkdirSync(SHEET_DIRECTORY, { recursive: true });
     await this.writeSheets();
-
-    const reportPath = path.join(OUTPUT_DIRECTORY, "accessibility.txt");
-    writeFileSync(reportPath, this.violations.join("\n"));
-    console.log(`\n${this.violations.length} serious accessibility violations: ${reportPath}`);
-    this.violations.slice(0, PRINTED_VIOLATION_COUNT).forEach((line) => console.log(`  ${line}`));
   }
 
   private async writeSheets(): Promise<void> {

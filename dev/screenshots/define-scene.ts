@@ -1,10 +1,25 @@
+import type { Page, TestInfo } from "@playwright/test";
 import path from "node:path";
 
 import type { Phone, PhoneOptions } from "@/tests/e2e/support/phone";
-import { test } from "@/tests/e2e/support/test";
+import { expect, test } from "@/tests/e2e/support/test";
 
 import { findAccessibilityViolations } from "./accessibility";
-import { OUTPUT_DIRECTORY, SELECTED_VARIANTS } from "./variants";
+import { OUTPUT_DIRECTORY, SELECTED_VARIANTS, type Variant } from "./variants";
+
+/** Saves the page as one variant of the running scene. A serious axe-core violation fails the scene. */
+export async function captureVariant(page: Page, testInfo: TestInfo, variant: Variant) {
+  const area = path.basename(testInfo.titlePath[0] ?? "", ".ts");
+  const filePath = path.join(OUTPUT_DIRECTORY, area, `${testInfo.title}.${variant.name}.png`);
+  await page.screenshot({ path: filePath, animations: "disabled" });
+  testInfo.annotations.push({ type: "screenshot", description: filePath });
+
+  // Size and text scale change no role, label or colour.
+  if (variant.size === "regular" && variant.textScale === 1) {
+    const violations = await findAccessibilityViolations(page);
+    expect.soft(violations, `accessibility violations in ${variant.name}`).toEqual([]);
+  }
+}
 
 /**
  * Declares one screen state. `reachState` runs once, in light English, and must wait for the state
@@ -16,26 +31,16 @@ export function defineScene(
   reachState: (phone: Phone) => Promise<void>,
 ): void {
   test(name, async ({ openPhone }, testInfo) => {
-    const area = path.basename(testInfo.titlePath[0] ?? "", ".ts");
     const phone = await openPhone({ pixelRatio: Number(process.env.PIXEL_RATIO ?? 1), ...options });
     await reachState(phone);
     await phone.page.mouse.move(0, 0);
 
-    for (const { name: variant, size, ...preferences } of SELECTED_VARIANTS) {
-      await phone.setPreferences(preferences);
+    for (const variant of SELECTED_VARIANTS) {
+      const { language, theme, textScale, size } = variant;
+      await phone.setPreferences({ language, theme, textScale });
       await phone.setSize(size);
       await phone.waitUntilIdle();
-      const filePath = path.join(OUTPUT_DIRECTORY, area, `${name}.${variant}.png`);
-      await phone.page.screenshot({ path: filePath, animations: "disabled" });
-      testInfo.annotations.push({ type: "screenshot", description: filePath });
-
-      // Size and text scale change no role, label or colour.
-      if (size === "regular" && preferences.textScale === 1) {
-        for (const violation of await findAccessibilityViolations(phone.page)) {
-          const description = `${area}/${name}.${variant}: ${violation}`;
-          testInfo.annotations.push({ type: "violation", description });
-        }
-      }
+      await captureVariant(phone.page, testInfo, variant);
     }
   });
 }

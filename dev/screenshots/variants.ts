@@ -13,6 +13,8 @@ const VARIANTS = [
   { ...BASE, name: "large-text", textScale: 1.5 },
 ] as const;
 
+export type Variant = (typeof VARIANTS)[number];
+
 const selectedNames = process.env.VARIANTS?.split(",");
 
 export const SELECTED_VARIANTS = VARIANTS.filter(

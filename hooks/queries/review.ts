@@ -43,11 +43,12 @@ export function useSubmissionQueue(filters: SubmissionQueueFilters | undefined) 
   });
 }
 
-export function useSubmissionCounts() {
+export function useSubmissionCounts({ enabled = true } = {}) {
   const api = useApi();
   return useQuery({
     queryKey: ["review", "counts"],
     queryFn: ({ signal }) => getData(api.GET("/review/counts", { signal })),
+    enabled,
     ...PERSISTED_QUERY,
   });
 }

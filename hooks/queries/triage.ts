@@ -27,11 +27,12 @@ export function useReportQueue(filters: ReportQueueFilters) {
   });
 }
 
-export function useReportCounts() {
+export function useReportCounts({ enabled = true } = {}) {
   const api = useApi();
   return useQuery({
     queryKey: [...reportKeys.all, "counts"],
     queryFn: ({ signal }) => getData(api.GET("/triage/counts", { signal })),
+    enabled,
     ...PERSISTED_QUERY,
   });
 }

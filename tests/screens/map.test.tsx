@@ -38,7 +38,7 @@ test("previews a tapped report and opens its detail", async () => {
   await renderApp({ server, route: MAP_ROUTE });
 
   await pressButton("Pothole · Submitted");
-  fireEvent.press(await screen.findByText("Pothole · 0 m · 14 following"));
+  fireEvent.press(await screen.findByText("Pothole · Right here · 14 following"));
 
   expect(await screen.findByRole("heading", { name: "Progress" })).toBeOnTheScreen();
 });

@@ -169,6 +169,53 @@ test("an open report of the same category nearby can be followed instead", async
   await waitFor(() => expect(server.reports.records.get(id)?.isFollowing).toBe(true));
 });
 
+test("nearby reports of the same category are counted beside Send", async () => {
+  const server = createApiServer();
+  server.reports.add({ category: "pothole" });
+  await renderApp({ server, route: NEW_REPORT });
+
+  fireEvent.press(await screen.findByRole("radio", { name: "Pothole" }));
+
+  expect(await screen.findByText("1 similar report here")).toBeOnTheScreen();
+});
+
+test("Home offers to continue a report that was left unfinished", async () => {
+  await renderApp({ route: NEW_REPORT });
+  await fillForm();
+  await act(async () => {});
+  fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+  fireEvent.press(await screen.findByRole("button", { name: "Continue" }));
+
+  expect(await screen.findByLabelText("Description")).toHaveDisplayValue(DESCRIPTION);
+});
+
+test("Home stops offering a draft once it is sent", async () => {
+  const app = await renderApp({ route: NEW_REPORT, isOnline: false });
+  await fillForm();
+  await act(async () => {});
+  await app.restart();
+  fireEvent.press(await screen.findByRole("button", { name: "Continue" }));
+  await screen.findByText("Your draft is back");
+  await pressSend();
+  await screen.findByText("Waiting to send");
+
+  fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+  await screen.findByText("1 item waiting to send");
+  await waitFor(() => expect(screen.queryByText("Unfinished report")).toBeNull());
+});
+
+test("the Outbox tab's label includes its badge count", async () => {
+  await renderApp({ route: NEW_REPORT, user: { role: "field" }, isOnline: false });
+  await sendReport();
+  await screen.findByText("Waiting to send");
+
+  fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+  expect(await screen.findByRole("tab", { name: "Outbox, 1 waiting" })).toBeOnTheScreen();
+});
+
 test("a refusal is explained in the user's language", async () => {
   const server = createApiServer();
   server.injectFault("POST /reports", { type: "status", status: 429, code: "daily_limit_reached" });

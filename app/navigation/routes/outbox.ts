@@ -1,10 +1,8 @@
 import type { RouteGroup } from "@/app/navigation/route-group";
 import { OutboxScreen } from "@/app/screens/outbox/OutboxScreen";
-import { OutboxBadge } from "@/components/outbox/OutboxBadge";
 import { OutboxToasts } from "@/components/outbox/OutboxToasts";
 
 export const outboxRoutes: RouteGroup = {
   tabScreens: { Outbox: OutboxScreen },
-  tabBadges: { Outbox: OutboxBadge },
   Root: OutboxToasts,
 };

@@ -3,7 +3,6 @@ import { MergeReportsScreen } from "@/app/screens/review/MergeReportsScreen";
 import { ReviewScreen } from "@/app/screens/review/ReviewScreen";
 import { SurveyResponseReviewScreen } from "@/app/screens/review/SurveyResponseReviewScreen";
 import { UpdateReviewScreen } from "@/app/screens/review/UpdateReviewScreen";
-import { ReviewBadge } from "@/components/review/ReviewBadge";
 import { ReportLinkListener } from "@/components/triage/ReportLinkListener";
 import type { SubmissionQueueFilters } from "@/types/review";
 
@@ -17,7 +16,6 @@ declare module "@/types/navigation" {
 
 export const reviewRoutes: RouteGroup = {
   tabScreens: { Review: ReviewScreen },
-  tabBadges: { Review: ReviewBadge },
   stackScreens: {
     MergeReports: MergeReportsScreen,
     SurveyResponseReview: SurveyResponseReviewScreen,

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
 
-import { getRegisteredTabs, renderTabBadge } from "@/app/navigation/registered-tabs";
+import { getRegisteredTabs } from "@/app/navigation/registered-tabs";
 import { ROUTE_GROUPS } from "@/app/navigation/route-groups";
 import { PreferencesCard } from "@/components/app/PreferencesCard";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { CountBadge } from "@/components/ui/CountBadge";
 import { HeaderCard } from "@/components/ui/HeaderCard";
 import { IconTile } from "@/components/ui/IconTile";
 import { MenuRow } from "@/components/ui/MenuRow";
@@ -15,11 +16,13 @@ import { ROLE_SECONDARY_TABS, TAB_ICONS } from "@/constants/tabs";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useRole } from "@/hooks/use-role";
 import { useStrings } from "@/hooks/use-strings";
+import { useTabBadgeCounts } from "@/hooks/use-tab-badge-counts";
 
 function Destinations() {
   const { more, tabs } = useStrings();
   const role = useRole();
   const openTab = useOpenTab();
+  const badgeCounts = useTabBadgeCounts();
   const secondaryTabs = getRegisteredTabs(ROLE_SECONDARY_TABS[role]);
   const areaRows = ROUTE_GROUPS.flatMap((group) => group.moreRows ?? []).filter(
     ({ roles }) => roles?.includes(role) ?? true,
@@ -36,7 +39,7 @@ function Destinations() {
             key={name}
             icon={TAB_ICONS[name]}
             title={name === "Home" ? more.nearbyReports : tabs[name]}
-            trailing={renderTabBadge(name)}
+            trailing={<CountBadge count={badgeCounts[name] ?? 0} />}
             onPress={() => openTab(name)}
           />
         ))}

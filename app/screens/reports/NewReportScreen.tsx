@@ -7,8 +7,7 @@ import type { ScreenProps } from "@/types/navigation";
 import {
   buildEditedValues,
   buildPrefilledValues,
-  getDraftKey,
-  reportDraftSchema,
+  getReportDraftOptions,
 } from "@/utils/report-form";
 
 export function NewReportScreen({ navigation, route }: ScreenProps<"NewReport">) {
@@ -23,12 +22,7 @@ export function NewReportScreen({ navigation, route }: ScreenProps<"NewReport">)
 
   return (
     <Screen title={editedItemId ? newReport.editTitle : newReport.title}>
-      <DraftView
-        formKey={getDraftKey(prefill)}
-        schema={reportDraftSchema}
-        getPhotoPaths={(values) => values.photoPaths}
-        editedItemId={editedItemId}
-      >
+      <DraftView {...getReportDraftOptions(prefill)} editedItemId={editedItemId}>
         {(draft) => (
           <ReportForm
             draft={draft}

@@ -1,11 +1,15 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MapSnippet } from "@/components/map/MapSnippet";
-import { BackButton } from "@/components/ui/BackButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { Notice } from "@/components/ui/Notice";
+import {
+  PHOTO_HEADER_HEIGHT,
+  PhotoHeader,
+  type HeaderButtonVariant,
+} from "@/components/ui/PhotoHeader";
 import { PhotoPager } from "@/components/ui/PhotoPager";
 import { ScrollContent, type ScrollContentProps } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
@@ -23,11 +27,13 @@ import { calculateDistanceM } from "@/utils/distance";
 import { joinMetadata } from "@/utils/text";
 
 const PHOTO_HEIGHT = 240;
+/** The scroll offset at which the content under the photo reaches the header. */
+const OPAQUE_HEADER_OFFSET = PHOTO_HEIGHT - RADII.header - PHOTO_HEADER_HEIGHT;
 
 interface ReportDetailLayoutProps extends ScrollContentProps {
   report: ReportPreview;
-  /** Floats over the photo, opposite the back button. */
-  headerAction?: ReactNode;
+  /** The button opposite the back button. */
+  renderHeaderAction?: (variant: HeaderButtonVariant) => ReactNode;
   /** Follows the map. `children` come before it. */
   endContent?: ReactNode;
 }
@@ -35,17 +41,20 @@ interface ReportDetailLayoutProps extends ScrollContentProps {
 /** The parts of Report Detail that a sent and an unsent report have in common. */
 export function ReportDetailLayout({
   report,
-  headerAction,
+  renderHeaderAction,
   endContent,
   children,
   ...scrollProps
 }: ReportDetailLayoutProps) {
   const styles = useStyles();
   const strings = useStrings();
-  const { formatAge, formatDistance } = useFormatter();
+  const { formatAge, formatProximity } = useFormatter();
   const { top } = useSafeAreaInsets();
+  const [isPhotoScrolledAway, setIsPhotoScrolledAway] = useState(false);
   const lastLocation = useFeedAreaStore((area) => area.lastLocation);
-  const distance = lastLocation && formatDistance(calculateDistanceM(lastLocation, report));
+  const distance =
+    lastLocation &&
+    formatProximity(calculateDistanceM(lastLocation, report), strings.report.formatAway);
   const icon = CATEGORY_ICONS[report.category];
   const tone = STATUS_TONES[report.status];
   const photos = report.photoUrls.map((source, index) => ({
@@ -55,7 +64,12 @@ export function ReportDetailLayout({
 
   return (
     <View style={styles.screen}>
-      <ScrollContent {...scrollProps}>
+      <ScrollContent
+        {...scrollProps}
+        onScroll={({ nativeEvent }) =>
+          setIsPhotoScrolledAway(nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET)
+        }
+      >
         <View style={styles.hero}>
           <PhotoPager
             photos={photos}
@@ -72,10 +86,7 @@ export function ReportDetailLayout({
               {strings.categories[report.category]}
             </Text>
             <Text variant="caption" color="textMuted">
-              {joinMetadata(
-                distance && strings.report.formatAway(distance),
-                formatAge(report.createdAt),
-              )}
+              {joinMetadata(distance, formatAge(report.createdAt))}
             </Text>
           </View>
           <View>
@@ -97,11 +108,11 @@ export function ReportDetailLayout({
         </Section>
         {endContent}
       </ScrollContent>
-      <View style={[styles.statusBarScrim, { height: top }]} />
-      <View style={[styles.action, styles.start, { top: top + SPACING.xs }]}>
-        <BackButton variant="floating" />
-      </View>
-      <View style={[styles.action, styles.end, { top: top + SPACING.xs }]}>{headerAction}</View>
+      <PhotoHeader
+        title={strings.categories[report.category]}
+        isOpaque={isPhotoScrolledAway}
+        renderAction={renderHeaderAction}
+      />
     </View>
   );
 }
@@ -120,14 +131,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.md },
   titles: { flexGrow: 1, flexBasis: 130 },
-  // Keeps the clock and the signal icons readable over a photo or scrolled text.
-  statusBarScrim: {
-    position: "absolute",
-    width: "100%",
-    opacity: 0.6,
-    backgroundColor: colors.background,
-  },
-  action: { position: "absolute" },
-  start: { left: SPACING.lg },
-  end: { right: SPACING.lg },
 }));

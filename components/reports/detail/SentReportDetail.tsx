@@ -43,7 +43,7 @@ export function SentReportDetail({ report, query }: { report: Report; query: Que
     <ReportDetailLayout
       report={report}
       onRefresh={query.refetch}
-      headerAction={<ShareButton report={report} />}
+      renderHeaderAction={(variant) => <ShareButton report={report} variant={variant} />}
       endContent={renderModeration()}
       footer={canTriage && isOpen && <TriageActions key={report.id} report={report} />}
     >

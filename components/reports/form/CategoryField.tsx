@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { Field } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
@@ -7,8 +7,8 @@ import { Touchable } from "@/components/ui/Touchable";
 import { CATEGORY_ICONS, REPORT_CATEGORIES, type ReportCategory } from "@/constants/categories";
 import { RADII, SPACING } from "@/constants/theme";
 import { useStrings } from "@/hooks/use-strings";
+import { useTextScale } from "@/hooks/use-text-scale";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
-import { usePreferencesStore } from "@/stores/preferences";
 
 /** Fits the longest label at 100% text. Larger text leaves room for fewer columns. */
 const MIN_TILE_WIDTH = 86;
@@ -23,8 +23,7 @@ export function CategoryField({ value, onChange, error }: CategoryFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { categories, newReport } = useStrings();
-  const { fontScale } = useWindowDimensions();
-  const minWidth = MIN_TILE_WIDTH * fontScale * usePreferencesStore((state) => state.textScale);
+  const minWidth = MIN_TILE_WIDTH * useTextScale();
   return (
     <Field label={newReport.category} error={error}>
       <View role="radiogroup" aria-label={newReport.category} style={styles.grid}>

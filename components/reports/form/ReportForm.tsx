@@ -5,7 +5,10 @@ import { View } from "react-native";
 import { CategoryField } from "@/components/reports/form/CategoryField";
 import { PhotosField } from "@/components/reports/form/PhotosField";
 import { PinField } from "@/components/reports/form/PinField";
-import { PossibleDuplicates } from "@/components/reports/form/PossibleDuplicates";
+import {
+  PossibleDuplicates,
+  PossibleDuplicatesNotice,
+} from "@/components/reports/form/PossibleDuplicates";
 import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
@@ -64,6 +67,13 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
 
   const footer = (
     <>
+      {pin && category && (
+        <PossibleDuplicatesNotice
+          pin={pin}
+          category={category}
+          onShow={() => scrollToFirst(["duplicates"])}
+        />
+      )}
       {hasStorageError && (
         <Notice tone="red" icon="alert-circle" title={strings.errors.storage_full} />
       )}
@@ -132,7 +142,13 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
           error={errors.pin?.message}
         />
       </View>
-      {pin && category && <PossibleDuplicates pin={pin} category={category} />}
+      {pin && category && (
+        <PossibleDuplicates
+          pin={pin}
+          category={category}
+          onLayout={(event) => recordOffset("duplicates", event)}
+        />
+      )}
       <Text variant="caption" color="textMuted">
         {newReport.publicHint}
       </Text>

@@ -18,7 +18,7 @@ export const asset: typeof en.asset = {
   noOpenIssues: "কোনো চলমান সমস্যা নেই",
   issuesUnavailable: "চলমান সমস্যাগুলো আনা যায়নি",
   showMore: "আরও দেখুন",
-  location: "স্থাপনার অবস্থান",
+  location: "স্থাপনার জায়গা",
   reportIssue: "সমস্যা জানান",
   formatCondition: (condition) => `অবস্থা: ${condition}`,
   formatChecked: (date) => `শেষ দেখা ${date}`,
@@ -29,7 +29,7 @@ export const assetSearch: typeof en.assetSearch = {
   field: "নাম, কোড বা যন্ত্রাংশ",
   promptTitle: "সরকারি স্থাপনা খুঁজুন",
   promptMessage: "নলকূপ, পাম্প, শৌচাগার, নালা বা সড়কবাতি খুঁজে দেখুন।",
-  scanInstead: "QR কোড স্ক্যান করুন",
+  scanInstead: "কিউআর কোড স্ক্যান করুন",
   noMatchTitle: "কোনো স্থাপনা পাওয়া যায়নি",
   noMatchMessage: "বানান দেখে নিন, অথবা কম শব্দে খুঁজুন।",
   savedAssetsOnly: "শুধু এই ফোনে রাখা স্থাপনাগুলোতে খোঁজা হচ্ছে।",
@@ -37,11 +37,11 @@ export const assetSearch: typeof en.assetSearch = {
 };
 
 export const scan: typeof en.scan = {
-  subtitle: "QR কোড দিয়ে স্থাপনা খুঁজুন",
-  hint: "QR কোডের দিকে ক্যামেরা ধরুন",
+  subtitle: "কিউআর কোড দিয়ে স্থাপনা খুঁজুন",
+  hint: "কিউআর কোডের দিকে ক্যামেরা ধরুন",
   torchOn: "টর্চ জ্বালান",
   torchOff: "টর্চ নেভান",
-  askTitle: "স্থাপনার QR কোড স্ক্যান করুন",
+  askTitle: "স্থাপনার কিউআর কোড স্ক্যান করুন",
   askMessage: "নলকূপ, পাম্প বা শৌচাগারের লেবেল পড়তে নজর ক্যামেরা ব্যবহার করে।",
   allowCamera: "ক্যামেরার অনুমতি দিন",
   deniedTitle: "নজরের জন্য ক্যামেরা বন্ধ আছে",

@@ -26,6 +26,7 @@ export const common: typeof en.common = {
   search: "খুঁজুন",
   showMore: "আরও দেখুন",
   status: "অবস্থা",
+  formatBadgeLabel: (label, count) => `${label}, অপেক্ষায় ${toBanglaDigits(count)}`,
   formatPosition: (position, total) => toBanglaDigits(`${position} / ${total}`),
   formatPhotoLabel: (position, total) => toBanglaDigits(`${total}টির মধ্যে ${position} নম্বর ছবি`),
   formatTooLong: (maxLength) => `${toBanglaDigits(maxLength)} অক্ষরের মধ্যে লিখুন।`,
@@ -36,7 +37,7 @@ export const states: typeof en.states = {
   nextPageError: "আর লোড করা যায়নি",
   refreshError: "হালনাগাদ করা যায়নি",
   noMatchTitle: "কিছু মেলেনি",
-  noMatchMessage: "অন্য শব্দে খুঁজুন বা ফিল্টার কমান।",
+  noMatchMessage: "ফিল্টার বদলান, অথবা সব দেখতে ফিল্টার সরান।",
   clearFilters: "ফিল্টার সরান",
   accessDeniedTitle: "দেখার অনুমতি নেই",
   accessDeniedMessage: "আপনার অ্যাকাউন্ট থেকে এটি দেখা যাবে না।",
@@ -50,13 +51,14 @@ export const states: typeof en.states = {
   offlineCacheMessage: "এই ফোনে রাখা তথ্য দেখানো হচ্ছে।",
   crashTitle: "একটি সমস্যা হয়েছে",
   crashMessage: "আপনার খসড়া ও না-পাঠানো সবকিছু এই ফোনে নিরাপদ আছে।",
-  formatOfflineAge: (age) => `অফলাইন · হালনাগাদ ${age}`,
-  formatUpdatedAge: (age) => `হালনাগাদ ${age}`,
+  formatOfflineAge: (age) => `অফলাইন · শেষ হালনাগাদ: ${age}`,
+  formatUpdatedAge: (age) => `শেষ হালনাগাদ: ${age}`,
 };
 
 export const units: typeof en.units = {
   meters: "মি",
   kilometers: "কিমি",
+  rightHere: "এখানেই",
   justNow: "এইমাত্র",
   today: "আজ",
   yesterday: "গতকাল",

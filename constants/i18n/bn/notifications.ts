@@ -4,7 +4,7 @@ import { toBanglaDigits } from "@/constants/i18n/numerals";
 export const notifications: typeof en.notifications = {
   title: "নোটিফিকেশন",
   channelName: "রিপোর্ট ও কাজ",
-  formatBellLabel: (unreadCount) => `নোটিফিকেশন, ${toBanglaDigits(unreadCount)}টি পড়া হয়নি`,
+  formatBellLabel: (unreadCount) => `নোটিফিকেশন, নতুন ${toBanglaDigits(unreadCount)}`,
   unread: "নতুন",
   earlier: "আগের",
   markAllRead: "সব পড়া হয়েছে",

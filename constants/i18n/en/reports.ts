@@ -1,3 +1,5 @@
+import { pluralize } from "@/constants/i18n/numerals";
+
 export const feed = {
   title: "Near you",
   chosenAreaTitle: "In your area",
@@ -16,8 +18,11 @@ export const feed = {
   areaHint: "Move the map until the pin is on your area.",
   areaMap: "Map for choosing your area",
   confirmArea: "Show reports here",
+  unfinishedTitle: "Unfinished report",
+  unfinishedMessage: "Not sent yet",
+  continueReport: "Continue",
   useMyLocation: "Use my location",
-  formatSubtitle: (distance: string) => `Reports within ${distance}`,
+  formatSubtitle: (distance: string) => `Within ${distance}`,
 };
 
 export const newReport = {
@@ -46,6 +51,7 @@ export const newReport = {
   duplicates: "Already reported here?",
   duplicatesMessage: "If it is the same problem, follow it instead. You can still send yours.",
   view: "View",
+  showDuplicates: "Show",
   draftRestored: "Your draft is back",
   startAgain: "Start again",
   startAgainTitle: "Discard this draft?",
@@ -56,6 +62,7 @@ export const newReport = {
   previousReport: "This problem was marked fixed",
   previousReportMessage: "Add a new photo. The agency will see both reports.",
   submit: "Send report",
+  formatDuplicateCount: (count: number) => `${pluralize(count, "similar report")} here`,
   formatTooShort: (minLength: number) => `Write at least ${minLength} characters.`,
   formatRemovePhoto: (position: number) => `Remove photo ${position}`,
 };

@@ -27,6 +27,11 @@ defineScene("sign-in-code", {}, async (phone) => {
   await requestSignInCode(phone, generateEmail());
 });
 
+defineScene("sign-in-submitting", {}, async (phone) => {
+  phone.faults.hold("POST /auth/login");
+  await submitWrongPassword(phone);
+});
+
 defineScene("sign-in-staff-refused", {}, async (phone) => {
   phone.faults.fail("POST /auth/login", 401, "invalid_credentials");
   await submitWrongPassword(phone);

@@ -40,6 +40,15 @@ defineScene("detail-offline", {}, async (phone) => {
   await phone.setOnline(false);
   await expectText(phone, "Offline");
 });
+defineScene("detail-not-found", {}, async (phone) => {
+  await phone.openScreen("AssetDetail", { assetId: "unknown" });
+  await expectText(phone, "Not found");
+});
+defineScene("detail-error", {}, async (phone) => {
+  phone.faults.fail("GET /assets/{id}");
+  await openTubewell(phone);
+  await expectText(phone, "Could not load this");
+});
 
 defineScene("scan", {}, (phone) => phone.openScreen("Scan"));
 defineScene("scan-ask", {}, async (phone) => {
@@ -80,4 +89,14 @@ defineScene("search-offline", {}, async (phone) => {
   await phone.setOnline(false);
   await searchAssets(phone, "pump");
   await expectText(phone, "You are offline");
+});
+defineScene("search-loading", {}, async (phone) => {
+  phone.faults.hold("GET /assets");
+  await searchAssets(phone, "pump");
+  await expect.poll(() => phone.faults.heldRequests.size).toBeGreaterThan(0);
+});
+defineScene("search-error", {}, async (phone) => {
+  phone.faults.fail("GET /assets");
+  await searchAssets(phone, "pump");
+  await expectText(phone, "Could not load this");
 });

@@ -1,8 +1,31 @@
-import { expect } from "@playwright/test";
+import { expect, type Locator } from "@playwright/test";
 
+import { NORTH_LOCATION } from "@/dev/demo-locations";
 import { defineScene } from "@/dev/screenshots/define-scene";
+import { createApi } from "@/tests/e2e/support/api";
+import { queueReport } from "@/tests/e2e/support/outbox";
+import type { Phone } from "@/tests/e2e/support/phone";
 
 const FEED = "GET /reports";
+
+/** A filter that the feed has not cached makes it load this response, which claims a next page. */
+async function loadFirstPage(phone: Phone) {
+  const api = await createApi();
+  const { data } = await api.GET("/reports", { params: { query: NORTH_LOCATION } });
+  phone.faults.respond(FEED, { ...data, next: 2 });
+  await phone.page.getByRole("button", { name: "Status" }).click();
+  await phone.page.getByRole("radio", { name: "Submitted" }).click();
+  await phone.waitUntilIdle();
+}
+
+async function scrollUntilVisible({ page }: Phone, locator: Locator) {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(locator).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await page.mouse.wheel(0, 4000);
+}
 
 defineScene("content", {}, async ({ page }) => {
   await expect(page.getByText("In progress").first()).toBeVisible();
@@ -39,3 +62,30 @@ defineScene("first-launch", { location: "undetermined" }, async () => {});
 defineScene("location-denied", { location: "denied" }, async () => {});
 
 defineScene("choose-area", { location: "denied" }, (phone) => phone.openScreen("ChooseArea"));
+
+defineScene("next-page-loading", {}, async (phone) => {
+  await loadFirstPage(phone);
+  phone.faults.hold(FEED);
+  await scrollUntilVisible(phone, phone.page.getByRole("progressbar", { name: "Loading" }));
+});
+
+defineScene("next-page-error", {}, async (phone) => {
+  await loadFirstPage(phone);
+  phone.faults.fail(FEED);
+  await scrollUntilVisible(phone, phone.page.getByText("Could not load more"));
+});
+
+defineScene("unsent", {}, async (phone) => {
+  phone.faults.hold("POST /reports");
+  await queueReport(phone);
+  await expect(phone.page.getByText("1 item waiting to send")).toBeVisible();
+});
+
+defineScene("unfinished-draft", {}, async (phone) => {
+  const { page } = phone;
+  await phone.openScreen("NewReport");
+  await page.getByRole("radio", { name: "Streetlight" }).click();
+  await page.getByRole("textbox", { name: "Description" }).fill("Dark since last week");
+  await page.getByRole("button", { name: "Back" }).click();
+  await expect(page.getByRole("button", { name: "Continue" })).toBeVisible();
+});

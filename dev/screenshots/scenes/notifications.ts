@@ -53,3 +53,8 @@ defineScene("loading", { faults: (faults) => faults.hold("GET /notifications") }
 defineScene("error", { faults: (faults) => faults.fail("GET /notifications") }, (phone) =>
   openInbox(phone, "Could not load this"),
 );
+
+defineScene("offline", {}, async (phone) => {
+  await phone.setOnline(false);
+  await openInbox(phone, "You are offline");
+});

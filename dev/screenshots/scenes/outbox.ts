@@ -18,7 +18,9 @@ defineScene("items", FIELD_STAFF, async (phone) => {
   await queueReport(phone, { category: "footpath", description: "Broken slabs by the market" });
   await expect(phone.page.getByText("Done", { exact: true })).toBeVisible();
   await queueRefusedReport(phone);
-  await expect(phone.page.getByText("1 item could not be sent")).not.toBeInViewport();
+  await expect(
+    phone.page.getByTestId("toastAnimatedContainer").getByText("could not be sent"),
+  ).not.toBeInViewport();
   phone.faults.hold("POST /reports");
   await queueReport(phone);
   await queueReport(phone, { category: "blocked_drain", description: "Overflows after rain" });

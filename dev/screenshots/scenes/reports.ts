@@ -2,9 +2,12 @@ import { expect } from "@playwright/test";
 
 import { SOUTH_LOCATION } from "@/dev/demo-locations";
 import { defineScene } from "@/dev/screenshots/define-scene";
+import { createApi } from "@/tests/e2e/support/api";
 import type { Phone } from "@/tests/e2e/support/phone";
 
 const DETAIL = "GET /reports/{id}";
+const MINE = "GET /me/reports";
+const NEAR_POTHOLE = { location: { lat: 23.7933, lng: 90.4081 } };
 
 async function fillForm(phone: Phone) {
   const { page } = phone;
@@ -33,9 +36,15 @@ defineScene("new-errors", { location: "denied" }, async (phone) => {
   await phone.page.getByRole("button", { name: "Send report" }).click();
 });
 
-defineScene("new-duplicates", { location: { lat: 23.7933, lng: 90.4081 } }, async (phone) => {
+defineScene("new-duplicates-notice", NEAR_POTHOLE, async (phone) => {
   await fillForm(phone);
-  await phone.page.getByText("Nobody sees who sent it").scrollIntoViewIfNeeded();
+  await expect(phone.page.getByText("1 similar report here")).toBeVisible();
+});
+
+defineScene("new-duplicates", NEAR_POTHOLE, async (phone) => {
+  await fillForm(phone);
+  await phone.page.getByRole("button", { name: "Show" }).click();
+  await expect(phone.page.getByRole("button", { name: "Follow" })).toBeInViewport();
 });
 
 defineScene("new-draft-restored", { location: SOUTH_LOCATION }, async (phone) => {
@@ -55,6 +64,38 @@ defineScene("detail-fixed", {}, async (phone) => {
 defineScene("detail-rejected", {}, (phone) => openReport(phone, "demo-report-rejected"));
 
 defineScene("detail-duplicate", {}, (phone) => openReport(phone, "demo-report-duplicate"));
+
+defineScene("detail-hidden", {}, async (phone) => {
+  const api = await createApi();
+  const params = { path: { id: "demo-report-drain" } };
+  const { data } = await api.GET("/reports/{id}", { params });
+  const hiddenFields = { isHidden: true, description: "", photoUrls: [], thumbnailUrl: null };
+  phone.faults.respond(DETAIL, { ...data, ...hiddenFields });
+  await openReport(phone, params.path.id);
+});
+
+defineScene("detail-flag", {}, async (phone) => {
+  await openReport(phone, "demo-report-pothole");
+  await phone.page.getByRole("button", { name: "Flag this report" }).click();
+  await expect(phone.page.getByRole("dialog")).toBeVisible();
+});
+
+defineScene("detail-following", {}, async (phone) => {
+  phone.faults.hold("PUT /reports/{id}/follow");
+  await openReport(phone, "demo-report-waterlogging");
+  await phone.page.getByRole("button", { name: /^Follow/ }).click();
+});
+
+defineScene("detail-offline", {}, async (phone) => {
+  await openReport(phone, "demo-report-tap");
+  await phone.waitUntilIdle();
+  await phone.setOnline(false);
+});
+
+defineScene("detail-error", { faults: (faults) => faults.fail(DETAIL) }, async (phone) => {
+  await phone.openScreen("ReportDetail", { reportId: "demo-report-unrouted" });
+  await expect(phone.page.getByRole("button", { name: "Retry" })).toBeVisible();
+});
 
 defineScene("detail-photo-viewer", {}, async (phone) => {
   await openReport(phone, "demo-report-pothole");
@@ -90,4 +131,22 @@ defineScene("mine-unsent", {}, async (phone) => {
   phone.faults.hold("POST /reports");
   await sendReport(phone);
   await phone.openScreen("MyReports");
+});
+
+defineScene("mine-following", {}, async (phone) => {
+  const { page } = phone;
+  await openReport(phone, "demo-report-light-2");
+  await page.getByRole("button", { name: /^Follow/ }).click();
+  await expect(page.getByRole("button", { name: /^Following/ })).toBeVisible();
+  await phone.openScreen("MyReports");
+  await page.getByRole("radio", { name: "Following" }).click();
+});
+
+defineScene("mine-loading", { faults: (faults) => faults.hold(MINE) }, (phone) =>
+  phone.openScreen("MyReports"),
+);
+
+defineScene("mine-error", { faults: (faults) => faults.fail(MINE) }, async (phone) => {
+  await phone.openScreen("MyReports");
+  await expect(phone.page.getByRole("button", { name: "Retry" })).toBeVisible();
 });

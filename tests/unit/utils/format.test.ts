@@ -30,6 +30,14 @@ test.each([
   expect(bangla.formatDistance(distanceM)).toBe(expectedBangla);
 });
 
+test.each([
+  [14, "Right here"],
+  [15, "20 m"],
+  [117, "120 m"],
+])("formatProximity shows %d m as %s", (distanceM, expected) => {
+  expect(english.formatProximity(distanceM)).toBe(expected);
+});
+
 test("formatPercent rounds to one decimal place", () => {
   expect(english.formatPercent("48.333")).toBe("48.3%");
 });

@@ -25,7 +25,7 @@ OFFSET_UNIT_DEGREES = 0.0001
 COMPONENTS = {
     "tubewell": [("Handle", "broken"), ("Platform", "fair"), ("Spout", "good")],
     "pump": [("Control panel", "good"), ("Foot valve", "fair"), ("Motor", "good")],
-    "latrine": [("Door", "poor"), ("Pan", "fair"), ("Water tap", "broken")],
+    "latrine": [("Door", "broken"), ("Pan", "fair"), ("Water tap", "poor")],
     "drain": [("Cover slab", "broken"), ("Grating", "poor")],
     "light": [("Lamp", "good"), ("Pole", "good")],
     "bangla": [("হাতল", "good"), ("পাটাতন", "fair")],
@@ -34,7 +34,7 @@ COMPONENTS = {
 # Asset key, component, category, description, age in days, whether it is acknowledged.
 REPORTS = [
     ("tubewell", "Handle", "water_supply", "Tubewell handle is broken", 4, True),
-    ("latrine", "Water tap", "sanitation", "No water in the toilets since Friday", 2, False),
+    ("latrine", "Door", "sanitation", "The toilet door is off its hinges", 2, False),
     ("drain", "Cover slab", "blocked_drain", "The drain cover has fallen in", 5, True),
     ("drain", "Grating", "blocked_drain", "Rubbish blocks the grating", 1, False),
 ]

@@ -1,7 +1,7 @@
 import random
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 
 import time_machine
 from django.utils import timezone
@@ -12,6 +12,18 @@ from core.ids import generate_id
 from nojor_dev.demo.photos import get_photo_content
 from photos.models import Photo
 from photos.services import upload_photo
+
+WORKDAY_START_HOUR = 9
+WORKDAY_LENGTH = timedelta(hours=8)
+
+
+def subtract_working_days(moment: datetime, days: float) -> datetime:
+    """Count back on a clock that runs only during working hours, which preserves event order."""
+    local_moment = timezone.localtime(moment)
+    start = local_moment.replace(hour=WORKDAY_START_HOUR, minute=0, second=0, microsecond=0)
+    elapsed_fraction = min(max((local_moment - start) / WORKDAY_LENGTH, 0), 1)
+    day_offset, day_fraction = divmod(elapsed_fraction - days, 1)
+    return start + timedelta(days=day_offset) + day_fraction * WORKDAY_LENGTH
 
 
 class Demo:
@@ -27,7 +39,7 @@ class Demo:
     @contextmanager
     def backdate(self, *, days: float = 0, hours: float = 0) -> Iterator[datetime]:
         """Set the clock back, so that services write past timestamps and history."""
-        moment = self.now - timedelta(days=days, hours=hours)
+        moment = subtract_working_days(self.now, days + hours / 24).astimezone(UTC)
         with time_machine.travel(moment):
             yield moment
 

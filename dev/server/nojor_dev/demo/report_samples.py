@@ -49,8 +49,8 @@ REPORT_SAMPLES = [
         follower_count=4,
     ),
     ReportSample(
-        "tap", "water_supply", "acknowledged", "তিন দিন ধরে কলে ঘোলা পানি আসছে",
-        4, (-760, -420), note="পানির নমুনা পরীক্ষায় পাঠানো হয়েছে।", follower_count=9,
+        "tap", "water_supply", "acknowledged", "পাইপ ফেটে রাস্তায় পানি পড়ছে",
+        4, (-760, -420), note="মেরামতের জন্য নতুন পাইপ আনা হচ্ছে।", follower_count=9,
     ),
     ReportSample(
         "drain", "blocked_drain", "submitted", "Drain overflows by the market",
@@ -70,16 +70,16 @@ REPORT_SAMPLES = [
         follower_count=11,
     ),
     ReportSample(
-        "toilet", "sanitation", "acknowledged", "Public toilet at the bus stand has no water",
+        "toilet", "sanitation", "acknowledged", "The park toilet has no door and is leaking",
         6, (-1500, 700), follower_count=2,
     ),
     ReportSample(
-        "rejected", "other", "rejected", "Broken wall inside our building's car park",
-        9, (600, -1650), note="This is private property. Please ask the building's owner.",
+        "rejected", "other", "rejected", "The bin of our shopping arcade overflows",
+        9, (600, -1650), note="This bin is private. Please ask the arcade's owner.",
     ),
     ReportSample(
-        "road-2", "broken_road", "assigned", "Road edge has collapsed along the lake",
-        8, (1900, 900), task_title="Rebuild road edge by the lake", follower_count=7,
+        "road-2", "broken_road", "assigned", "The lake road has broken up completely",
+        8, (1900, 900), task_title="Rebuild the lake road", follower_count=7,
     ),
     ReportSample(
         "duplicate", "broken_road", "duplicate", "লেকের পাশের রাস্তা ভেঙে পড়েছে",
@@ -95,7 +95,7 @@ REPORT_SAMPLES = [
         3, (2600, -1400), follower_count=2,
     ),
     ReportSample(
-        "footpath-2", "footpath", "submitted", "Loose slabs outside the clinic",
+        "footpath-2", "footpath", "submitted", "Manhole left open outside the clinic",
         11, (-1200, 2700),
     ),
     ReportSample(
@@ -107,7 +107,7 @@ REPORT_SAMPLES = [
         1, (-420, 510), origin=SOUTH, follower_count=12,
     ),
     ReportSample(
-        "unrouted", "broken_road", "submitted", "গ্রামের রাস্তার কালভার্ট ভেঙে গেছে",
+        "unrouted", "broken_road", "submitted", "হাটের রাস্তার পিচ উঠে ইট বেরিয়ে গেছে",
         2, (0, 0), origin=OUTSIDE_AGENCIES,
     ),
 ]

@@ -12,9 +12,3 @@ export function getRegisteredTabs(
     return component ? [{ name, component }] : [];
   });
 }
-
-export function renderTabBadge(name: string) {
-  const badges = ROUTE_GROUPS.flatMap((group) => Object.entries(group.tabBadges ?? {}));
-  const Badge = badges.find(([tabName]) => tabName === name)?.[1];
-  return Badge && <Badge />;
-}
