@@ -4,7 +4,7 @@ import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-to
 
 import { Notice } from "@/components/ui/Notice";
 import type { IconName } from "@/constants/icons";
-import { RADII, SCREEN_MARGIN, SPACING, type Tone } from "@/constants/theme";
+import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN, SPACING, type Tone } from "@/constants/theme";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { getStrings } from "@/stores/preferences";
 import { getErrorMessage } from "@/utils/error-message";
@@ -45,7 +45,8 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + SPACING.sm} />;
+  // Under the header, so that the back button stays reachable.
+  return <Toast config={TOAST_CONFIG} topOffset={top + MIN_TOUCH_SIZE + SPACING.md} />;
 }
 
 const useStyles = createThemedStyles(({ shadows }) => ({

@@ -81,7 +81,7 @@ describe("Report Detail", () => {
     await openReport(SUPERVISOR, server);
     await pressButton("More actions");
     await pressButton(/^Transfer to another agency/);
-    await pressButton("Agency");
+    await pressButton("Agency: Choose");
     fireEvent.press(await screen.findByRole("radio", { name: "South City Works" }));
     fireEvent.changeText(screen.getByLabelText("Reason"), "Their road");
 

@@ -3,13 +3,21 @@ import { SentReportDetail } from "@/components/reports/detail/SentReportDetail";
 import { UnsentReportDetail } from "@/components/reports/detail/UnsentReportDetail";
 import { QueryFallback } from "@/components/ui/QueryView";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import { Skeleton } from "@/components/ui/Skeleton";
+import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
 import { useAdapters } from "@/context/AppProvider";
 import { useCachedReportSummary, useReport } from "@/hooks/queries/reports";
 import { useOutboxItem } from "@/hooks/use-outbox";
 import { useStrings } from "@/hooks/use-strings";
 import { toReportPreview } from "@/hooks/use-unsent-reports";
 import type { ScreenProps } from "@/types/navigation";
+
+const PROGRESS_SKELETON = (
+  <SkeletonGroup>
+    <Skeleton height={52} />
+    <Skeleton width="30%" height={20} />
+    <Skeleton height={200} />
+  </SkeletonGroup>
+);
 
 export function ReportDetailScreen({ route }: ScreenProps<"ReportDetail">) {
   const { reportId } = route.params;
@@ -27,7 +35,7 @@ export function ReportDetailScreen({ route }: ScreenProps<"ReportDetail">) {
   if (preview) {
     return (
       <ReportDetailLayout report={preview}>
-        <QueryFallback query={query} skeleton={<Skeleton height={220} />} />
+        <QueryFallback query={query} skeleton={PROGRESS_SKELETON} />
       </ReportDetailLayout>
     );
   }

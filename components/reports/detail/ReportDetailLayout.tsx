@@ -82,15 +82,15 @@ export function ReportDetailLayout({
         <View style={styles.heading}>
           <IconTile icon={icon} tone={tone} />
           <View style={styles.titles}>
-            <Text role="heading" variant="heading">
-              {strings.categories[report.category]}
-            </Text>
+            <View style={styles.titleLine}>
+              <Text role="heading" variant="heading">
+                {strings.categories[report.category]}
+              </Text>
+              <StatusChip status={report.status} />
+            </View>
             <Text variant="caption" color="textMuted">
               {joinMetadata(distance, formatAge(report.createdAt))}
             </Text>
-          </View>
-          <View>
-            <StatusChip status={report.status} />
           </View>
         </View>
         {report.isHidden ? (
@@ -129,6 +129,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopRightRadius: RADII.header,
     backgroundColor: colors.background,
   },
-  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.md },
-  titles: { flexGrow: 1, flexBasis: 130 },
+  heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  titles: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
 }));

@@ -161,7 +161,7 @@ test("SelectField finds an option past the visible ones by Bangla digits", () =>
   }));
   const onChange = jest.fn();
   render(<SelectField label="Site" options={options} value={null} onChange={onChange} />);
-  pressButton("Site");
+  pressButton("Site: Choose");
   fireEvent.changeText(screen.getByLabelText("Search"), "৭৫");
   fireEvent.press(screen.getByRole("radio"));
   expect(onChange).toHaveBeenCalledWith("ward-75");
