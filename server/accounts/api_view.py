@@ -2,6 +2,7 @@ from collections.abc import Iterable
 from functools import cached_property
 from typing import Any, ClassVar
 
+from django.http import QueryDict
 from rest_framework.exceptions import NotAuthenticated
 from rest_framework.generics import GenericAPIView
 from rest_framework.request import Request
@@ -60,7 +61,12 @@ class ApiView(GenericAPIView[Any]):
         return self._validate_input(serializer_class, self.request.data)
 
     def parse_query(self, serializer_class: SerializerClass) -> dict[str, Any]:
-        return self._validate_input(serializer_class, self.request.query_params)
+        """An empty parameter equals an absent one."""
+        query = QueryDict(mutable=True)
+        for name, values in self.request.query_params.lists():
+            if any(values):
+                query.setlist(name, values)
+        return self._validate_input(serializer_class, query)
 
     def build_response(
         self, serializer_class: SerializerClass, record: object, *, is_created: bool = False

@@ -5,7 +5,8 @@ from typing import TypeVar
 from django.db.models import Model, QuerySet
 
 from accounts.models import AgencyOwnedModel, User
-from core.errors import AccessDeniedError, InvalidInputError, NotFoundError
+from core.errors import AccessDeniedError
+from core.references import get_record
 
 ModelT = TypeVar("ModelT", bound=Model)
 
@@ -32,9 +33,8 @@ def get_scoped_record(
     record = scope_queryset(queryset, user).filter(pk=record_id).first()
     if record is not None:
         return record
-    label = f"{queryset.model.__name__} {record_id}"
-    if queryset.filter(pk=record_id).exists():
-        raise AccessDeniedError(f"{label} is outside the caller's scope", field=field)
-    if field:
-        raise InvalidInputError("unknown_id", f"{label} does not exist", field=field)
-    raise NotFoundError(f"{label} does not exist")
+    # Raises the error for an unknown id.
+    get_record(queryset, record_id, field=field)
+    raise AccessDeniedError(
+        f"{queryset.model.__name__} {record_id} is outside the caller's scope", field=field
+    )

@@ -63,15 +63,13 @@ def record_condition(
     checked_at: datetime,
     actor: Actor | None,
 ) -> None:
-    """Set the condition of the component, or else of the asset, unless a later check is stored."""
+    """Set the condition of the component, or else of the asset."""
     records = (
         Component.objects.filter(pk=component_id, asset_id=asset_id)
         if component_id
         else Asset.objects.filter(pk=asset_id)
     )
     record = records.select_for_update(no_key=True).get()
-    if record.checked_at and record.checked_at > checked_at:
-        return
     record.condition = condition
     record.checked_at = checked_at
     save_with_history(record, actor=actor)

@@ -167,7 +167,7 @@ class ScopedAdmin(ScopedFieldsMixin, admin.ModelAdmin[ModelT]):
     def history_view(
         self, request: HttpRequest, object_id: str, extra_context: Any = None
     ) -> HttpResponse:
-        record = self.get_queryset(request).filter(pk=unquote(object_id)).first()
+        record = super().get_object(request, unquote(object_id))
         if record is None or not self.has_view_permission(request, record):
             raise PermissionDenied
         url = reverse("admin:history_historyentry_changelist")

@@ -49,7 +49,12 @@ class PaymentDraftSerializer(ApiSerializer):
     contract_id = IdField()
     bill_no = BillNumberField(max_length=50)
     amount = AmountField()
-    progress_pct = serializers.IntegerField(min_value=0, max_value=100)
+    progress_pct = serializers.IntegerField(
+        min_value=0,
+        max_value=100,
+        default=None,
+        help_text="The default is the highest among the linked updates.",
+    )
     update_ids = serializers.ListField(child=IdField(), max_length=MAX_LINKED_UPDATES, default=list)
 
 

@@ -6,6 +6,7 @@ from datetime import date
 from decimal import Decimal
 
 from django.db import transaction
+from django.db.models import Max
 from django.utils import timezone
 
 from accounts.callers import build_user_key
@@ -20,6 +21,7 @@ from billing.verification import (
 )
 from core.errors import ConflictError, InvalidInputError
 from core.idempotency import create_once
+from core.notes import has_visible_text
 from fieldwork.models import FieldUpdate
 from history.services import (
     Snapshot,
@@ -38,7 +40,8 @@ class BillRequest:
     contract_id: str
     bill_no: str
     amount: Decimal
-    progress_pct: int
+    # None claims the highest progress among the updates.
+    progress_pct: int | None
     update_ids: Sequence[str]
 
 
@@ -105,6 +108,13 @@ def save_draft(
         publish_change(bill)
 
 
+def get_claimed_progress(request: BillRequest) -> int:
+    if request.progress_pct is not None:
+        return request.progress_pct
+    updates = FieldUpdate.objects.filter(pk__in=request.update_ids)
+    return int(updates.aggregate(highest=Max("progress_pct", default=0))["highest"])
+
+
 def create_bill(*, actor: User, request: BillRequest) -> tuple[PaymentRecord, bool]:
     """Return the draft, and whether this call created it."""
 
@@ -119,7 +129,7 @@ def create_bill(*, actor: User, request: BillRequest) -> tuple[PaymentRecord, bo
         bill.project_id = contract.project_id
         bill.bill_no = request.bill_no
         bill.amount = request.amount
-        bill.progress_pct = request.progress_pct
+        bill.progress_pct = get_claimed_progress(request)
         save_draft(bill, request.update_ids, actor=actor, before=None)
 
     return create_once(
@@ -172,7 +182,7 @@ def verify_bill(
     updates = list(bill.updates.select_related("package").order_by("id"))
     figures = calculate_bill_figures(bill, updates)
     if refusal := find_refusal(bill, updates, figures):
-        if refusal.code != RefusalCode.AMOUNT_EXCEEDS_MEAN_LIMIT or not reason:
+        if refusal.code != RefusalCode.AMOUNT_EXCEEDS_MEAN_LIMIT or not has_visible_text(reason):
             params = {
                 "updateIds": refusal.update_ids,
                 "highestProgressPct": int(figures.highest_progress_pct),

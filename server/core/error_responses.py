@@ -13,10 +13,19 @@ from core.errors import ApiError, InvalidInputError, TooLargeError
 CODES_BY_STATUS = {401: "not_authenticated", 403: "access_denied", 404: "not_found"}
 
 
+def escape_surrogates(text: str) -> str:
+    """An error can quote its input, and JSON input can hold lone surrogates, which UTF-8 cannot."""
+    return text.encode(errors="backslashreplace").decode()
+
+
 def build_error_body(
     code: str, detail: str, fields: dict[str, list[str]] | None = None
 ) -> dict[str, Any]:
-    return {"code": code, "detail": detail, "fields": fields or {}}
+    return {
+        "code": code,
+        "detail": escape_surrogates(detail),
+        "fields": {escape_surrogates(path): codes for path, codes in (fields or {}).items()},
+    }
 
 
 def flatten_errors(errors: Any, path: str = "") -> Iterator[tuple[str, exceptions.ErrorDetail]]:

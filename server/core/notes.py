@@ -18,8 +18,13 @@ def build_note_field(help_text: str) -> NormalizedTextField:
     )
 
 
+def has_visible_text(text: str) -> bool:
+    categories = map(unicodedata.category, text)
+    return any(not category.startswith(INVISIBLE_CATEGORIES) for category in categories)
+
+
 def require_text(text: str, *, field: str) -> str:
     """Return `text` normalised, or raise `<field>_required` when none of it is visible."""
-    if all(unicodedata.category(character).startswith(INVISIBLE_CATEGORIES) for character in text):
+    if not has_visible_text(text):
         raise InvalidInputError(f"{field}_required", f"{field} must not be blank", field=field)
     return normalize_text(text)

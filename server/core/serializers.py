@@ -1,5 +1,6 @@
 import math
 from copy import copy, deepcopy
+from datetime import datetime
 from typing import Any
 
 from django.utils import timezone
@@ -75,6 +76,15 @@ class LatitudeField(FiniteFloatField):
 class LongitudeField(FiniteFloatField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=-MAX_LONGITUDE, max_value=MAX_LONGITUDE, **kwargs)
+
+
+class DateTimeInputField(serializers.DateTimeField):
+    def enforce_timezone(self, value: datetime) -> datetime:
+        """DRF reports an overflow only for a value that has an offset."""
+        try:
+            return super().enforce_timezone(value)
+        except OverflowError:
+            self.fail("overflow")
 
 
 class ErrorSerializer(ApiSerializer):

@@ -4,7 +4,7 @@ import warnings
 from dataclasses import dataclass
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from core.errors import InvalidInputError, TooLargeError
 
@@ -38,24 +38,43 @@ def convert_and_shrink(image: Image.Image) -> Image.Image:
     return image
 
 
+def read_orientation(image: Image.Image) -> object:
+    """The EXIF orientation, or None when the image has no readable EXIF data."""
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation)
+    except Exception:
+        # Pillow has no common exception type for damaged EXIF data.
+        return None
+
+
+def apply_orientation(image: Image.Image, orientation: object) -> None:
+    # `exif_transpose` encodes the EXIF data in `info` again, which fails on a damaged tag.
+    image.info.clear()
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(image, in_place=True)
+
+
 def decode_image(content: bytes) -> Image.Image:
     """Decode `content` to upright RGB or RGBA pixels of at most `LONG_EDGE_PX`."""
     too_many_pixels = TooLargeError(
         "photo_too_large", f"photo must have at most {MAX_PIXEL_COUNT} pixels", field="photo"
     )
     try:
-        image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
+        image: Image.Image = Image.open(BytesIO(content), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise too_many_pixels
         image.draft(None, (LONG_EDGE_PX, LONG_EDGE_PX))
-        ImageOps.exif_transpose(image, in_place=True)
+        image.load()
     except Image.DecompressionBombError as error:
         raise too_many_pixels from error
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError(
             "invalid_photo", "photo must be a complete JPEG, PNG or WebP image", field="photo"
         ) from error
-    return convert_and_shrink(image)
+    orientation = read_orientation(image)
+    image = convert_and_shrink(image)
+    apply_orientation(image, orientation)
+    return image
 
 
 def encode_image(image: Image.Image, image_format: str, quality: int) -> bytes:

@@ -7,10 +7,12 @@ from accounts.codes import record_citizen_history
 from accounts.models import Role, SignInCode, User
 from accounts.services import end_user_sessions, lock_user
 from core.errors import AccessDeniedError
+from history.services import save_with_history
 from notifications.models import Notification
 from photos.models import Photo
 from photos.services import select_unattached_photos
 from reports.follows import update_follower_count
+from reports.locks import lock_reports
 from reports.models import Follow, PublicReport
 from reports.selectors import select_own_reports
 
@@ -20,17 +22,24 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> User:
     # A staff member's name is stamped on evidence.
     if "name" in changes and user.role != Role.CITIZEN:
         raise AccessDeniedError("Only the agency can change a staff member's name", field="name")
+    if "phone" in changes and user.is_read_only:
+        raise AccessDeniedError("An auditor can change only pushToken", field="phone")
     user = lock_user(user)
+    previous_phone = user.phone
     for field_name, value in changes.items():
         setattr(user, field_name, value or "")
-    user.save(update_fields=list(changes))
+    if user.role != Role.CITIZEN and user.phone != previous_phone:
+        save_with_history(user, actor=user, action="updated")
+    else:
+        user.save(update_fields=list(changes))
     return user
 
 
-def lock_followed_reports(owner_key: str) -> list[PublicReport]:
-    report_ids = Follow.objects.filter(owner_key=owner_key).values("report_id")
-    reports = PublicReport.objects.filter(pk__in=report_ids).defer("point")
-    return list(reports.select_for_update(no_key=True).order_by("id"))
+def lock_owner_reports(owner: Caller) -> list[PublicReport]:
+    """Lock the reports that `owner` sent or follows."""
+    follows = Follow.objects.filter(owner_key=owner.owner_key)
+    own_report_ids = select_own_reports(owner).values_list("pk", flat=True)
+    return lock_reports([*follows.values_list("report_id", flat=True), *own_report_ids])
 
 
 @transaction.atomic
@@ -41,13 +50,13 @@ def attach_device(*, citizen: User, device: Caller) -> None:
     """
     lock_user(citizen)
     user_key = build_user_key(citizen.id)
-    followed_reports = lock_followed_reports(device.owner_key)
+    reports = lock_owner_reports(device)
 
     device_follows = Follow.objects.filter(owner_key=device.owner_key)
     user_report_ids = Follow.objects.filter(owner_key=user_key).values("report_id")
     device_follows.filter(report__in=user_report_ids).delete()
     device_follows.update(owner_key=user_key)
-    for report in followed_reports:
+    for report in reports:
         update_follower_count(report)
 
     select_own_reports(device).update(reporter=citizen, device_hash="")
@@ -74,9 +83,9 @@ def delete_account(*, citizen: User) -> None:
     """Delete `citizen` with their follows and inbox. Their reports stay, with no reporter."""
     lock_user(citizen)
     user_key = build_user_key(citizen.id)
-    followed_reports = lock_followed_reports(user_key)
+    reports = lock_owner_reports(Caller(user=citizen))
     Follow.objects.filter(owner_key=user_key).delete()
-    for report in followed_reports:
+    for report in reports:
         update_follower_count(report)
 
     unlink_reports(citizen)

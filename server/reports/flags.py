@@ -6,7 +6,7 @@ from django.utils.crypto import salted_hmac
 from accounts.callers import Caller
 from history.services import save_with_history
 from notifications.services import publish_change
-from reports.follows import lock_report
+from reports.locks import lock_report
 from reports.models import PublicReport
 
 

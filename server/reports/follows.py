@@ -2,12 +2,8 @@ from django.db import transaction
 
 from accounts.callers import Caller
 from history.services import build_history_entry
+from reports.locks import lock_report
 from reports.models import Follow, PublicReport
-from reports.selectors import get_report
-
-
-def lock_report(report_id: str) -> PublicReport:
-    return get_report(report_id, PublicReport.objects.select_for_update(no_key=True))
 
 
 def update_follower_count(report: PublicReport) -> None:

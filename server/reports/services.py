@@ -4,11 +4,13 @@ from datetime import datetime, time, timedelta
 from django.utils import timezone
 
 from accounts.callers import Caller
+from accounts.services import lock_user
 from assets.models import Asset
 from assets.selectors import find_asset_by_code
 from core.errors import InvalidInputError, LimitReachedError
 from core.idempotency import create_once
 from core.rate_limits import increment_counter
+from core.references import get_record
 from history.services import save_with_history
 from notifications.services import publish_change
 from photos.models import PhotoVisibility
@@ -50,12 +52,7 @@ def resolve_asset(submission: ReportSubmission) -> Asset | None:
     """A code scanned offline is dropped when unknown; an unknown id is an error."""
     if submission.asset_id is None:
         return find_asset_by_code(submission.asset_code) if submission.asset_code else None
-    asset = Asset.objects.filter(pk=submission.asset_id).first()
-    if asset is None:
-        raise InvalidInputError(
-            "unknown_id", f"assetId {submission.asset_id} does not exist", field="assetId"
-        )
-    return asset
+    return get_record(Asset.objects.all(), submission.asset_id, field="assetId")
 
 
 def validate_component(component_id: str, asset: Asset | None) -> None:
@@ -80,6 +77,9 @@ def submit_report(*, caller: Caller, submission: ReportSubmission) -> tuple[Publ
     """Return the report, and whether this call created it."""
 
     def create_report(report: PublicReport) -> None:
+        if caller.user is not None:
+            # A concurrent deletion of the account would otherwise miss this report's photos.
+            lock_user(caller.user)
         enforce_daily_limit(caller)
         asset = resolve_asset(submission)
         if submission.component_id:

@@ -3,7 +3,8 @@
 from django.db.models import QuerySet
 
 from accounts.models import User
-from assets.models import Asset, Component
+from assets.models import Asset
+from assets.services import record_condition
 from fieldwork.models import FieldUpdate, ReviewStatus
 from history.services import save_with_history
 from notifications.services import publish_change
@@ -28,7 +29,6 @@ def refresh_package_progress(update: FieldUpdate, *, actor: User) -> None:
     package.progress_pct = progress_pct
     save_with_history(package, actor=actor, action="progress_changed")
     recalculate_project_progress(project_id=package.project_id, actor=actor)
-    publish_change(package.project)
 
 
 def refresh_asset_condition(update: FieldUpdate, *, actor: User) -> None:
@@ -41,12 +41,11 @@ def refresh_asset_condition(update: FieldUpdate, *, actor: User) -> None:
     )
     if latest_update is None or latest_update.effective_at > update.effective_at:
         return
-    if update.component_id is None:
-        asset.condition = latest_update.condition
-        save_with_history(asset, actor=actor)
-    else:
-        component = Component.objects.select_for_update(no_key=True).get(pk=update.component_id)
-        component.condition = latest_update.condition
-        component.checked_at = latest_update.effective_at
-        save_with_history(component, actor=actor)
+    record_condition(
+        asset_id=asset.id,
+        component_id=update.component_id,
+        condition=latest_update.condition,
+        checked_at=latest_update.effective_at,
+        actor=actor,
+    )
     publish_change(asset)

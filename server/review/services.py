@@ -14,7 +14,7 @@ from fieldwork.services.task_status import lock_task, refresh_task_status
 from history.services import get_entity_type, save_with_history
 from notifications.models import NotificationType
 from notifications.services import create_notifications, publish_change
-from reports.follows import lock_report
+from reports.locks import lock_report
 from reports.models import ReportStatus
 from review.effects import refresh_asset_condition, refresh_package_progress
 from triage.services import StatusChange, change_report_statuses

@@ -7,9 +7,16 @@ from core.errors import InvalidInputError
 from history.services import save_with_history
 from reports.events import publish_report_change
 from reports.follows import update_follower_count
+from reports.locks import lock_reports
 from reports.models import OPEN_STATUSES, PublicReport, ReportStatus
+from reports.ownership import claim_report
 from reports.status_changes import apply_status_change, build_report_conflict
-from triage.ownership import claim_report, lock_reports
+
+
+def lock_reports_for_merge(report_ids: Sequence[str], target_id: str) -> None:
+    """A merge changes the reports, their target, and the duplicates that point at the reports."""
+    duplicates = PublicReport.objects.filter(duplicate_of__in=report_ids)
+    lock_reports([*report_ids, target_id, *duplicates.values_list("pk", flat=True)])
 
 
 def claim_merge_target(
@@ -24,10 +31,7 @@ def claim_merge_target(
         raise InvalidInputError(
             "duplicate_of_self", "duplicateOf must be another report", field="duplicateOf"
         )
-    if target_id not in lock_reports([*report_ids, target_id]):
-        raise InvalidInputError(
-            "unknown_id", f"duplicateOf {target_id} does not exist", field="duplicateOf"
-        )
+    lock_reports_for_merge(report_ids, target_id)
     target = claim_report(target_id, agency_id=agency_id, actor=actor, field="duplicateOf")
     if target.status not in OPEN_STATUSES:
         raise build_report_conflict(

@@ -8,7 +8,7 @@ from history.services import save_with_history
 from photos.models import Photo, PhotoVisibility
 from reports.events import publish_report_change
 from reports.flags import resolve_flags
-from triage.ownership import claim_report
+from reports.ownership import claim_report
 
 
 @transaction.atomic

@@ -9,9 +9,9 @@ from history.models import HistoryEntry
 from history.services import get_entity_type
 from reports.models import OPEN_STATUSES, PublicReport, ReportStatus
 from reports.nearby import select_nearby_reports
+from reports.ownership import validate_agency_access
 from reports.selectors import SUMMARY_COLUMNS, get_report
 from triage.completion_photos import select_completion_updates
-from triage.ownership import validate_agency_access
 
 MERGE_RADIUS_M = 1000
 MAX_COMPLETION_PHOTOS = 6

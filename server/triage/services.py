@@ -9,14 +9,16 @@ from django.utils import timezone
 from accounts.models import Agency, User
 from core.errors import AccessDeniedError, InvalidInputError
 from core.notes import require_text
+from core.references import get_record
 from fieldwork.models import TaskStatus
 from fieldwork.services.task_status import cancel_report_tasks
 from fieldwork.services.tasks import TaskRequest, create_task
 from history.services import build_history_entry, save_with_history, take_snapshot
 from notifications.models import NotificationType
 from reports.events import publish_report_change
-from reports.follows import lock_report
+from reports.locks import lock_report, lock_reports
 from reports.models import OPEN_STATUSES, ReportStatus, TimelineEvent
+from reports.ownership import claim_report
 from reports.status_changes import (
     apply_status_change,
     build_report_conflict,
@@ -26,7 +28,6 @@ from reports.status_changes import (
 )
 from triage.completion_photos import publish_completion_photo
 from triage.merging import claim_merge_target, merge_report
-from triage.ownership import claim_report, lock_reports
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -104,11 +105,7 @@ def assign_report(request: TaskRequest, *, actor: User, expected_status: str | N
 
 
 def resolve_transfer_target(target_agency_id: str, *, agency_id: str) -> Agency:
-    target = Agency.objects.defer("area_polygon").filter(pk=target_agency_id).first()
-    if target is None:
-        raise InvalidInputError(
-            "unknown_id", f"agencyId {target_agency_id} does not exist", field="agencyId"
-        )
+    target = get_record(Agency.objects.defer("area_polygon"), target_agency_id, field="agencyId")
     if target.id == agency_id:
         raise InvalidInputError(
             "transfer_to_own_agency", "agencyId must be another agency", field="agencyId"

@@ -1,7 +1,7 @@
 from typing import Any
 
 from django.contrib import admin
-from django.db.models import OuterRef, QuerySet, Subquery
+from django.db.models import OuterRef, Q, QuerySet, Subquery
 from django.http import HttpRequest
 from django.utils.text import camel_case_to_spaces, capfirst
 
@@ -75,7 +75,9 @@ class HistoryAdmin(ReadOnlyAdmin[HistoryEntry]):
     fields = ("at", "render_record", "format_action", "format_actor", "render_changes", "reason")
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[HistoryEntry]:
-        actor_names = User.objects.filter(pk=OuterRef("actor_id")).values("name")
+        # A transferred report's tasks and duplicates can be changed by another agency's staff.
+        actors = User.objects.filter(Q(agency=OuterRef("agency_id")) | Q(is_superuser=True))
+        actor_names = actors.filter(pk=OuterRef("actor_id")).values("name")
         return super().get_queryset(request).annotate(actor_name=Subquery(actor_names))
 
     def get_record_title(self, record: HistoryEntry) -> str:
@@ -98,7 +100,9 @@ class HistoryAdmin(ReadOnlyAdmin[HistoryEntry]):
 
     @admin.display(description="by")
     def format_actor(self, entry: Any) -> str:
-        return str(entry.actor_name or "Citizen or system")
+        return str(
+            entry.actor_name or ("Another agency" if entry.actor_id else "Citizen or system")
+        )
 
     @admin.display(description="values")
     def render_changes(self, entry: HistoryEntry) -> str:

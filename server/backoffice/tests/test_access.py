@@ -14,6 +14,8 @@ from backoffice.tests.pages import (
     submit_form,
 )
 from backoffice.tests.records import BUILDERS, EDITABLE_BUILDERS, READ_ONLY_BUILDERS
+from history.models import HistoryEntry
+from history.services import save_with_history
 from projects.models import Site
 from projects.tests.factories import ContractFactory, ProjectFactory, SiteFactory
 from reports.models import PublicReport
@@ -168,3 +170,18 @@ def test_supervisor_cannot_log_in(supervisor):
     response = Client().post("/admin/login/", credentials)
 
     assert response.context["form"].has_error("__all__", "invalid_login")
+
+
+def test_history_does_not_name_staff_of_another_agency(manager, agency):
+    actor = UserFactory(role="supervisor", name="South supervisor")
+    save_with_history(ReportFactory(agency=agency), actor=actor, action="updated")
+
+    response = log_in(manager).get(get_admin_url(HistoryEntry, "changelist"))
+
+    assert "South supervisor" not in response.text
+
+
+def test_history_link_with_a_malformed_id_is_denied(manager):
+    url = get_admin_url(HistoryEntry(pk="not-a-number"), "history")
+
+    assert log_in(manager).get(url).status_code == 403

@@ -1,54 +1,14 @@
 """Each test holds one transaction open until the other waits for a lock, so the race is certain."""
 
-import time
-from threading import Event
-
 import pytest
-from django.db import connection, transaction
 
 from billing.services import verify_bill
 from billing.tests.factories import BillFactory, create_approved_update
-from core.errors import ConflictError
 from fieldwork.models import FieldUpdate
 from review.services import reopen_submission
-from tests.concurrency import run_concurrently
+from tests.concurrency import run_overlapping
 
 pytestmark = pytest.mark.django_db(transaction=True)
-
-TIMEOUT_SECONDS = 10
-
-
-def is_blocking_another_transaction():
-    with connection.cursor() as cursor:
-        cursor.execute(
-            "SELECT 1 FROM pg_locks"
-            " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-        )
-        return cursor.fetchone() is not None
-
-
-def run_overlapping(first_write, second_write):
-    """Start `second_write` before `first_write` commits. Return its refusal's code, or None."""
-    first_written, second_finished = Event(), Event()
-
-    def run_first():
-        with transaction.atomic():
-            first_write()
-            first_written.set()
-            deadline = time.monotonic() + TIMEOUT_SECONDS
-            while not second_finished.wait(0.01) and not is_blocking_another_transaction():
-                assert time.monotonic() < deadline
-
-    def run_second():
-        assert first_written.wait(TIMEOUT_SECONDS)
-        try:
-            second_write()
-        except ConflictError as error:
-            return error.code
-        finally:
-            second_finished.set()
-
-    return run_concurrently(run_first, run_second)[1]
 
 
 @pytest.fixture

@@ -187,3 +187,10 @@ def test_contractor_lists_only_the_bills_of_listed_contracts(contract):
     contractor.contracts.add(contract)
 
     assert get_result_ids(create_client(contractor).get("/payments")) == [bill.id]
+
+
+def test_claim_defaults_to_the_highest_linked_progress(manager_client, contract):
+    update_ids = [create_approved_update(contract, progress_pct).id for progress_pct in (25, 40)]
+    body = {"contractId": contract.id, "billNo": "1", "amount": "100000", "updateIds": update_ids}
+
+    assert manager_client.post("/payments", body).json()["progressPct"] == 40

@@ -135,7 +135,7 @@ def unevenly_earned_bill(contract):
     return BillFactory(contract=contract, updates=updates, amount=500_000)
 
 
-@pytest.mark.parametrize("body", [{}, {"reason": "   "}])
+@pytest.mark.parametrize("body", [{}, {"reason": "   "}, {"reason": "\u200d"}])
 def test_amount_above_the_mean_limit_needs_a_reason(manager_client, unevenly_earned_bill, body):
     response = verify(manager_client, unevenly_earned_bill, **body)
 

@@ -47,3 +47,15 @@ def test_nul_in_url_gets_400(client, url):
 @pytest.mark.parametrize("cursor", ["not-base64", "cD1ub3QtYS1kYXRl"])
 def test_invalid_cursor_gets_400(client, cursor):
     assert get_error(client.get("/me/reports", {"cursor": cursor})) == (400, "invalid_input")
+
+
+def test_error_that_quotes_a_lone_surrogate_gets_400(client):
+    response = client.post("/reports", r'{"category": "\ud83d"}', content_type="application/json")
+
+    assert response.json()["fields"]["category"] == ["invalid_choice"]
+
+
+def test_empty_query_parameter_equals_an_absent_one(client):
+    response = client.get("/reports?lat=23.79&lng=90.4&radius=&category=&status=&page=")
+
+    assert response.json() == {"results": [], "next": None}

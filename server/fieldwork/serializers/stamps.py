@@ -4,13 +4,19 @@ from typing import Any
 from django.core.validators import MinValueValidator
 from rest_framework import serializers
 
-from core.serializers import ApiSerializer, FiniteFloatField, LatitudeField, LongitudeField
+from core.serializers import (
+    ApiSerializer,
+    DateTimeInputField,
+    FiniteFloatField,
+    LatitudeField,
+    LongitudeField,
+)
 
 # Earlier than any phone's clock can be set.
 EARLIEST_CAPTURE_TIME = datetime(1900, 1, 1, tzinfo=UTC)
 
 
-class CaptureTimeField(serializers.DateTimeField):
+class CaptureTimeField(DateTimeInputField):
     """A wrong clock must not block a submission, so any time that a phone can show is valid."""
 
     def __init__(self, **kwargs: Any) -> None:

@@ -9,6 +9,7 @@ from accounts.models import User
 from accounts.scoping import get_scoped_record
 from assets.models import Asset
 from core.errors import AccessDeniedError, InvalidInputError
+from core.references import get_record
 from fieldwork.models import SurveyTemplate
 from projects.models import Package, Project, Site
 
@@ -35,20 +36,14 @@ def resolve_asset(user: User, asset_id: str | None) -> Asset | None:
     """Assets are public, so a contractor can work on any asset of the agency."""
     if asset_id is None:
         return None
-    asset = Asset.objects.filter(pk=asset_id).first()
-    if asset is None:
-        raise InvalidInputError("unknown_id", f"Asset {asset_id} does not exist", field="assetId")
+    asset = get_record(Asset.objects.all(), asset_id, field="assetId")
     if asset.agency_id != user.agency_id:
         raise AccessDeniedError(f"Asset {asset_id} belongs to another agency", field="assetId")
     return asset
 
 
 def resolve_template(user: User, template_id: str, field: str) -> SurveyTemplate:
-    template = SurveyTemplate.objects.filter(pk=template_id).first()
-    if template is None:
-        raise InvalidInputError(
-            "unknown_id", f"SurveyTemplate {template_id} does not exist", field=field
-        )
+    template = get_record(SurveyTemplate.objects.all(), template_id, field=field)
     if template.agency_id not in (None, user.agency_id):
         raise AccessDeniedError(
             f"SurveyTemplate {template_id} belongs to another agency", field=field

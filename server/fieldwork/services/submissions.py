@@ -5,13 +5,14 @@ from datetime import datetime
 
 from accounts.models import User
 from core.errors import AccessDeniedError, InvalidInputError
+from core.references import get_record
 from fieldwork.models import FieldUpdate, ReviewStatus, SurveyResponse, Task
 from fieldwork.services.flags import is_task_changed
 from fieldwork.services.references import WorkScope, resolve_work_scope
 from fieldwork.services.task_status import lock_task, refresh_task_status
 from history.services import save_with_history
 from notifications.services import publish_change
-from reports.follows import lock_report
+from reports.locks import lock_report
 from reports.models import ReportStatus
 from reports.status_changes import apply_status_change
 
@@ -28,9 +29,7 @@ class SubmissionRequest:
 
 def lock_assigned_task(submitter: User, task_id: str) -> Task:
     """Lock the task and its report. A previous assignee may not know of the reassignment."""
-    task = Task.objects.filter(pk=task_id).first()
-    if task is None:
-        raise InvalidInputError("unknown_id", f"Task {task_id} does not exist", field="taskId")
+    task = get_record(Task.objects.all(), task_id, field="taskId")
     if task.agency_id != submitter.agency_id:
         raise AccessDeniedError(f"Task {task_id} belongs to another agency", field="taskId")
     report = lock_report(task.report_id) if task.report_id else None

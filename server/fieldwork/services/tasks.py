@@ -17,6 +17,7 @@ from notifications.models import NotificationType
 from notifications.services import create_notifications, publish_change
 from projects.models import Package, Project
 from reports.models import PublicReport, ReportStatus
+from reports.ownership import claim_report
 from reports.status_changes import NEXT_STATUSES, apply_status_change, validate_report_is_open
 
 
@@ -54,8 +55,7 @@ def resolve_assignee(task: Task, *, actor: User, assignee_id: str) -> User:
 
 def mark_report_assigned(actor: User, report_id: str) -> PublicReport:
     """Record each step up to `assigned` that the report has not taken yet."""
-    reports = PublicReport.objects.select_for_update(no_key=True)
-    report = get_scoped_record(reports, actor, report_id, field="reportId")
+    report = claim_report(report_id, agency_id=str(actor.agency_id), actor=actor, field="reportId")
     validate_report_is_open(report)
     while report.status in (ReportStatus.SUBMITTED, ReportStatus.ACKNOWLEDGED):
         apply_status_change(report, status=NEXT_STATUSES[report.status], actor=actor)

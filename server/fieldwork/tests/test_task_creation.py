@@ -1,6 +1,6 @@
 import pytest
 
-from accounts.tests.factories import UserFactory
+from accounts.tests.factories import AgencyFactory, UserFactory
 from assets.tests.factories import AssetFactory
 from fieldwork.models import Task
 from fieldwork.tests.factories import SurveyTemplateFactory
@@ -60,7 +60,7 @@ def test_create_task_rejects_a_used_id_with_another_payload(supervisor_client, b
         ("packageId", PackageFactory),
         ("siteId", SiteFactory),
         ("assetId", AssetFactory),
-        ("reportId", ReportFactory),
+        ("reportId", lambda: ReportFactory(agency=AgencyFactory())),
         ("surveyTemplateId", SurveyTemplateFactory),
     ],
 )
@@ -119,3 +119,18 @@ def test_create_task_rejects_a_closed_report(supervisor_client, body, agency):
     response = supervisor_client.post("/tasks", {**body, "reportId": report.id})
 
     assert get_error(response) == (409, "report_closed")
+
+
+def test_create_task_claims_an_unrouted_report(supervisor_client, body, agency):
+    report = ReportFactory(agency=None)
+
+    supervisor_client.post("/tasks", {**body, "reportId": report.id})
+
+    report.refresh_from_db()
+    assert (report.agency_id, report.status) == (agency.id, "assigned")
+
+
+def test_create_task_names_an_unknown_report(supervisor_client, body):
+    response = supervisor_client.post("/tasks", {**body, "reportId": "missing"})
+
+    assert response.json()["fields"] == {"reportId": ["unknown_id"]}

@@ -10,7 +10,7 @@ from rest_framework import serializers
 
 from core.categories import ReportCategory
 from core.notes import build_note_field
-from core.serializers import IdField
+from core.serializers import DateTimeInputField, IdField
 from integrations.open311.statuses import REPORT_STATUSES_BY_POSTED_STATUS
 
 MAX_DATE_RANGE = timedelta(days=90)
@@ -22,7 +22,7 @@ MAX_ID_COUNT = 100
 UNENCODED_OFFSET_PATTERN = re.compile(r"(T[0-9:.]+) (\d\d:?\d\d)$")
 
 
-class Open311DateTimeField(serializers.DateTimeField):
+class Open311DateTimeField(DateTimeInputField):
     # The bounds keep date arithmetic from overflowing.
     default_validators = [
         MinValueValidator(datetime(1900, 1, 1, tzinfo=UTC)),

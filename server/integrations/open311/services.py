@@ -11,8 +11,9 @@ from core.notes import require_text
 from history.services import save_with_history
 from integrations.models import ApiKey, Open311Update
 from reports.models import OPEN_STATUSES, PublicReport, ReportStatus
+from reports.ownership import claim_report
 from reports.status_changes import DISMISSAL_STATUSES, validate_report_is_open
-from triage.ownership import claim_report, lock_reports
+from triage.merging import lock_reports_for_merge
 from triage.services import StatusChange, change_report_statuses
 
 STATUS_CHAIN: tuple[str, ...] = (*OPEN_STATUSES, ReportStatus.FIXED)
@@ -63,7 +64,8 @@ def list_steps(report: PublicReport, change: StatusChange) -> list[StatusChange]
 def apply_update(update: PostedUpdate, *, agency_id: str) -> str:
     """Return the id under which `GET servicerequestupdates` lists the update, or an unused id."""
     change = build_status_change(update)
-    lock_reports([update.report_id, change.duplicate_of or update.report_id])
+    if change.duplicate_of is not None:
+        lock_reports_for_merge([update.report_id], change.duplicate_of)
     report = claim_report(update.report_id, agency_id=agency_id, actor=None)
     steps = list_steps(report, change)
     if not steps:

@@ -79,3 +79,24 @@ def test_over_50_megapixels_is_refused_from_the_header_alone():
     header = build_image_bytes((8000, 7000), "PNG", color=0, mode="1")[:100]
 
     assert get_error_code(header) == "photo_too_large"
+
+
+def build_exif_with_a_mistyped_tag():
+    """Orientation 6, and an XResolution that holds text instead of a fraction."""
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "abc"
+    make_tag, resolution_tag = b"\x01\x0f", b"\x01\x1a"
+    return exif.tobytes().replace(make_tag, resolution_tag)
+
+
+def test_orientation_is_applied_beside_a_damaged_exif_tag():
+    content = build_image_bytes(size=(64, 48), dpi=(72, 72), exif=build_exif_with_a_mistyped_tag())
+
+    assert open_encoded_photo(content).size == (48, 64)
+
+
+def test_unreadable_exif_is_ignored():
+    content = build_image_bytes(size=(64, 48), image_format="PNG", exif=b"not TIFF data")
+
+    assert open_encoded_photo(content).size == (64, 48)

@@ -1,15 +1,19 @@
 import pytest
 from django.apps import apps
 
-from accounts.callers import build_user_key
+from accounts.callers import Caller, build_user_key
 from accounts.models import User
+from accounts.tests.factories import LAT, LNG
 from history.models import HistoryEntry
 from notifications.tests.factories import NotificationFactory
 from photos.models import Photo
-from photos.tests.factories import upload_photo_url
+from photos.tests.factories import PhotoFactory, upload_photo_url
+from profiles.services import delete_account
 from reports.models import PublicReport
+from reports.services import ReportSubmission, submit_report
 from reports.tests.factories import ReportFactory, post_report
 from tests.clients import create_client
+from tests.concurrency import run_overlapping
 
 
 @pytest.fixture
@@ -73,3 +77,24 @@ def test_deletion_lowers_follower_counts(client, citizen_client):
     citizen_client.delete("/me")
 
     assert client.get(path).json()["followerCount"] == 1
+
+
+@pytest.mark.django_db(transaction=True)
+def test_deletion_unlinks_a_report_that_is_being_sent(citizen):
+    caller = Caller(user=User.objects.get(pk=citizen.pk))
+    photo = PhotoFactory(visibility="unattached", owner_key=caller.owner_key)
+    submission = ReportSubmission(
+        id="report1",
+        category="pothole",
+        description="Deep pothole",
+        photo_ids=[photo.id],
+        lat=LAT,
+        lng=LNG,
+    )
+
+    run_overlapping(
+        lambda: submit_report(caller=caller, submission=submission),
+        lambda: delete_account(citizen=citizen),
+    )
+
+    assert Photo.objects.values_list("owner_key", "request_digest").get() == ("", "")

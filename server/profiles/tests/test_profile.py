@@ -1,4 +1,6 @@
 from accounts.models import User
+from accounts.tests.factories import UserFactory
+from history.models import HistoryEntry
 from tests.clients import create_client, get_error
 
 
@@ -27,5 +29,22 @@ def test_citizen_can_change_their_name(citizen):
 
 def test_staff_cannot_change_their_name(field_user):
     response = create_client(field_user).patch("/me", {"name": "Another engineer"})
+
+    assert get_error(response) == (403, "access_denied")
+
+
+def test_staff_phone_change_is_recorded_in_history(field_user):
+    create_client(field_user).patch("/me", {"phone": "01700000000"})
+
+    assert HistoryEntry.objects.values_list("action", "actor_id").get() == (
+        "updated",
+        field_user.id,
+    )
+
+
+def test_auditor_cannot_change_their_phone(agency):
+    auditor = UserFactory(agency=agency, role="manager", is_read_only=True)
+
+    response = create_client(auditor).patch("/me", {"phone": "01700000000"})
 
     assert get_error(response) == (403, "access_denied")

@@ -106,6 +106,15 @@ def test_approval_applies_the_asset_condition(supervisor, agency):
     assert get_condition(asset) == "broken"
 
 
+def test_approval_stores_when_the_asset_was_checked(supervisor, agency):
+    asset = AssetFactory(agency=agency)
+
+    approve_update(supervisor, asset=asset, condition="broken", captured_at=get_day(4))
+
+    asset.refresh_from_db()
+    assert asset.checked_at == get_day(4)
+
+
 def test_component_condition_leaves_the_asset_unchanged(supervisor, agency):
     component = ComponentFactory(asset__agency=agency)
 

@@ -1,12 +1,10 @@
 """Which agency may act on a report."""
 
-from collections.abc import Collection
-
 from accounts.models import User
 from core.errors import AccessDeniedError
 from history.services import save_with_history
 from reports.events import publish_report_change
-from reports.follows import lock_report
+from reports.locks import lock_report
 from reports.models import PublicReport
 
 
@@ -21,22 +19,10 @@ def claim_report(
     report_id: str, *, agency_id: str, actor: User | None, field: str = ""
 ) -> PublicReport:
     """Lock a report of the agency. An unrouted one becomes the agency's, if the action commits."""
-    report = lock_report(report_id)
+    report = lock_report(report_id, field=field)
     validate_agency_access(report, agency_id, field=field)
     if report.agency_id is None:
         report.agency_id = agency_id
         save_with_history(report, actor=actor, action="claimed")
         publish_report_change(report, previous_agency_ids=[None])
     return report
-
-
-def lock_reports(report_ids: Collection[str]) -> set[str]:
-    """Lock reports and their duplicates in id order, and return the ids that exist.
-
-    A transaction that changes several reports calls this first, so that two cannot deadlock.
-    """
-    duplicate_ids = PublicReport.objects.filter(duplicate_of__in=report_ids).values_list(
-        "pk", flat=True
-    )
-    reports = PublicReport.objects.filter(pk__in=[*report_ids, *duplicate_ids]).order_by("pk")
-    return set(reports.select_for_update(no_key=True).values_list("pk", flat=True))
