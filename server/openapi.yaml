@@ -5237,6 +5237,7 @@ components:
           type: integer
           maximum: 100
           minimum: 0
+          description: The default is the highest among the linked updates.
         updateIds:
           type: array
           items:
@@ -5248,7 +5249,6 @@ components:
       - amount
       - billNo
       - contractId
-      - progressPct
     PaymentSummary:
       type: object
       description: |-
