@@ -1,10 +1,13 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createApiServer } from "@/dev/api-server/server";
+import { useFeedAreaStore } from "@/stores/feed-area";
 import { device } from "@/tests/support/device";
 import { renderApp } from "@/tests/support/render-app";
 
 const EMPTY_MESSAGE = "No reports near you yet — be the first";
+
+beforeEach(() => useFeedAreaStore.setState(useFeedAreaStore.getInitialState()));
 
 function createServerWithReport() {
   const server = createApiServer();
