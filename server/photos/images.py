@@ -16,6 +16,15 @@ JPEG_QUALITY = 80
 # Twenty thumbnails and their feed page have to fit in 200 KB.
 THUMBNAIL_SIZE_PX = (192, 192)
 THUMBNAIL_QUALITY = 60
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 # MAX_PIXEL_COUNT is lower than the size that Pillow warns about, and has its own error.
 warnings.simplefilter("ignore", Image.DecompressionBombWarning)
@@ -38,20 +47,13 @@ def convert_and_shrink(image: Image.Image) -> Image.Image:
     return image
 
 
-def read_orientation(image: Image.Image) -> object:
-    """The EXIF orientation, or None when the image has no readable EXIF data."""
+def find_upright_transposition(image: Image.Image) -> Image.Transpose | None:
+    """`ImageOps.exif_transpose` also encodes every tag again, and fails on a damaged one."""
     try:
-        return image.getexif().get(ExifTags.Base.Orientation)
+        return TRANSPOSITIONS_BY_ORIENTATION.get(image.getexif().get(ExifTags.Base.Orientation, 1))
     except Exception:
-        # Pillow has no common exception type for damaged EXIF data.
+        # Pillow has no common exception type for unreadable EXIF data.
         return None
-
-
-def apply_orientation(image: Image.Image, orientation: object) -> None:
-    # `exif_transpose` encodes the EXIF data in `info` again, which fails on a damaged tag.
-    image.info.clear()
-    image.getexif()[ExifTags.Base.Orientation] = orientation
-    ImageOps.exif_transpose(image, in_place=True)
 
 
 def decode_image(content: bytes) -> Image.Image:
@@ -67,14 +69,13 @@ def decode_image(content: bytes) -> Image.Image:
         image.load()
     except Image.DecompressionBombError as error:
         raise too_many_pixels from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (EOFError, OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError(
             "invalid_photo", "photo must be a complete JPEG, PNG or WebP image", field="photo"
         ) from error
-    orientation = read_orientation(image)
+    transposition = find_upright_transposition(image)
     image = convert_and_shrink(image)
-    apply_orientation(image, orientation)
-    return image
+    return image if transposition is None else image.transpose(transposition)
 
 
 def encode_image(image: Image.Image, image_format: str, quality: int) -> bytes:
