@@ -6,16 +6,14 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import { BackButton } from "@/components/ui/BackButton";
 import { Text } from "@/components/ui/Text";
-import { MIN_TOUCH_SIZE, SPACING, SPRING } from "@/constants/theme";
+import { SPACING, SPRING } from "@/constants/theme";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
-
-export const PHOTO_HEADER_HEIGHT = MIN_TOUCH_SIZE + 2 * SPACING.xs;
 
 export type HeaderButtonVariant = "floating" | "plain";
 
 interface PhotoHeaderProps {
   title: string;
-  /** Set once the photo has scrolled away: the header becomes an opaque bar with the title. */
+  /** Set as the photo scrolls away: the header becomes an opaque bar with the title. */
   isOpaque: boolean;
   renderAction?: (variant: HeaderButtonVariant) => ReactNode;
 }

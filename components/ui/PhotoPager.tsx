@@ -33,7 +33,11 @@ export function PhotoPager({ photos, height = 220, bottomInset = 0, style }: Pho
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       <View style={styles.fallback}>
-        <Icon name="image-outline" size={40} color={colors.textMuted} />
+        <Icon
+          name={photos.length > 0 ? "image-outline" : "eye-off-outline"}
+          size={40}
+          color={colors.textMuted}
+        />
       </View>
       <ScrollView
         horizontal

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xxxl,
   },
-  compact: { gap: SPACING.md, paddingHorizontal: 0, paddingVertical: 0 },
+  compact: { gap: SPACING.md, paddingHorizontal: 0, paddingVertical: SPACING.sm },
   texts: { alignSelf: "stretch", gap: SPACING.sm },
   centered: { textAlign: "center" },
   button: { minWidth: 180, maxWidth: "100%" },

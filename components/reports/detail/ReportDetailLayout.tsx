@@ -5,11 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MapSnippet } from "@/components/map/MapSnippet";
 import { IconTile } from "@/components/ui/IconTile";
 import { Notice } from "@/components/ui/Notice";
-import {
-  PHOTO_HEADER_HEIGHT,
-  PhotoHeader,
-  type HeaderButtonVariant,
-} from "@/components/ui/PhotoHeader";
+import { PhotoHeader, type HeaderButtonVariant } from "@/components/ui/PhotoHeader";
 import { PhotoPager } from "@/components/ui/PhotoPager";
 import { ScrollContent, type ScrollContentProps } from "@/components/ui/ScrollContent";
 import { Section } from "@/components/ui/Section";
@@ -27,8 +23,8 @@ import { calculateDistanceM } from "@/utils/distance";
 import { joinMetadata } from "@/utils/text";
 
 const PHOTO_HEIGHT = 240;
-/** The scroll offset at which the content under the photo reaches the header. */
-const OPAQUE_HEADER_OFFSET = PHOTO_HEIGHT - RADII.header - PHOTO_HEADER_HEIGHT;
+/** The scroll offset past which floating buttons would cover the photo counter and the text. */
+const OPAQUE_HEADER_OFFSET = PHOTO_HEIGHT / 2;
 
 interface ReportDetailLayoutProps extends ScrollContentProps {
   report: ReportPreview;

@@ -23,7 +23,7 @@ export const outbox: typeof en.outbox = {
   corruptMessage: "অ্যাপ আপডেট করলে ফিরে আসতে পারে। বাকি সব ঠিকমতো পাঠানো হবে।",
   remove: "মুছুন",
   alreadyArrived: "এটি আগেই সার্ভারে পৌঁছে গেছে",
-  failedMessage: "কিছুই হারায়নি। কারণ দেখতে আউটবক্স খুলুন।",
+  failedMessage: "কিছুই হারায়নি। কারণ আউটবক্সে দেখা যাবে।",
   waitingMessage: "এই ফোনে রাখা আছে। নিজে থেকেই পাঠানো হবে।",
   openOutbox: "আউটবক্স খুলুন",
   formatReportTitle: (category) => `রিপোর্ট: ${category}`,

@@ -22,7 +22,7 @@ export const outbox = {
   corruptMessage: "Updating the app may bring it back. Everything else still sends.",
   remove: "Remove",
   alreadyArrived: "It had already reached the server",
-  failedMessage: "Nothing is lost. Open the Outbox to see why.",
+  failedMessage: "Nothing is lost. The Outbox shows why.",
   waitingMessage: "Saved on this phone. Sending is automatic.",
   openOutbox: "Open Outbox",
   formatReportTitle: (category: string) => `${category} report`,

@@ -15,7 +15,7 @@ defineScene("empty", FIELD_STAFF, (phone) => phone.openScreen("Outbox"));
 
 defineScene("items", FIELD_STAFF, async (phone) => {
   await phone.openScreen("Outbox");
-  await queueReport(phone, { category: "footpath", description: "Broken slabs by the market" });
+  await queueReport(phone, { category: "footpath", description: "Open manhole by the market" });
   await expect(phone.page.getByText("Done", { exact: true })).toBeVisible();
   await queueRefusedReport(phone);
   await expect(

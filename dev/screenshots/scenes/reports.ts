@@ -61,6 +61,11 @@ defineScene("detail-fixed", {}, async (phone) => {
   await phone.page.getByRole("button", { name: "Still a problem?" }).scrollIntoViewIfNeeded();
 });
 
+defineScene("detail-scrolled", {}, async (phone) => {
+  await openReport(phone, "demo-report-road");
+  await phone.page.getByRole("button", { name: "Flag this report" }).scrollIntoViewIfNeeded();
+});
+
 defineScene("detail-rejected", {}, (phone) => openReport(phone, "demo-report-rejected"));
 
 defineScene("detail-duplicate", {}, (phone) => openReport(phone, "demo-report-duplicate"));
