@@ -89,3 +89,9 @@ defineScene("unfinished-draft", {}, async (phone) => {
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page.getByRole("button", { name: "Continue" })).toBeVisible();
 });
+
+defineScene(
+  "unread-notifications",
+  { faults: (faults) => faults.respond("GET /notifications/unread-count", { count: 2 }) },
+  ({ page }) => expect(page.getByRole("button", { name: "Notifications, 2 unread" })).toBeVisible(),
+);
