@@ -1,5 +1,5 @@
 import { useOutboxItems } from "@/hooks/use-outbox";
-import type { OutboxItem } from "@/services/outbox/item";
+import { wasUnsentAt, type OutboxItem } from "@/services/outbox/item";
 import type { LocalSubmission } from "@/utils/task-list";
 
 export type SubmissionItem = OutboxItem<"field_update" | "survey_response">;
@@ -13,7 +13,7 @@ export function useLocalSubmissions(
 ): (LocalSubmission & { item: SubmissionItem })[] {
   return useOutboxItems()
     .filter((item) => item.kind !== "report")
-    .filter((item) => item.state !== "done" || (item.lastAttemptAt ?? 0) > fetchedAt)
+    .filter((item) => wasUnsentAt(item, fetchedAt))
     .map((item) => ({
       item,
       taskId: item.payload.subject.taskId,

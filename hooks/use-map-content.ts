@@ -31,8 +31,8 @@ export function useMapLayers() {
 /** Clusters the server's points together with the reports that wait in the outbox. */
 export function useMapContent(bounds: Bounds, layers: MapLayer[]) {
   const filters = useReportFilters();
-  const unsentReports = useUnsentReports();
   const { points, ...status } = useMapPoints(bounds, layers, filters);
+  const unsentReports = useUnsentReports(status.updatedAt);
 
   const clusterIndex = useMemo(() => {
     // An unsent report is about to be a submitted one.

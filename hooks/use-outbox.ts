@@ -2,7 +2,12 @@ import { useMemo } from "react";
 import { useStore } from "zustand";
 
 import { useServices } from "@/context/AppProvider";
-import { isAccessibleTo, listAccessibleItems, type OutboxItem } from "@/services/outbox/item";
+import {
+  isAccessibleTo,
+  listAccessibleItems,
+  wasUnsentAt,
+  type OutboxItem,
+} from "@/services/outbox/item";
 import type { OutboxKindName } from "@/services/outbox/kinds";
 import type { OutboxState } from "@/services/outbox/repository";
 import { useCurrentUser } from "@/stores/session";
@@ -25,12 +30,16 @@ function hasKind<Kind extends OutboxKindName>(
   return item.kind === kind;
 }
 
-/** Returns the queued, uploading and failed items of one kind, oldest first. */
-export function useUnsentItems<Kind extends OutboxKindName>(kind: Kind) {
+/**
+ * Returns the queued, uploading and failed items of one kind, oldest first. With `fetchedAt`, it
+ * adds those delivered since then, which a list fetched at that time does not hold.
+ */
+export function useUnsentItems<Kind extends OutboxKindName>(kind: Kind, fetchedAt = Infinity) {
   const items = useOutboxItems();
   return useMemo(
-    () => items.filter((item) => item.state !== "done").filter((item) => hasKind(item, kind)),
-    [items, kind],
+    () =>
+      items.filter((item) => wasUnsentAt(item, fetchedAt)).filter((item) => hasKind(item, kind)),
+    [items, kind, fetchedAt],
   );
 }
 

@@ -46,9 +46,9 @@ export function toReportPreview(item: OutboxItem<"report">, photoFiles: PhotoFil
   };
 }
 
-/** The reports in the outbox, newest first. */
-export function useUnsentReports(): ReportPreview[] {
-  const items = useUnsentItems("report");
+/** The reports of `useUnsentItems`, newest first. */
+export function useUnsentReports(fetchedAt?: number): ReportPreview[] {
+  const items = useUnsentItems("report", fetchedAt);
   const { photoFiles } = useAdapters();
   return useMemo(
     () => items.map((item) => toReportPreview(item, photoFiles)).reverse(),

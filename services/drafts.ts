@@ -116,5 +116,3 @@ export function createDrafts({ keyValueStore, outbox, createId, reportError }: D
     },
   };
 }
-
-export type Drafts = ReturnType<typeof createDrafts>;

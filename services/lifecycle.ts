@@ -3,12 +3,22 @@ import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
 import { sessionStore } from "@/stores/session";
+import type { User } from "@/types/api";
 
 import type { AppServices } from "./app-services";
 import { refreshConnectivity, watchConnectivity } from "./connectivity";
 import { deleteOrphanPhotos } from "./orphan-photos";
+import type { OutboxKindName } from "./outbox/kinds";
+import { invalidateTypes, type ChangedType } from "./query-invalidation";
 import { startLiveUpdates } from "./realtime/live-updates";
 import { clearUserMedia } from "./user-media";
+
+/** A submission also advances its task, and the report of that task. */
+const CHANGED_TYPES_BY_KIND: Record<OutboxKindName, ChangedType[]> = {
+  report: ["public_report"],
+  field_update: ["field_update", "task", "public_report"],
+  survey_response: ["survey_response", "task", "public_report"],
+};
 
 /** Reads what the first screen needs from the phone, with no network. Never rejects. */
 export async function restoreAppState(services: AppServices): Promise<void> {
@@ -48,9 +58,16 @@ function startSyncTriggers(services: AppServices) {
     watchConnectivity(),
     onlineManager.subscribe((isOnline) => isOnline && startSync()),
     outbox.onSettled((items) => {
-      if (items.some((item) => item.state === "done")) void queryClient.invalidateQueries();
+      const sentItems = items.filter(({ state }) => state === "done");
+      const types = sentItems.flatMap(({ kind }) => CHANGED_TYPES_BY_KIND[kind]);
+      void invalidateTypes(queryClient, types);
     }),
   ];
+}
+
+/** Changes whenever the user may no longer read what the phone has cached. */
+function getAccessKey(user: User | null): string {
+  return [user?.id, user?.agencyId, user?.role, user?.isContractor].join("/");
 }
 
 function watchUser(services: AppServices) {
@@ -61,7 +78,7 @@ function watchUser(services: AppServices) {
   reportRole();
 
   const unsubscribe = sessionStore.subscribe(({ user }, previousState) => {
-    if (user?.id === previousState.user?.id) return;
+    if (getAccessKey(user) === getAccessKey(previousState.user)) return;
     stopPersistence();
     queryPersistence.clear().catch(reportError);
     if (previousState.user) offlineDataset.clear().catch(reportError);

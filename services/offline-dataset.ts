@@ -17,6 +17,8 @@ import { getData } from "./api/response";
 /** With the server's page sizes, this is 1,000 tasks and 5,000 assets. */
 const MAX_PAGE_COUNT = 10;
 const MAX_REGISTER_AGE_MS = 6 * 60 * 60_000;
+/** Live events keep the tasks current, so opening a task or leaving the camera downloads nothing. */
+const TASKS_STALE_TIME_MS = 5 * 60_000;
 
 interface OfflineDatasetDependencies {
   apiClient: ApiClient;
@@ -40,9 +42,9 @@ async function fetchAllPages<Row extends { id: string }>(
   return [...rowsById.values()];
 }
 
-function buildLocationKey(tasks: Task[]): string {
+function listLocations(tasks: Task[]): string[] {
   const locations = tasks.flatMap(({ target }) => (target ? `${target.lat},${target.lng}` : []));
-  return [...new Set(locations)].sort().join(";");
+  return [...new Set(locations)];
 }
 
 /** Keeps what a staff member needs in the field in files, so it opens with no network. */
@@ -54,22 +56,22 @@ export function createOfflineDataset({
   reportError,
 }: OfflineDatasetDependencies) {
   const storage = createOfflineDatasetStorage(textFiles);
-  // Not a query: every delivery invalidates all queries, and the register is too large for that.
+  // Not a query: every reconnect invalidates all queries, and the register is too large for that.
   const registerStore = createStore<Snapshot<AssetRegister> | null>(() => null);
   let registerRefresh = Promise.resolve();
 
   async function downloadRegister(ownerId: string, tasks: Task[]) {
-    const locationKey = buildLocationKey(tasks);
+    const locations = listLocations(tasks);
     const current = registerStore.getState();
     const isFresh = current && Math.abs(Date.now() - current.updatedAt) < MAX_REGISTER_AGE_MS;
-    if (isFresh && current.data.locationKey === locationKey) return;
+    if (isFresh && locations.every((location) => current.data.locations.includes(location))) return;
 
     const api = apiClient.createApiAs(ownerId);
     const assets = await fetchAllPages((page) =>
       api.GET("/offline/assets", { params: { query: { page } } }),
     );
     if (getStaffId() !== ownerId) return;
-    const snapshot = { ownerId, updatedAt: Date.now(), data: { assets, locationKey } };
+    const snapshot = { ownerId, updatedAt: Date.now(), data: { assets, locations } };
     registerStore.setState(snapshot, true);
     await storage.register.write(snapshot);
   }
@@ -99,9 +101,10 @@ export function createOfflineDataset({
 
   function getTasksQuery(ownerId: string | null) {
     return queryOptions({
-      queryKey: ["tasks", "offline", ownerId],
+      queryKey: ["offline-tasks", ownerId],
       queryFn: ownerId ? ({ signal }) => downloadTasks(ownerId, signal) : skipToken,
       gcTime: Infinity,
+      staleTime: TASKS_STALE_TIME_MS,
     });
   }
 
@@ -116,7 +119,10 @@ export function createOfflineDataset({
     if (tasks === null) return;
     // A time in the future, from a clock that has since been corrected, would never become stale.
     const updatedAt = Math.min(tasks.updatedAt, Date.now());
-    queryClient.setQueryData(getTasksQuery(ownerId).queryKey, tasks.data, { updatedAt });
+    const { queryKey } = getTasksQuery(ownerId);
+    queryClient.setQueryData(queryKey, tasks.data, { updatedAt });
+    // No live event has reached the phone since the file was written.
+    await queryClient.invalidateQueries({ queryKey, refetchType: "none" });
   }
 
   return {
@@ -129,7 +135,7 @@ export function createOfflineDataset({
       const ownerId = getStaffId();
       if (ownerId === null) return;
       if (registerStore.getState() === null) await restore();
-      await queryClient.prefetchQuery(getTasksQuery(ownerId));
+      await queryClient.prefetchQuery({ ...getTasksQuery(ownerId), staleTime: 0 });
       await registerRefresh;
     },
 

@@ -138,5 +138,3 @@ export function createPhotoCapture(photoFiles: PhotoFiles) {
     },
   };
 }
-
-export type PhotoCapture = ReturnType<typeof createPhotoCapture>;

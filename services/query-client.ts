@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryCache, QueryClient } from "@tanstack/react-query";
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -13,6 +13,7 @@ import { isOnline } from "./connectivity";
 
 const STALE_TIME_MS = 30_000;
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60_000;
+const MAX_INACTIVE_QUERY_COUNT = 200;
 
 /** One retry, and none after a timeout, which has already kept the user waiting for 20 s. */
 function shouldRetryQuery(failureCount: number, error: Error): boolean {
@@ -20,9 +21,23 @@ function shouldRetryQuery(failureCount: number, error: Error): boolean {
   return error.isTransient && error.code !== "timeout" && error.code !== "throttled";
 }
 
+/** Persisted queries are never garbage collected, so their number is limited instead. */
+function evictOldestQueries(queryCache: QueryCache): void {
+  queryCache
+    .findAll({ predicate: (query) => query.meta?.isPersisted === true })
+    .filter((query) => query.getObserversCount() === 0)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt)
+    .slice(MAX_INACTIVE_QUERY_COUNT)
+    .forEach((query) => queryCache.remove(query));
+}
+
 // With networkMode "always", an offline call fails with the code "offline" instead of pausing.
 export function createQueryClient(): QueryClient {
+  const queryCache: QueryCache = new QueryCache({
+    onSuccess: () => evictOldestQueries(queryCache),
+  });
   return new QueryClient({
+    queryCache,
     defaultOptions: {
       queries: {
         networkMode: "always",

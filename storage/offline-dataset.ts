@@ -14,8 +14,8 @@ export interface OfflineTasks {
 
 export interface AssetRegister {
   assets: Schemas["Asset"][];
-  /** The task locations that the assets were selected around. */
-  locationKey: string;
+  /** The task locations that the assets were selected around, each as "lat,lng". */
+  locations: string[];
 }
 
 export interface Snapshot<Data> {

@@ -3,4 +3,3 @@ import type { components } from "./api.generated";
 export type Schemas = components["schemas"];
 
 export type User = Schemas["User"];
-export type Role = User["role"];

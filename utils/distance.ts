@@ -1,7 +1,4 @@
-interface Point {
-  lat: number;
-  lng: number;
-}
+import type { Coordinates } from "@/types/geography";
 
 const EARTH_RADIUS_M = 6_371_008.8;
 
@@ -10,7 +7,7 @@ function toRadians(degrees: number): number {
 }
 
 /** Great-circle distance by the haversine formula. */
-export function calculateDistanceM(from: Point, to: Point): number {
+export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
   const haversine =
     Math.sin(toRadians(to.lat - from.lat) / 2) ** 2 +
     Math.cos(toRadians(from.lat)) *

@@ -19,7 +19,7 @@ export function AssetIssues({ asset }: { asset: Asset }) {
   const { photoFiles } = useAdapters();
   const query = useOpenAssetReports(asset.id);
   const sentReports = query.data ?? [];
-  const unsentReports = useUnsentItems("report")
+  const unsentReports = useUnsentItems("report", query.dataUpdatedAt)
     .filter(({ payload }) => payload.assetId === asset.id)
     .filter((item) => !sentReports.some(({ id }) => id === item.id))
     .map((item) => ({

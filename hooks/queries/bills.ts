@@ -5,13 +5,11 @@ import { usePagedQuery } from "@/hooks/queries/query-options";
 import { useLanguage } from "@/hooks/use-language";
 import { hasErrorCode, hasErrorStatus } from "@/services/api/api-error";
 import { getData } from "@/services/api/response";
+import { invalidateTypes } from "@/services/query-invalidation";
 import type { Schemas } from "@/types/api";
 import type { Bill, BillScope, BillStatus } from "@/types/billing";
 
 const getDetailKey = (id: string) => ["payments", "detail", id];
-
-/** The queries that show a bill or a sum of bills. One bill changes the limits of the others. */
-const BILLED_QUERY_KEYS = [["payments"], ["contracts"], ["projects", "totals"], ["history"]];
 
 export function useBills(filters: BillScope & { status?: BillStatus }) {
   const api = useApi();
@@ -36,8 +34,7 @@ function useBillMutation<Variables, Result extends Bill | null>(
   mutationFn: (variables: Variables) => Promise<Result>,
 ) {
   const queryClient = useQueryClient();
-  const invalidateQueries = () =>
-    Promise.all(BILLED_QUERY_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  const invalidateQueries = () => invalidateTypes(queryClient, ["payment_record"]);
   return useMutation({
     mutationFn,
     onSuccess(bill) {
@@ -51,16 +48,25 @@ function useBillMutation<Variables, Result extends Bill | null>(
 
 export function useSaveBill({ id, isNew }: { id: string; isNew: boolean }) {
   const api = useApi();
+  const params = { path: { id } };
+
   return useBillMutation(async ({ contractId, ...changes }: Schemas["PaymentDraftRequest"]) => {
-    if (isNew) {
-      try {
-        return await getData(api.POST("/payments", { body: { ...changes, id, contractId } }));
-      } catch (error) {
-        // An earlier attempt arrived but its response was lost, and the form has changed since.
-        if (!hasErrorCode(error, "id_conflict")) throw error;
-      }
+    const createBill = () =>
+      getData(api.POST("/payments", { body: { ...changes, id, contractId } }));
+    const updateBill = () => getData(api.PATCH("/payments/{id}", { params, body: changes }));
+    if (!isNew) return updateBill();
+
+    try {
+      return await createBill();
+    } catch (error) {
+      if (!hasErrorCode(error, "id_conflict")) throw error;
     }
-    return getData(api.PATCH("/payments/{id}", { params: { path: { id } }, body: changes }));
+    // An earlier attempt arrived but its response was lost, and the form has changed since.
+    const earlierBill = await getData(api.GET("/payments/{id}", { params }));
+    if (earlierBill.contractId === contractId) return updateBill();
+    // A bill cannot move to another contract.
+    await api.DELETE("/payments/{id}", { params });
+    return createBill();
   });
 }
 

@@ -4,7 +4,6 @@ import { useEffect, useMemo } from "react";
 
 import { useApi } from "@/context/AppProvider";
 import { PERSISTED_QUERY } from "@/hooks/queries/query-options";
-import { reportKeys } from "@/hooks/queries/reports";
 import type { Coordinates } from "@/platform/map-view";
 import { getData } from "@/services/api/response";
 import { toFilterQuery, type ReportFilters } from "@/stores/report-filters";
@@ -32,7 +31,7 @@ export function useMapPoints(bounds: Bounds, layers: MapLayer[], filters: Report
   const isFocused = useIsFocused();
   const parameters = { bbox: bounds.join(","), layer: layers, ...toFilterQuery(filters) };
   const query = useQuery({
-    queryKey: [...reportKeys.all, "map", parameters],
+    queryKey: ["map", "pins", parameters],
     queryFn: ({ signal }) =>
       getData(api.GET("/map/pins", { params: { query: parameters }, signal })),
     enabled: isFocused && layers.length > 0,

@@ -32,6 +32,11 @@ export function hasKnownKind(item: StoredOutboxItem): item is OutboxItem {
   return item.kind in OUTBOX_KINDS;
 }
 
+/** True when server data that was fetched at `time`, in epoch milliseconds, can lack the item. */
+export function wasUnsentAt({ state, lastAttemptAt }: OutboxItem, time: number): boolean {
+  return state !== "done" || (lastAttemptAt ?? 0) > time;
+}
+
 /** Anonymous items belong to the phone, so every user of it can see and send them. */
 export function isAccessibleTo(item: OutboxItem, userId: string | null): boolean {
   return item.ownerId === null || item.ownerId === userId;

@@ -117,5 +117,3 @@ export function createRealtimeClient(dependencies: RealtimeDependencies) {
     },
   };
 }
-
-export type RealtimeClient = ReturnType<typeof createRealtimeClient>;

@@ -1,57 +1,56 @@
-import type { QueryClient } from "@tanstack/react-query";
+import { matchQuery, type Query, type QueryClient } from "@tanstack/react-query";
+
+import { canShowType, isChangedType, type ChangedType } from "@/services/query-invalidation";
 
 const BATCH_DELAY_MS = 500;
+/** Every phone of an agency hears of every change, and these downloads are too large to repeat. */
+const LARGE_QUERY_KEYS = [["offline-tasks"], ["reports", "list", "feed"]];
 
-const PROGRESS_ROOTS = ["projects", "programmes", "overview", "history"];
-const SUBMISSION_ROOTS = ["review", "tasks", "payments", ...PROGRESS_ROOTS];
+interface Change {
+  type: ChangedType;
+  /** Null stands for any record of the type. */
+  id: string | null;
+}
 
-/** The first elements of the query keys whose results can show each kind of record. */
-const QUERY_ROOTS_BY_ENTITY_TYPE: Record<string, string[] | undefined> = {
-  public_report: ["reports", "review", "overview", "history"],
-  task: ["tasks", "overview", "history"],
-  field_update: ["updates", ...SUBMISSION_ROOTS],
-  survey_response: ["survey-responses", ...SUBMISSION_ROOTS],
-  // Map pins are cached under "reports".
-  asset: ["assets", "reports", "history"],
-  component: ["assets", "history"],
-  programme: PROGRESS_ROOTS,
-  project: PROGRESS_ROOTS,
-  package: PROGRESS_ROOTS,
-  site: PROGRESS_ROOTS,
-  contract: ["contracts", ...PROGRESS_ROOTS],
-  tender: ["tenders", ...PROGRESS_ROOTS],
-  payment_record: ["payments", "contracts", ...PROGRESS_ROOTS],
-  notification: ["notifications"],
-};
+function isAffected(query: Query, changes: Change[]): boolean {
+  const ids = changes.filter(({ type }) => canShowType(query, type)).map(({ id }) => id);
+  if (ids.length === 0) return false;
+  const isLarge = LARGE_QUERY_KEYS.some((queryKey) => matchQuery({ queryKey }, query));
+  if (!isLarge || query.state.data === undefined) return true;
+  const json = JSON.stringify(query.state.data);
+  return ids.some((id) => id === null || json.includes(JSON.stringify(id)));
+}
 
 /**
- * Refetches the open queries that changes affect. One batch runs at a time, so sixty changes cost
- * one refetch and a busy agency's events never cancel a refetch on a slow link.
+ * Refetches the open queries that changes affect, and a large one only if it holds a changed id.
+ * One batch runs at a time, so sixty changes cost one refetch and a busy agency's events never
+ * cancel a refetch on a slow link.
  */
 export function createQueryInvalidator(queryClient: QueryClient) {
-  let pendingRoots = new Set<unknown>();
+  let pendingChanges: Change[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function scheduleBatch() {
-    if (pendingRoots.size > 0) timer ??= setTimeout(() => void runBatch(), BATCH_DELAY_MS);
+    if (pendingChanges.length > 0) timer ??= setTimeout(() => void runBatch(), BATCH_DELAY_MS);
   }
 
   async function runBatch() {
-    const roots = pendingRoots;
-    pendingRoots = new Set();
-    await queryClient.invalidateQueries({ predicate: ({ queryKey }) => roots.has(queryKey[0]) });
+    const changes = pendingChanges;
+    pendingChanges = [];
+    await queryClient.invalidateQueries({ predicate: (query) => isAffected(query, changes) });
     timer = undefined;
     scheduleBatch();
   }
 
   return {
-    invalidateEntityType(entityType: string) {
-      QUERY_ROOTS_BY_ENTITY_TYPE[entityType]?.forEach((root) => pendingRoots.add(root));
+    /** Ignores a type that this version of the app does not show. */
+    addChange(type: string, id: string | null) {
+      if (isChangedType(type)) pendingChanges.push({ type, id });
       scheduleBatch();
     },
 
     cancel() {
-      pendingRoots.clear();
+      pendingChanges = [];
       clearTimeout(timer);
     },
   };

@@ -17,10 +17,11 @@ export function startLiveUpdates(services: AppServices): () => void {
   }
 
   function handleEvent(event: RealtimeEvent) {
-    if (event.type === "change") return invalidator.invalidateEntityType(event.entityType);
+    if (event.type === "change") return invalidator.addChange(event.entityType, event.id);
     if (event.type === "notification") {
-      // The change event that came with the notification is lost if Redis was down.
-      ["notification", "public_report", "task"].forEach(invalidator.invalidateEntityType);
+      invalidator.addChange("notification", event.id);
+      // It can announce a new task, whose id no cached result holds yet.
+      invalidator.addChange("task", null);
     } else if (event.isReconnect) {
       void queryClient.invalidateQueries({}, { cancelRefetch: false });
     }

@@ -25,13 +25,13 @@ async function openBill(fields: Partial<Bill> = {}, user: Partial<User> = MANAGE
 }
 
 async function openNewBill() {
-  const { server } = createServer();
+  const { server, billing } = createServer();
   const route = { name: "NewBill", params: { contractId: "contract-1" } } as const;
   const app = await renderApp({ server, user: MANAGER, route });
   fireEvent.changeText(await screen.findByLabelText("Bill number"), "4");
   fireEvent.changeText(screen.getByLabelText("Amount in taka"), "১,২৫,০০০");
   fireEvent.press(await screen.findByRole("checkbox", { name: /Boreholes · 55%/ }));
-  return { app, server, route };
+  return { app, server, billing, route };
 }
 
 async function pressButton(name: string | RegExp) {
@@ -177,6 +177,20 @@ describe("the bill form", () => {
     await pressButton("Save draft");
 
     expect(await screen.findByText("৳99,000")).toBeOnTheScreen();
+  });
+
+  test("replaces the bill that an attempt with a lost response put on another contract", async () => {
+    const { server, billing } = await openNewBill();
+    server.injectFault("POST /payments", { type: "drop_response" }, 1);
+    await pressButton("Save draft");
+    await screen.findByText(/Could not reach the server/);
+    billing.bills.forEach((bill) => (bill.contractId = "contract-2"));
+    server.injectFault("POST /payments", { type: "status", status: 409, code: "id_conflict" }, 1);
+
+    await pressButton("Save draft");
+
+    await screen.findByText("What can be paid");
+    expect([...billing.bills.values()].map((bill) => bill.contractId)).toEqual(["contract-1"]);
   });
 
   test("restores its values after a restart", async () => {

@@ -1,9 +1,11 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { navigationRef } from "@/app/navigation/navigation-ref";
 import { createApiServer } from "@/dev/api-server/server";
 import { getAppServices } from "@/services/app-services";
 import { runBackgroundJobs } from "@/services/background-jobs";
 import { createTestAdapters, type TestAdapters } from "@/tests/support/create-test-adapters";
+import { renderWithTask, STAFF } from "@/tests/support/fieldwork";
 import { renderApp } from "@/tests/support/render-app";
 import { buildReportContent } from "@/tests/support/sync-harness";
 
@@ -86,6 +88,28 @@ describe("live updates", () => {
     expect(await screen.findByText("The pothole has been patched")).toBeOnTheScreen();
   });
 
+  test("a change to one of the user's tasks refreshes the task list", async () => {
+    const { server, adapters } = await renderWithTask();
+    await acceptSocket(adapters);
+    await screen.findByText("Borehole to 120 m");
+    server.fieldwork.addTask({ id: "task-1", title: "Borehole to 150 m", assigneeId: STAFF.id });
+
+    await receiveEvent(adapters, { type: "change", entityType: "task", id: "task-1" });
+
+    expect(await screen.findByText("Borehole to 150 m")).toBeOnTheScreen();
+  });
+
+  test("a notification brings a new task into the task list", async () => {
+    const { server, adapters } = await renderWithTask();
+    await acceptSocket(adapters);
+    await screen.findByText("Borehole to 120 m");
+    server.fieldwork.addTask({ title: "Paint the tank", assigneeId: STAFF.id });
+
+    await receiveEvent(adapters, { type: "notification", id: "notification-1" });
+
+    expect(await screen.findByText("Paint the tank")).toBeOnTheScreen();
+  });
+
   test("a reconnect refetches what changed meanwhile", async () => {
     const phone = createPhone();
     await renderApp({ ...phone, route: inboxRoute });
@@ -141,6 +165,32 @@ describe("push", () => {
     await renderApp(phone);
 
     expect(await screen.findByRole("button", { name: /Follow/ })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["task", { taskId: "task-1" }, "TaskDetail", { taskId: "task-1" }],
+    [
+      "update",
+      { submissionType: "field_update", submissionId: "update-1" },
+      "UpdateReview",
+      { updateId: "update-1" },
+    ],
+    [
+      "survey response",
+      { submissionType: "survey_response", submissionId: "response-1" },
+      "SurveyResponseReview",
+      { responseId: "response-1" },
+    ],
+  ] as const)("a tapped alert opens its %s", async (_record, params, name, expectedParams) => {
+    const phone = createPhone();
+    phone.server.notifications.add({ type: "submission_returned", params });
+    const { services } = await renderApp({ ...phone, user: STAFF });
+    await act(() => services.inboxPushService.fetchMessages());
+    const { localNotifications } = phone.adapters;
+
+    await act(async () => localNotifications.tap(localNotifications.shown[0]?.url ?? ""));
+
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ name, params: expectedParams });
   });
 
   test.each([

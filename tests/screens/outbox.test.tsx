@@ -235,16 +235,37 @@ describe("with 500 items", () => {
   });
 });
 
+test("a delivered report stays in My Reports until the list is fetched again", async () => {
+  const app = await renderApp({ route: { name: "MyReports" } });
+  await waitFor(() => expect(app.services.queryClient.isFetching()).toBe(0));
+  app.server.injectFault("GET /me/reports", { type: "drop_request" });
+
+  await queueReport(app);
+  await act(() => app.services.outbox.sync());
+
+  expect(await screen.findByRole("button", { name: /Submitted/ })).toBeOnTheScreen();
+});
+
 describe("cached queries", () => {
-  test("are invalidated by a delivery", async () => {
+  test("are invalidated by a delivery only if they can show the record", async () => {
     const app = await renderApp({ route });
-    app.services.queryClient.setQueryData(["feed"], []);
+    const { queryClient } = app.services;
+    queryClient.setQueryData(["reports"], []);
+    queryClient.setQueryData(["assets"], []);
 
     await queueReport(app);
 
-    await waitFor(() =>
-      expect(app.services.queryClient.getQueryState(["feed"])?.isInvalidated).toBe(true),
-    );
+    await waitFor(() => expect(queryClient.getQueryState(["reports"])?.isInvalidated).toBe(true));
+    expect(queryClient.getQueryState(["assets"])?.isInvalidated).toBe(false);
+  });
+
+  test("are cleared when the user's role changes", async () => {
+    const { services, user } = await renderApp({ user: { role: "manager" } });
+    services.queryClient.setQueryData(["payments"], []);
+
+    await act(() => services.session.updateUser({ ...user!, role: "field" }));
+
+    expect(services.queryClient.getQueryData(["payments"])).toBeUndefined();
   });
 
   test("are cleared by a sign-out", async () => {

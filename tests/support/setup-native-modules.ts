@@ -1,8 +1,12 @@
-import { configure } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
 
 import { resetDevice } from "./device";
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// TanStack Query notifies components from a timer, outside the `act` of any test step.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 beforeEach(resetDevice);
 

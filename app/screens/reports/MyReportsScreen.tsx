@@ -21,7 +21,7 @@ export function MyReportsScreen() {
   const query = useMyReports(relation);
   const sentReports = query.data ?? [];
   // A report whose response was lost is on the server and still in the outbox.
-  const unsentReports = useUnsentReports().filter(
+  const unsentReports = useUnsentReports(query.dataUpdatedAt).filter(
     (unsentReport) => !sentReports.some((report) => report.id === unsentReport.id),
   );
 

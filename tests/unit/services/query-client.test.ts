@@ -88,3 +88,12 @@ test("the oldest query is dropped when the cache is full", async () => {
   expect(await readAfterRestart("older")).toBeUndefined();
   expect(await readAfterRestart("newer")).toHaveLength(600_000);
 });
+
+test("memory holds only the 200 newest persisted queries that no screen shows", async () => {
+  const { queryClient, fetchData } = createHarness();
+
+  for (let index = 0; index < 201; index += 1) await fetchData(`report-${index}`, "detail");
+
+  expect(queryClient.getQueryData(["report-0"])).toBeUndefined();
+  expect(queryClient.getQueryData(["report-1"])).toBe("detail");
+});
