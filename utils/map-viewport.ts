@@ -22,6 +22,20 @@ export function buildRegion({ lat, lng }: Coordinates, zoom: number, size: ViewS
   return { lat, lng, latDelta, lngDelta };
 }
 
+/** The region centred on `positions`, `paddingRatio` times their extent and at least `minSpan`. */
+export function fitRegion(positions: Coordinates[], paddingRatio: number, minSpan = 0): MapRegion {
+  function fitAxis(axis: keyof Coordinates) {
+    const values = positions.map((position) => position[axis]);
+    const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
+    const span = Math.max(minSpan, (maximum - minimum) * paddingRatio);
+    return [(minimum + maximum) / 2, span] as const;
+  }
+
+  const [lat, latDelta] = fitAxis("lat");
+  const [lng, lngDelta] = fitAxis("lng");
+  return { lat, lng, latDelta, lngDelta };
+}
+
 /** The region rounded outwards to a coarse grid, so that a small pan repeats the same request. */
 export function getRequestBounds({ lat, lng, latDelta, lngDelta }: MapRegion): Bounds {
   const step = 2 ** Math.floor(Math.log2(Math.max(latDelta, lngDelta) / 4));

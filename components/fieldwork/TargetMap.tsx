@@ -7,6 +7,7 @@ import { useStrings } from "@/hooks/use-strings";
 import { useTheme } from "@/hooks/use-theme";
 import type { Coordinates, MapMarker, MapRegion } from "@/platform/map-view";
 import { calculateDistanceM } from "@/utils/distance";
+import { fitRegion } from "@/utils/map-viewport";
 
 const METERS_PER_DEGREE = 111_195;
 /** Leaves room for a pin, which is drawn above its position. */
@@ -19,17 +20,13 @@ interface TargetMapProps {
   capture?: Coordinates;
 }
 
-function fitRegion({ target, capture = target }: TargetMapProps): MapRegion {
-  const radiusDegrees = target.radiusM / METERS_PER_DEGREE;
-  const [lat, latDelta] = fitAxis(target.lat, capture.lat, radiusDegrees);
-  const [lng, lngDelta] = fitAxis(target.lng, capture.lng, radiusDegrees);
-  return { lat, lng, latDelta, lngDelta };
-}
-
-function fitAxis(center: number, point: number, radius: number) {
-  const minimum = Math.min(center - radius, point);
-  const maximum = Math.max(center + radius, point);
-  return [(minimum + maximum) / 2, (maximum - minimum) * REGION_PADDING_RATIO] as const;
+function fitTargetRegion({ target, capture = target }: TargetMapProps): MapRegion {
+  const radius = target.radiusM / METERS_PER_DEGREE;
+  const corners = [-radius, radius].map((offset) => ({
+    lat: target.lat + offset,
+    lng: target.lng + offset,
+  }));
+  return fitRegion([...corners, capture], REGION_PADDING_RATIO);
 }
 
 /** A still map of the work location with its radius, and optionally the capture point. */
@@ -37,7 +34,7 @@ export function TargetMap({ target, capture }: TargetMapProps) {
   const { MapView } = useAdapters();
   const { submissions } = useStrings();
   const { isDark, tones } = useTheme();
-  const region = fitRegion({ target, capture });
+  const region = fitTargetRegion({ target, capture });
   const distanceM = capture ? calculateDistanceM(capture, target) : Infinity;
   const captureTone = distanceM > target.radiusM ? "red" : "blue";
 

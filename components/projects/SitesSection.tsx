@@ -14,31 +14,13 @@ import { useAdapters } from "@/context/AppProvider";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
 import { useTheme } from "@/hooks/use-theme";
-import type { Coordinates, MapRegion } from "@/platform/map-view";
 import type { Project } from "@/types/billing";
+import { fitRegion } from "@/utils/map-viewport";
 
 /** A project can have thousands of sites; the Map tab clusters them all. */
 const PAGE_SIZE = 20;
 /** Leaves room for a pin, which is drawn above its position. */
 const REGION_PADDING_RATIO = 1.9;
-
-function fitAxis(values: number[], minimumSpan: number) {
-  const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
-  const span = Math.max(minimumSpan, (maximum - minimum) * REGION_PADDING_RATIO);
-  return [(minimum + maximum) / 2, span] as const;
-}
-
-function fitRegion(positions: Coordinates[]): MapRegion {
-  const [lat, latDelta] = fitAxis(
-    positions.map((position) => position.lat),
-    STREET_SPAN.latDelta,
-  );
-  const [lng, lngDelta] = fitAxis(
-    positions.map((position) => position.lng),
-    STREET_SPAN.lngDelta,
-  );
-  return { lat, lng, latDelta, lngDelta };
-}
 
 export function SitesSection({ project }: { project: Project }) {
   const { MapView } = useAdapters();
@@ -66,7 +48,7 @@ export function SitesSection({ project }: { project: Project }) {
           isStatic
           isDark={isDark}
           accessibilityLabel={projects.sitesMap}
-          initialRegion={fitRegion(sites)}
+          initialRegion={fitRegion(sites, REGION_PADDING_RATIO, STREET_SPAN.latDelta)}
           markers={sites.map(({ id, lat, lng }) => ({
             id,
             position: { lat, lng },

@@ -1,11 +1,10 @@
 import { useMutation, useQuery, useQueryClient, type InfiniteData } from "@tanstack/react-query";
 
 import { useApi } from "@/context/AppProvider";
-import { invalidateRoots } from "@/hooks/queries/invalidate-roots";
 import { PERSISTED_QUERY, usePagedQuery, type Page } from "@/hooks/queries/query-options";
 import { submissionKeys } from "@/hooks/queries/submissions";
-import { TRIAGE_QUERY_ROOTS } from "@/hooks/queries/triage";
 import { getData } from "@/services/api/response";
+import { invalidateTypes } from "@/services/query-invalidation";
 import type {
   QueuedSubmission,
   Submission,
@@ -14,16 +13,8 @@ import type {
 } from "@/types/review";
 
 const QUEUE_KEY = ["review", "queue"];
-const DECISION_QUERY_ROOTS = [
-  ...TRIAGE_QUERY_ROOTS,
-  "review",
-  "updates",
-  "survey-responses",
-  "projects",
-  "programmes",
-  "payments",
-  "assets",
-];
+/** What a decision can change besides its submission. */
+const DECISION_TYPES = ["task", "public_report", "asset", "project", "payment_record"] as const;
 
 /** Fetches nothing while `filters` is undefined. */
 export function useSubmissionQueue(filters: SubmissionQueueFilters | undefined) {
@@ -87,7 +78,7 @@ function useDecision<Input>(
       queryClient.setQueryData(getKey(submission.id), submission);
       removeFromQueues(submission.id);
     },
-    onSettled: () => invalidateRoots(queryClient, DECISION_QUERY_ROOTS),
+    onSettled: () => void invalidateTypes(queryClient, [type, ...DECISION_TYPES]),
   });
 }
 

@@ -4,6 +4,7 @@ import { useApi, useServices } from "@/context/AppProvider";
 import { PERSISTED_QUERY, usePagedQuery } from "@/hooks/queries/query-options";
 import type { QueryState } from "@/hooks/queries/query-state";
 import { getData } from "@/services/api/response";
+import { invalidateTypes } from "@/services/query-invalidation";
 import { useCurrentUser } from "@/stores/session";
 import type { Schemas } from "@/types/api";
 import type { Task, TaskFilters } from "@/types/fieldwork";
@@ -80,7 +81,7 @@ function useTaskMutation<Variables>(mutationFn: (variables: Variables) => Promis
     mutationFn,
     onSuccess: (task) => void queryClient.setQueryData(getTaskKey(task.id), task),
     // A task can move its report, and a refusal can mean that the task changed elsewhere.
-    onSettled: () => void queryClient.invalidateQueries(),
+    onSettled: () => void invalidateTypes(queryClient, ["task", "public_report"]),
   });
 }
 

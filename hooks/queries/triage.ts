@@ -1,14 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { useApi } from "@/context/AppProvider";
-import { invalidateRoots } from "@/hooks/queries/invalidate-roots";
 import { PERSISTED_QUERY, usePagedQuery } from "@/hooks/queries/query-options";
 import { reportKeys, type Report } from "@/hooks/queries/reports";
 import { getData } from "@/services/api/response";
+import { invalidateTypes } from "@/services/query-invalidation";
 import type { Schemas } from "@/types/api";
 import type { FlagReason, ReportQueueFilters } from "@/types/review";
-
-export const TRIAGE_QUERY_ROOTS = ["reports", "tasks", "map", "overview", "history"];
 
 export function useReportQueue(filters: ReportQueueFilters) {
   const api = useApi();
@@ -85,7 +83,7 @@ function useTriageMutation<Body>(send: (body: Body) => Promise<{ data?: Report }
     onSuccess({ data: report }) {
       if (report) queryClient.setQueryData(reportKeys.getDetail(report.id), report);
     },
-    onSettled: () => invalidateRoots(queryClient, TRIAGE_QUERY_ROOTS),
+    onSettled: () => void invalidateTypes(queryClient, ["public_report", "task"]),
   });
 }
 

@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen, waitFor } from "@testing-library/react-native";
+import { act, render, screen, waitFor } from "@testing-library/react-native";
 
 import { App } from "@/app/App";
 import { navigationRef } from "@/app/navigation/navigation-ref";
@@ -28,11 +28,8 @@ interface RenderAppOptions {
 
 const launchedServices: AppServices[] = [];
 
-afterEach(() => {
-  // Garbage collection timers would keep the Jest process alive. Unmounting starts them.
-  cleanup();
-  launchedServices.splice(0).forEach(({ queryClient }) => queryClient.clear());
-});
+// Garbage collection timers would keep the Jest process alive.
+afterEach(() => launchedServices.splice(0).forEach(({ queryClient }) => queryClient.clear()));
 
 async function launchApp(adapters: TestAdapters, route?: Route): Promise<void> {
   launchedServices.push(getAppServices(adapters));

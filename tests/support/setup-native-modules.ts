@@ -1,14 +1,16 @@
 import { notifyManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { cleanup, configure } from "@testing-library/react-native/pure";
 
 import { resetDevice } from "./device";
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// TanStack Query notifies components from a timer, outside the `act` of any test step.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// By default TanStack Query notifies components from a timer, after the step's `act` has ended.
+notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(resetDevice);
+// The library's own hook yields before it unmounts, which lets timers update the tree outside `act`.
+afterEach(cleanup);
 
 jest.mock("@react-native-community/netinfo", () => jest.requireActual("./device").netInfoModule);
 jest.mock("expo-location", () => jest.requireActual("./device").locationModule);

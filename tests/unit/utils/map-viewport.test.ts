@@ -1,4 +1,4 @@
-import { buildRegion, getRequestBounds, getZoom } from "@/utils/map-viewport";
+import { buildRegion, fitRegion, getRequestBounds, getZoom } from "@/utils/map-viewport";
 
 const PHONE_SIZE = { width: 390, height: 844 };
 
@@ -16,4 +16,13 @@ test("request bounds stay inside the world", () => {
   expect(getRequestBounds({ lat: 0, lng: 0, latDelta: 170, lngDelta: 400 })).toEqual([
     -180, -90, 180, 90,
   ]);
+});
+
+test("a fitted region pads the extent of each axis, down to a minimum span", () => {
+  const positions = [
+    { lat: 22, lng: 90 },
+    { lat: 24, lng: 90 },
+  ];
+
+  expect(fitRegion(positions, 1.5, 0.5)).toEqual({ lat: 23, lng: 90, latDelta: 3, lngDelta: 0.5 });
 });
