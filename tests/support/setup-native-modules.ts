@@ -1,5 +1,5 @@
 import { notifyManager } from "@tanstack/react-query";
-import { cleanup, configure } from "@testing-library/react-native/pure";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 
 import { resetDevice } from "./device";
 
@@ -10,7 +10,7 @@ notifyManager.setScheduler(queueMicrotask);
 
 beforeEach(resetDevice);
 // The library's own hook yields before it unmounts, which lets timers update the tree outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);
 
 jest.mock("@react-native-community/netinfo", () => jest.requireActual("./device").netInfoModule);
 jest.mock("expo-location", () => jest.requireActual("./device").locationModule);
