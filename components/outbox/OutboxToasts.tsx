@@ -8,9 +8,13 @@ import { getStrings } from "@/stores/preferences";
 function showResultToast(items: OutboxItem[]) {
   const { outbox } = getStrings();
   const failedCount = items.filter((item) => item.state === "failed").length;
-  if (failedCount > 0)
+  if (failedCount > 0) {
     showToast("error", outbox.formatFailedCount(failedCount), outbox.failedMessage);
-  else showToast("success", outbox.formatSentCount(items.length));
+  } else if (items.length === 1 && items[0]?.kind === "report") {
+    showToast("success", outbox.reportSent, outbox.reportSentMessage);
+  } else {
+    showToast("success", outbox.formatSentCount(items.length));
+  }
 }
 
 /** Shows one toast for each sync that delivered or failed something. */

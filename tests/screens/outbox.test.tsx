@@ -146,7 +146,7 @@ describe("triggers", () => {
 
     await app.setOnline(true);
 
-    expect(await screen.findByText("1 item sent")).toBeOnTheScreen();
+    expect(await screen.findByText("Report sent")).toBeOnTheScreen();
   });
 
   test("launching sends an item ahead of its backoff", async () => {

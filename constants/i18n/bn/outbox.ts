@@ -23,6 +23,8 @@ export const outbox: typeof en.outbox = {
   corruptMessage: "অ্যাপ আপডেট করলে ফিরে আসতে পারে। বাকি সব ঠিকমতো পাঠানো হবে।",
   remove: "মুছুন",
   alreadyArrived: "এটি আগেই সার্ভারে পৌঁছে গেছে",
+  reportSent: "রিপোর্ট পাঠানো হয়েছে",
+  reportSentMessage: "ধন্যবাদ। প্রতিটি ধাপের খবর পাবেন।",
   failedMessage: "কিছুই হারায়নি। কারণ আউটবক্সে দেখা যাবে।",
   waitingMessage: "এই ফোনে রাখা আছে। নিজে থেকেই পাঠানো হবে।",
   openOutbox: "আউটবক্স খুলুন",

@@ -22,6 +22,8 @@ export const outbox = {
   corruptMessage: "Updating the app may bring it back. Everything else still sends.",
   remove: "Remove",
   alreadyArrived: "It had already reached the server",
+  reportSent: "Report sent",
+  reportSentMessage: "Thank you. You will hear about each step.",
   failedMessage: "Nothing is lost. The Outbox shows why.",
   waitingMessage: "Saved on this phone. Sending is automatic.",
   openOutbox: "Open Outbox",
