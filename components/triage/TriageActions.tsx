@@ -45,12 +45,19 @@ export function TriageActions({ report }: { report: Report }) {
         <ButtonRow>
           {status === "submitted" && (
             <Button
+              isCompact
               variant="secondary"
               label={triage.acknowledge}
               onPress={() => setOpenSheet("acknowledge")}
             />
           )}
-          {!isAssigned && <Button label={triage.assign} onPress={() => setOpenSheet("assign")} />}
+          {!isAssigned && (
+            <Button
+              isCompact={status === "submitted"}
+              label={triage.assign}
+              onPress={() => setOpenSheet("assign")}
+            />
+          )}
           {status === "assigned" && (
             <Button icon="play" label={triage.startWork} onPress={() => setOpenSheet("start")} />
           )}

@@ -218,7 +218,7 @@ describe("Task Create", () => {
     server.reports.add({ description: "Open manhole by the clinic" });
     await renderApp({ server, user: SUPERVISOR, route });
     fireEvent.press(await screen.findByRole("radio", { name: "Report" }));
-    await pressButton("Report");
+    await pressButton(/^Report/);
 
     await pressButton("Show more");
 

@@ -7,6 +7,7 @@ import { Notice } from "@/components/ui/Notice";
 import { PagedList } from "@/components/ui/PagedList";
 import { PhotoPager } from "@/components/ui/PhotoPager";
 import { Screen } from "@/components/ui/Screen";
+import { Section } from "@/components/ui/Section";
 import { useReport, type ReportSummary } from "@/hooks/queries/reports";
 import { useChangeStatuses, useMergeCandidates } from "@/hooks/queries/triage";
 import { useStrings } from "@/hooks/use-strings";
@@ -57,7 +58,11 @@ export function MergeReportsScreen({ route, navigation }: ScreenProps<"MergeRepo
           isBulk ? (
             <Notice icon="source-merge" title={triage.mergeIntroMessage} />
           ) : (
-            report && <ReportRow report={report} />
+            report && (
+              <Section title={triage.duplicate}>
+                <ReportRow report={report} />
+              </Section>
+            )
           )
         }
         empty={{

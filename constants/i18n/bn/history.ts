@@ -29,7 +29,7 @@ const actions: typeof en.history.actions = {
   created: (actor, subject) => `${actor} ${subject} যোগ করেছেন`,
   deactivated: (actor, subject) => `${actor} ${subject} বন্ধ করেছেন`,
   deleted: (actor, subject) => `${actor} ${subject} মুছেছেন`,
-  flagged: (actor, subject) => `${actor} ${subject}-এ সতর্কচিহ্ন দিয়েছেন`,
+  flagged: (actor, subject) => `${actor} ${subject} নিয়ে আপত্তি জানিয়েছেন`,
   flags_dismissed: (actor, subject) => `${actor} ${subject}-এর আপত্তি খারিজ করেছেন`,
   followed: (actor, subject) => `${actor} ${subject} অনুসরণ করছেন`,
   hidden: (actor, subject) => `${actor} ${subject}-এর ছবি ও বিবরণ লুকিয়েছেন`,
@@ -44,7 +44,7 @@ const actions: typeof en.history.actions = {
   status_changed: (actor, subject) => `${actor} ${subject}-এর অবস্থা বদলেছেন`,
   transferred: (actor, subject) => `${actor} ${subject} অন্য সংস্থায় পাঠিয়েছেন`,
   unfollowed: (actor, subject) => `${actor} ${subject} অনুসরণ বন্ধ করেছেন`,
-  updated: (actor, subject) => `${actor} ${subject} সম্পাদনা করেছেন`,
+  updated: (actor, subject) => `${actor} ${subject} সংশোধন করেছেন`,
   verified: (actor, subject) => `${actor} ${subject} যাচাই করেছেন`,
 };
 

@@ -24,6 +24,7 @@ export const triage = {
   assignTitle: "Assign this report",
   mergeTitle: "Merge into another report",
   mergeHint: "The same problem was already reported",
+  duplicate: "The duplicate",
   mergeIntro: "Choose the report to keep",
   mergeIntroMessage: "These are the open reports within 1 km, nearest first.",
   mergeEmptyTitle: "No other open reports nearby",
