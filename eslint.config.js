@@ -28,7 +28,11 @@ function restrictImports(files, forbiddenDirectories) {
       regex: `^\\./(${DEVELOPMENT_DIRECTORIES.join("|")})/`,
       message: "Product code must not import development code.",
     },
-    { regex: "^date-fns(/locale)?$", message: "Import by path: Metro does not tree-shake." },
+    { regex: "^date-fns(/locale)?$", message: "Import by path, to keep the bundle small." },
+    {
+      regex: "^zod(/v4|/mini)?$",
+      message: "Import zod/v3: Metro cannot tree-shake Zod 4's locales.",
+    },
   ];
   return { files: [files], rules: { "no-restricted-imports": ["error", { patterns }] } };
 }

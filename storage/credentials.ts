@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { SecureStore } from "@/platform/secure-store";
 import type { User } from "@/types/api";

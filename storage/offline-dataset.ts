@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { TextFiles } from "@/platform/text-files";
 import type { Schemas } from "@/types/api";
@@ -30,13 +30,13 @@ function createSnapshotFile<Data>(textFiles: TextFiles, fileName: string) {
     schemaVersion: z.literal(SCHEMA_VERSION),
     ownerId: z.string(),
     updatedAt: z.number(),
-    data: z.custom<Data>(),
+    data: z.unknown(),
   });
   return {
     /** Resolves to null when the file is absent, unreadable or another user's. */
     async read(ownerId: string): Promise<Snapshot<Data> | null> {
       const snapshot = schema.safeParse(parseJson(await textFiles.read(fileName))).data;
-      return snapshot?.ownerId === ownerId ? snapshot : null;
+      return snapshot?.ownerId === ownerId ? { ...snapshot, data: snapshot.data as Data } : null;
     },
     write: (snapshot: Snapshot<Data>) =>
       textFiles.write(fileName, JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...snapshot })),

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { Strings } from "@/constants/i18n";
 import { toAsciiDigits } from "@/utils/numbers";
@@ -13,7 +13,7 @@ export function createPasswordSignInSchema({ signIn }: Strings) {
 }
 
 export function createEmailSchema({ signIn }: Strings) {
-  return z.object({ email: z.string().trim().pipe(z.email(signIn.emailInvalid)) });
+  return z.object({ email: z.string().trim().email(signIn.emailInvalid) });
 }
 
 export function createCodeSchema({ signIn }: Strings) {
@@ -30,6 +30,6 @@ export function createPasswordChangeSchema({ account, errors, signIn }: Strings)
     })
     .refine((values) => values.newPassword === values.repeatedPassword, {
       path: ["repeatedPassword"],
-      error: account.passwordMismatch,
+      message: account.passwordMismatch,
     });
 }

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { Strings } from "@/constants/i18n";
 import type { Bill } from "@/types/billing";
@@ -22,7 +22,7 @@ export type BillFormValues = z.infer<typeof billDraftSchema>;
 /** Its output is the body of the request. The amount stays a decimal string throughout. */
 export function createBillSchema({ billForm, common }: Strings) {
   const amount = z
-    .string({ error: billForm.amountInvalid })
+    .string({ message: billForm.amountInvalid })
     .regex(/^-?\d+(\.\d{1,2})?$/, billForm.amountInvalid)
     .regex(/^[\d.]*[1-9]/, billForm.amountNotPositive)
     .refine((text) => text.replace(/\..*/, "").length <= MAX_TAKA_DIGITS, billForm.amountTooLarge);

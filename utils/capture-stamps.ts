@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 export const fixSchema = z.object({
   lat: z.number(),

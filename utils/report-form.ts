@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { REPORT_CATEGORIES, type ReportCategory } from "@/constants/categories";
 import type { Strings } from "@/constants/i18n";
@@ -40,7 +40,7 @@ export type ReportFormValues = z.infer<typeof reportDraftSchema>;
 export function createReportSchema({ common, newReport }: Strings) {
   const { category, photoPaths, description, pin } = reportDraftSchema.shape;
   return reportDraftSchema.extend({
-    category: category.pipe(z.enum(REPORT_CATEGORIES, newReport.categoryRequired)),
+    category: category.pipe(z.enum(REPORT_CATEGORIES, { message: newReport.categoryRequired })),
     photoPaths: photoPaths.min(1, newReport.photoRequired),
     description: description
       .refine(
@@ -51,7 +51,7 @@ export function createReportSchema({ common, newReport }: Strings) {
         (text) => countCharacters(text) <= MAX_DESCRIPTION_LENGTH,
         common.formatTooLong(MAX_DESCRIPTION_LENGTH),
       ),
-    pin: pin.pipe(z.object(pin.unwrap().shape, newReport.locationRequired)),
+    pin: pin.pipe(z.object(pin.unwrap().shape, { message: newReport.locationRequired })),
   });
 }
 

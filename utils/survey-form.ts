@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { Strings } from "@/constants/i18n";
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
@@ -108,7 +108,7 @@ export function buildSurveyValues(
       text: typeof answer === "string",
       number: typeof answer === "number",
       choice: options.some((option) => option === answer),
-      date: z.iso.date().safeParse(answer).success,
+      date: z.string().date().safeParse(answer).success,
       photo: false,
       gps: false,
     }[type];

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { Strings } from "@/constants/i18n";
 import type { Schemas } from "@/types/api";

@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { Strings } from "@/constants/i18n";
 import { MAX_NOTE_LENGTH } from "@/constants/limits";
@@ -32,7 +32,8 @@ export function createUpdateSchema({ common, fieldUpdate }: Strings) {
   return updateDraftSchema.extend({
     photo: updateDraftSchema.shape.photo.transform((photo, context) => {
       if (photo?.fix) return { ...photo, fix: photo.fix };
-      context.addIssue(photo ? fieldUpdate.fixRequired : fieldUpdate.photoRequired);
+      const message = photo ? fieldUpdate.fixRequired : fieldUpdate.photoRequired;
+      context.addIssue({ code: "custom", message });
       return z.NEVER;
     }),
     note: z

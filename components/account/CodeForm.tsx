@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 
 import { CredentialsForm } from "@/components/account/CredentialsForm";
@@ -10,6 +9,7 @@ import { showToast } from "@/components/ui/Toast";
 import { useRequestCode, useSignInWithCode, type DeviceRecords } from "@/hooks/queries/account";
 import { useStrings } from "@/hooks/use-strings";
 import { createCodeSchema } from "@/utils/account-forms";
+import { createResolver } from "@/utils/form-resolver";
 
 interface CodeFormProps {
   email: string;
@@ -23,7 +23,7 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps) {
   const verification = useSignInWithCode();
   const resend = useRequestCode();
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(createCodeSchema(strings)),
+    resolver: createResolver(createCodeSchema(strings)),
     defaultValues: { code: "" },
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -10,6 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { useRequestCode } from "@/hooks/queries/account";
 import { useStrings } from "@/hooks/use-strings";
 import { createEmailSchema } from "@/utils/account-forms";
+import { createResolver } from "@/utils/form-resolver";
 
 interface EmailFormProps {
   header: ReactNode;
@@ -23,7 +23,7 @@ export function EmailForm({ header, initialEmail, onCodeRequested }: EmailFormPr
   const navigation = useNavigation();
   const mutation = useRequestCode();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(createEmailSchema(strings)),
+    resolver: createResolver(createEmailSchema(strings)),
     defaultValues: { email: initialEmail },
   });
   const submitForm = handleSubmit(({ email }) => {

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
@@ -9,6 +8,7 @@ import { Text } from "@/components/ui/Text";
 import { useSignInWithPassword } from "@/hooks/queries/account";
 import { useStrings } from "@/hooks/use-strings";
 import { createPasswordSignInSchema } from "@/utils/account-forms";
+import { createResolver } from "@/utils/form-resolver";
 
 interface PasswordSignInFormProps {
   header: ReactNode;
@@ -21,7 +21,7 @@ export function PasswordSignInForm({ header, initialUsername = "" }: PasswordSig
   const { signIn } = strings;
   const mutation = useSignInWithPassword();
   const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(createPasswordSignInSchema(strings)),
+    resolver: createResolver(createPasswordSignInSchema(strings)),
     defaultValues: { username: initialUsername, password: "" },
   });
   const submitForm = handleSubmit((values) => mutation.mutate(values));

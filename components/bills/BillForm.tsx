@@ -1,6 +1,5 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
-import type { z } from "zod";
+import type { z } from "zod/v3";
 
 import { ContractField } from "@/components/bills/ContractField";
 import { EvidencePicker } from "@/components/bills/EvidencePicker";
@@ -29,6 +28,7 @@ import {
   createBillSchema,
   type BillFormValues,
 } from "@/utils/bill-form";
+import { createResolver } from "@/utils/form-resolver";
 import { joinMetadata } from "@/utils/text";
 
 interface BillFormProps {
@@ -53,7 +53,7 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
   const { control, formState, getValues, handleSubmit, reset, setError, setValue, subscribe } =
     useForm({
       defaultValues: draft.restoredValues ?? initialValues,
-      resolver: zodResolver(createBillSchema(strings)),
+      resolver: createResolver(createBillSchema(strings)),
     });
   const [contractId, updateIds] = useWatch({ control, name: ["contractId", "updateIds"] });
   useDraftAutosave(draft, subscribe);

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { addDays } from "date-fns/addDays";
 import { formatISO } from "date-fns/formatISO";
 import { useState } from "react";
@@ -12,6 +11,7 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import type { Report } from "@/hooks/queries/reports";
 import { useAssignReport } from "@/hooks/queries/triage";
 import { useStrings } from "@/hooks/use-strings";
+import { createResolver } from "@/utils/form-resolver";
 import { createId } from "@/utils/id";
 import {
   buildTaskBody,
@@ -32,7 +32,7 @@ export function AssignSheet({ report, ...sheetState }: SheetState & { report: Re
     expectedStatus: report.status,
   }));
   const { control, handleSubmit } = useForm<TaskValues>({
-    resolver: zodResolver(createTaskSchema(strings)),
+    resolver: createResolver(createTaskSchema(strings)),
     defaultValues: {
       ...EMPTY_TASK_VALUES,
       subjectKind: "report",

@@ -1,7 +1,13 @@
-import { MaterialDesignIcons } from "@react-native-vector-icons/material-design-icons";
+import { createIconSet } from "@react-native-vector-icons/common";
 
-import type { IconName } from "@/constants/icons";
+import { ICON_GLYPHS, type IconName } from "@/constants/icons";
 import { useTheme } from "@/hooks/use-theme";
+
+const MaterialDesignIcons = createIconSet(ICON_GLYPHS, {
+  postScriptName: "MaterialDesignIcons",
+  fontFileName: "MaterialDesignIcons.ttf",
+  fontSource: require("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf"),
+});
 
 interface IconProps {
   name: IconName;

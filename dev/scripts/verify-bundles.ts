@@ -1,4 +1,4 @@
-// Exports the release bundles, and checks that they contain no development code.
+// Exports the release bundles, and checks their size and that they contain no development code.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync, statSync } from "node:fs";
@@ -7,6 +7,7 @@ import path from "node:path";
 import { ROOT_DIRECTORY } from "./django";
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, ".local/export");
+const MAX_ANDROID_BYTE_COUNT = 4_500_000;
 const DEVELOPMENT_SOURCE =
   /^\/?(dev|tests|benchmarks|node_modules\/(leaflet|idb-keyval|react-native-web))\//;
 
@@ -28,5 +29,10 @@ for (const platform of ["android", "ios"]) {
     [],
     `The ${platform} bundle contains development code`,
   );
-  console.log(`${platform}: ${sources.length} modules, ${statSync(bundlePath).size} bytes`);
+  const byteCount = statSync(bundlePath).size;
+  console.log(`${platform}: ${sources.length} modules, ${byteCount} bytes`);
+  assert.ok(
+    platform !== "android" || byteCount < MAX_ANDROID_BYTE_COUNT,
+    `The android bytecode must be under ${MAX_ANDROID_BYTE_COUNT} bytes, got ${byteCount}`,
+  );
 }

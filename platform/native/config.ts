@@ -1,5 +1,5 @@
 import Constants from "expo-constants";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 /** The `extra` section of app.config.ts. */
 const extraSchema = z.object({

@@ -1,5 +1,5 @@
 import createClient, { type Client } from "openapi-fetch";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { HttpResponse, Network } from "@/platform/network";
 import type { Session } from "@/services/session";

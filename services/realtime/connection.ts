@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import type { Sockets } from "@/platform/sockets";
 import { parseJson } from "@/utils/parse-json";

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 
 import { CredentialsForm } from "@/components/account/CredentialsForm";
@@ -12,6 +11,7 @@ import { ApiError } from "@/services/api/api-error";
 import type { ScreenProps } from "@/types/navigation";
 import { createPasswordChangeSchema } from "@/utils/account-forms";
 import { getErrorMessage } from "@/utils/error-message";
+import { createResolver } from "@/utils/form-resolver";
 
 const SENT_FIELDS = ["currentPassword", "newPassword"] as const;
 
@@ -24,7 +24,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
   const { account } = strings;
   const mutation = useChangePassword();
   const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(createPasswordChangeSchema(strings)),
+    resolver: createResolver(createPasswordChangeSchema(strings)),
     defaultValues: { currentPassword: "", newPassword: "", repeatedPassword: "" },
   });
 

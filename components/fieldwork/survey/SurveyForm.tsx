@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useForm, useWatch, type FieldErrors } from "react-hook-form";
 import { View } from "react-native";
@@ -18,6 +17,7 @@ import { useTrackedLocation } from "@/hooks/use-tracked-location";
 import type { Draft } from "@/services/drafts";
 import type { OutboxItem } from "@/services/outbox/item";
 import type { WorkSubject } from "@/types/fieldwork";
+import { createResolver } from "@/utils/form-resolver";
 import {
   buildSurveyPayload,
   createSurveySchema,
@@ -53,7 +53,7 @@ export function SurveyForm({
   const restoredValues = hasAnswers ? draft.restoredValues : null;
   const { control, formState, getValues, handleSubmit, reset, setError, subscribe } = useForm({
     defaultValues: restoredValues ?? initialValues,
-    resolver: zodResolver(createSurveySchema(strings, formatter)),
+    resolver: createResolver(createSurveySchema(strings, formatter)),
     mode: "onTouched",
     shouldFocusError: false,
   });

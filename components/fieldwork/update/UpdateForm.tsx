@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
@@ -21,6 +20,7 @@ import type { Draft } from "@/services/drafts";
 import { isFixFresh } from "@/services/location";
 import type { WorkSubject } from "@/types/fieldwork";
 import { toFix } from "@/utils/capture-stamps";
+import { createResolver } from "@/utils/form-resolver";
 import {
   buildUpdatePayload,
   createUpdateSchema,
@@ -45,7 +45,7 @@ export function UpdateForm({ draft, subject, initialValues, onSubmitted }: Updat
   const { restoredValues } = draft;
   const { control, formState, getValues, handleSubmit, reset, setValue, subscribe } = useForm({
     defaultValues: restoredValues ?? initialValues,
-    resolver: zodResolver(createUpdateSchema(strings)),
+    resolver: createResolver(createUpdateSchema(strings)),
     shouldFocusError: false,
   });
   const { errors, isSubmitting } = formState;

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
@@ -21,6 +20,7 @@ import { useDraftAutosave } from "@/hooks/use-draft-autosave";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
 import { useStrings } from "@/hooks/use-strings";
 import type { Draft } from "@/services/drafts";
+import { createResolver } from "@/utils/form-resolver";
 import {
   buildReportPayload,
   createReportSchema,
@@ -46,7 +46,7 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
 
   const { control, formState, getValues, handleSubmit, reset, setValue, subscribe } = useForm({
     defaultValues: restoredValues ?? initialValues,
-    resolver: zodResolver(createReportSchema(strings)),
+    resolver: createResolver(createReportSchema(strings)),
     shouldFocusError: false,
   });
   const { errors, isSubmitted, isSubmitting } = formState;

@@ -1,4 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
@@ -26,6 +25,7 @@ import { useStrings } from "@/hooks/use-strings";
 import { useSurveyOptions } from "@/hooks/use-survey-options";
 import { hasErrorCode } from "@/services/api/api-error";
 import type { Draft } from "@/services/drafts";
+import { createResolver } from "@/utils/form-resolver";
 import {
   buildTaskBody,
   createTaskSchema,
@@ -52,7 +52,7 @@ export function TaskForm({ draft, initialValues, onCreated }: TaskFormProps) {
   const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
   const { control, formState, handleSubmit, reset, setValue, subscribe } = useForm({
     defaultValues: draft.restoredValues ?? initialValues,
-    resolver: zodResolver(createTaskSchema(strings)),
+    resolver: createResolver(createTaskSchema(strings)),
     shouldFocusError: false,
   });
   const values = useWatch({ control, compute: (allValues: TaskValues) => allValues });

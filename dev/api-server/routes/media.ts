@@ -1,4 +1,4 @@
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { HttpError } from "@/dev/api-server/http";
 import type { AddRoute } from "@/dev/api-server/router";

@@ -2,7 +2,7 @@ import { NavigationRouteContext } from "@react-navigation/native";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import type { ReactNode } from "react";
 import { AppState } from "react-native";
-import { z } from "zod";
+import { z } from "zod/v3";
 
 import { AppProvider, useApi } from "@/context/AppProvider";
 import { createApiServer } from "@/dev/api-server/server";
