@@ -27,5 +27,11 @@ export function useDraft<Values>(options: DraftOptions<Values>) {
 
   useEffect(reopen, [reopen]);
 
-  return { ...state, reopen };
+  /** The new draft has a new id, because an earlier attempt may have created a record with this one. */
+  function restart() {
+    setState({ draft: null, isError: false });
+    void state.draft?.discard().catch(reportError).then(reopen);
+  }
+
+  return { ...state, reopen, restart };
 }

@@ -1,8 +1,11 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { Schemas } from "@/types/api";
+import type { BillScope } from "@/types/billing";
 import type { TaskFilters } from "@/types/fieldwork";
-import type { ReviewTabParams } from "@/types/review";
+import type { HistoryScope } from "@/types/history";
+import type { ReviewTabParams, SubmissionQueueFilters } from "@/types/review";
 
 /** Screens that are a tab for some role. Open one with `useOpenTab`. */
 export interface TabParams {
@@ -20,8 +23,58 @@ export interface TabParams {
 export type TabName = keyof TabParams;
 export type TabParamList = Pick<TabParams, TabName>;
 
-/** Each file in `app/navigation/routes` adds its screens to this interface by declaration merging. */
+/** What another screen can fill in for New Report. */
+export interface ReportPrefill {
+  category?: Schemas["Report"]["category"];
+  asset?: { id: string; name: string; lat: number; lng: number };
+  component?: { id: string; name: string };
+  /** A code that was scanned offline, which the server resolves. */
+  assetCode?: string;
+  previousReport?: Pick<Schemas["Report"], "id" | "category" | "description" | "lat" | "lng">;
+}
+
+/** Screens that open over the tabs, for every role. */
 export interface StackParams {
+  AttachDevice: Schemas["DeviceRecords"];
+  ChangePassword: undefined;
+  /** The address or username of the session that has expired. */
+  SignIn: { email?: string; username?: string } | undefined;
+
+  AssetDetail: { assetId: string };
+  AssetSearch: undefined;
+
+  TaskDetail: { taskId: string };
+  TaskCreate: { asset: { id: string; name: string } } | undefined;
+  FieldUpdate:
+    | { taskId: string }
+    | { assetId: string }
+    | { returnedUpdateId: string }
+    | { editedItemId: string };
+  SurveyFill:
+    | { taskId: string }
+    | { assetId: string; templateId: string }
+    | { returnedResponseId: string }
+    | { editedItemId: string };
+
+  Notifications: undefined;
+
+  BillDetail: { paymentId: string };
+  ContractDetail: { contractId: string };
+  EditBill: { paymentId: string };
+  History: HistoryScope | undefined;
+  NewBill: BillScope | undefined;
+  Payments: undefined;
+  ProjectDetail: { projectId: string };
+  TenderDetail: { tenderId: string };
+
+  ChooseArea: undefined;
+  NewReport: (ReportPrefill & { editedItemId?: string }) | undefined;
+  ReportDetail: { reportId: string };
+
+  MergeReports: { reportId: string; otherReportIds?: string[] };
+  SurveyResponseReview: { responseId: string; queue?: SubmissionQueueFilters };
+  UpdateReview: { updateId: string; queue?: SubmissionQueueFilters };
+
   Privacy: undefined;
 }
 

@@ -1,22 +1,13 @@
 import { z } from "zod/v3";
 
-import { REPORT_CATEGORIES, type ReportCategory } from "@/constants/categories";
+import { REPORT_CATEGORIES } from "@/constants/categories";
 import type { Strings } from "@/constants/i18n";
 import { MAX_DESCRIPTION_LENGTH, MIN_DESCRIPTION_LENGTH } from "@/constants/limits";
 import type { Schemas } from "@/types/api";
+import type { ReportPrefill } from "@/types/navigation";
 import { countCharacters, joinMetadata } from "@/utils/text";
 
-type ReportPayload = Omit<Schemas["ReportSubmissionRequest"], "id" | "photoUrls">;
-
-/** What another screen can prefill. */
-export interface ReportPrefill {
-  category?: ReportCategory;
-  asset?: { id: string; name: string; lat: number; lng: number };
-  component?: { id: string; name: string };
-  /** A code that was scanned offline, which the server resolves. */
-  assetCode?: string;
-  previousReport?: Pick<Schemas["Report"], "id" | "category" | "description" | "lat" | "lng">;
-}
+export type ReportPayload = Omit<Schemas["ReportSubmissionRequest"], "id" | "photoUrls">;
 
 /** The form's values at any moment, complete or not. */
 const reportDraftSchema = z.object({

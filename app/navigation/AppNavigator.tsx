@@ -4,8 +4,12 @@ import { useMemo } from "react";
 
 import { navigationRef } from "@/app/navigation/navigation-ref";
 import { RootStack } from "@/app/navigation/RootStack";
-import { ROUTE_GROUPS } from "@/app/navigation/route-groups";
+import { SessionWatcher } from "@/components/account/SessionWatcher";
 import { InterruptedCaptureListener } from "@/components/app/InterruptedCaptureListener";
+import { OfflineDatasetSync } from "@/components/fieldwork/OfflineDatasetSync";
+import { NotificationListener } from "@/components/notifications/NotificationListener";
+import { OutboxToasts } from "@/components/outbox/OutboxToasts";
+import { ReportLinkListener } from "@/components/triage/ReportLinkListener";
 import { useTheme } from "@/hooks/use-theme";
 
 export function AppNavigator() {
@@ -24,7 +28,11 @@ export function AppNavigator() {
       <BottomSheetModalProvider>
         <RootStack />
         <InterruptedCaptureListener />
-        {ROUTE_GROUPS.map(({ Root }, index) => Root && <Root key={index} />)}
+        <SessionWatcher />
+        <NotificationListener />
+        <OfflineDatasetSync />
+        <ReportLinkListener />
+        <OutboxToasts />
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
-import { getRegisteredTabs } from "@/app/navigation/registered-tabs";
-import { MoreScreen } from "@/app/screens/more/MoreScreen";
+import { TAB_SCREENS } from "@/app/navigation/screens";
 import { Icon } from "@/components/ui/Icon";
 import { TabBar } from "@/components/ui/TabBar";
 import { ROLE_TABS, TAB_ICONS } from "@/constants/tabs";
@@ -28,10 +27,9 @@ export function RoleTabs() {
         ),
       })}
     >
-      {getRegisteredTabs(ROLE_TABS[role]).map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
+      {ROLE_TABS[role].map((name) => (
+        <Tab.Screen key={name} name={name} component={TAB_SCREENS[name]} />
       ))}
-      <Tab.Screen name="More" component={MoreScreen} />
     </Tab.Navigator>
   );
 }

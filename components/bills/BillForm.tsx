@@ -3,12 +3,12 @@ import type { z } from "zod/v3";
 
 import { ContractField } from "@/components/bills/ContractField";
 import { EvidencePicker } from "@/components/bills/EvidencePicker";
-import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { Field } from "@/components/ui/Field";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Notice } from "@/components/ui/Notice";
+import { RestoredDraftNotice } from "@/components/ui/RestoredDraftNotice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/context/AppProvider";
@@ -50,11 +50,10 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
   const initialValues = bill
     ? buildEditedValues(bill, formatDigits)
     : buildEmptyValues(scope?.contractId);
-  const { control, formState, getValues, handleSubmit, reset, setError, setValue, subscribe } =
-    useForm({
-      defaultValues: draft.restoredValues ?? initialValues,
-      resolver: createResolver(createBillSchema(strings)),
-    });
+  const { control, formState, getValues, handleSubmit, setError, setValue, subscribe } = useForm({
+    defaultValues: draft.restoredValues ?? initialValues,
+    resolver: createResolver(createBillSchema(strings)),
+  });
   const [contractId, updateIds] = useWatch({ control, name: ["contractId", "updateIds"] });
   useDraftAutosave(draft, subscribe);
   const changeOptions = { shouldValidate: formState.isSubmitted };
@@ -104,7 +103,7 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
 
   return (
     <ScrollContent scrollRef={scrollRef} footer={footer}>
-      {draft.restoredValues && <RestoredDraftNotice onDiscard={() => reset(initialValues)} />}
+      {draft.restoredValues && <RestoredDraftNotice />}
       {bill ? (
         <Text variant="label" color="textMuted">
           {joinMetadata(contracts.formatContract(bill.contractNumber), bill.contractor)}

@@ -193,6 +193,25 @@ describe("the bill form", () => {
     expect([...billing.bills.values()].map((bill) => bill.contractId)).toEqual(["contract-1"]);
   });
 
+  test("Start again leaves the bill that an attempt with a lost response created", async () => {
+    const { app, server, billing, route } = await openNewBill();
+    server.injectFault("POST /payments", { type: "drop_response" }, 1);
+    await pressButton("Save draft");
+    await screen.findByText(/Could not reach the server/);
+    await app.restart(route);
+
+    await pressButton("Start again");
+    await pressButton("Discard");
+    await waitFor(() => expect(screen.getByLabelText("Bill number")).toHaveDisplayValue(""));
+    fireEvent.changeText(screen.getByLabelText("Bill number"), "5");
+    fireEvent.changeText(screen.getByLabelText("Amount in taka"), "99000");
+    fireEvent.press(await screen.findByRole("checkbox", { name: /Boreholes · 55%/ }));
+    await pressButton("Save draft");
+
+    await screen.findByText("What can be paid");
+    expect([...billing.bills.values()].map((bill) => bill.billNo)).toEqual(["4", "5"]);
+  });
+
   test("restores its values after a restart", async () => {
     const { app, route } = await openNewBill();
 

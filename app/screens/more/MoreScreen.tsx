@@ -1,20 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
 
-import { getRegisteredTabs } from "@/app/navigation/registered-tabs";
-import { ROUTE_GROUPS } from "@/app/navigation/route-groups";
+import { AccountActions } from "@/components/account/AccountActions";
+import { AccountCard } from "@/components/account/AccountCard";
 import { PreferencesCard } from "@/components/app/PreferencesCard";
-import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { AssetSearchMenuRow } from "@/components/assets/AssetSearchMenuRow";
+import { PaymentsLinkRow } from "@/components/bills/PaymentsLinkRow";
+import { HistoryLinkRow } from "@/components/history/HistoryLinkRow";
+import { NotificationsMenuRow } from "@/components/notifications/NotificationsMenuRow";
 import { CountBadge } from "@/components/ui/CountBadge";
 import { HeaderCard } from "@/components/ui/HeaderCard";
 import { IconTile } from "@/components/ui/IconTile";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { Section } from "@/components/ui/Section";
 import { ROLE_SECONDARY_TABS, TAB_ICONS } from "@/constants/tabs";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useRole } from "@/hooks/use-role";
+import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import { useTabBadgeCounts } from "@/hooks/use-tab-badge-counts";
 
@@ -23,18 +28,15 @@ function Destinations() {
   const role = useRole();
   const openTab = useOpenTab();
   const badgeCounts = useTabBadgeCounts();
-  const secondaryTabs = getRegisteredTabs(ROLE_SECONDARY_TABS[role]);
-  const areaRows = ROUTE_GROUPS.flatMap((group) => group.moreRows ?? []).filter(
-    ({ roles }) => roles?.includes(role) ?? true,
-  );
-  if (secondaryTabs.length + areaRows.length === 0) return null;
+  const { isSupervisor } = useStaffAccess();
   return (
     <Section title={more.destinations}>
       <RowGroup>
-        {areaRows.map((areaRow) => (
-          <areaRow.Row key={areaRow.key} />
-        ))}
-        {secondaryTabs.map(({ name }) => (
+        <NotificationsMenuRow />
+        {isSupervisor && <PaymentsLinkRow />}
+        {isSupervisor && <HistoryLinkRow />}
+        <AssetSearchMenuRow />
+        {ROLE_SECONDARY_TABS[role].map((name) => (
           <MenuRow
             key={name}
             icon={TAB_ICONS[name]}
@@ -55,7 +57,7 @@ export function MoreScreen() {
   return (
     <ScrollScreen>
       <HeaderCard title={tabs.More} subtitle={common.tagline} />
-      {ROUTE_GROUPS.map(({ MoreHeader }, index) => MoreHeader && <MoreHeader key={index} />)}
+      <AccountCard />
       <Destinations />
       <Section title={more.settings}>
         <PreferencesCard />
@@ -74,7 +76,7 @@ export function MoreScreen() {
           />
         </RowGroup>
       </Section>
-      {ROUTE_GROUPS.map(({ MoreFooter }, index) => MoreFooter && <MoreFooter key={index} />)}
+      <AccountActions />
     </ScrollScreen>
   );
 }

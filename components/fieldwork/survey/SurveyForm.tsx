@@ -6,8 +6,8 @@ import { SubjectHeading } from "@/components/fieldwork/SubjectHeading";
 import { SubmitFooter } from "@/components/fieldwork/SubmitFooter";
 import { Question } from "@/components/fieldwork/survey/Question";
 import { SurveyProgress } from "@/components/fieldwork/survey/SurveyProgress";
-import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
 import { Notice } from "@/components/ui/Notice";
+import { RestoredDraftNotice } from "@/components/ui/RestoredDraftNotice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useDraftAutosave } from "@/hooks/use-draft-autosave";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
@@ -51,7 +51,7 @@ export function SurveyForm({
   // A draft with no answer must not hold the user on an older version of the template.
   const hasAnswers = Object.values(draft.restoredValues?.answers ?? {}).some(isAnswered);
   const restoredValues = hasAnswers ? draft.restoredValues : null;
-  const { control, formState, getValues, handleSubmit, reset, setError, subscribe } = useForm({
+  const { control, formState, getValues, handleSubmit, setError, subscribe } = useForm({
     defaultValues: restoredValues ?? initialValues,
     resolver: createResolver(createSurveySchema(strings, formatter)),
     mode: "onTouched",
@@ -98,7 +98,7 @@ export function SurveyForm({
       <SurveyProgress control={control} />
       <ScrollContent scrollRef={scrollRef} footer={footer}>
         <SubjectHeading subject={{ ...subject, title, detail }} />
-        {restoredValues && <RestoredDraftNotice onDiscard={() => reset(initialValues)} />}
+        {restoredValues && <RestoredDraftNotice />}
         {subject.returned && !restoredValues && !editedItem && (
           <Notice tone="blue" icon="file-restore-outline" title={survey.answersKept} />
         )}

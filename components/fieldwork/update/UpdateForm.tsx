@@ -7,9 +7,9 @@ import { SubjectHeading } from "@/components/fieldwork/SubjectHeading";
 import { SubmitFooter } from "@/components/fieldwork/SubmitFooter";
 import { ConditionField } from "@/components/fieldwork/update/ConditionField";
 import { ProgressField } from "@/components/fieldwork/update/ProgressField";
-import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Notice } from "@/components/ui/Notice";
+import { RestoredDraftNotice } from "@/components/ui/RestoredDraftNotice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useDraftAutosave } from "@/hooks/use-draft-autosave";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
@@ -43,7 +43,7 @@ export function UpdateForm({ draft, subject, initialValues, onSubmitted }: Updat
   const { common, fieldUpdate } = strings;
   const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
   const { restoredValues } = draft;
-  const { control, formState, getValues, handleSubmit, reset, setValue, subscribe } = useForm({
+  const { control, formState, getValues, handleSubmit, setValue, subscribe } = useForm({
     defaultValues: restoredValues ?? initialValues,
     resolver: createResolver(createUpdateSchema(strings)),
     shouldFocusError: false,
@@ -85,9 +85,7 @@ export function UpdateForm({ draft, subject, initialValues, onSubmitted }: Updat
   return (
     <ScrollContent scrollRef={scrollRef} footer={footer}>
       <SubjectHeading subject={subject} />
-      {Boolean(restoredValues?.photo ?? restoredValues?.note) && (
-        <RestoredDraftNotice onDiscard={() => reset(initialValues)} />
-      )}
+      {Boolean(restoredValues?.photo ?? restoredValues?.note) && <RestoredDraftNotice />}
       {location.isDenied && !photo?.fix && <PermissionNotice permission="location" />}
       <CameraInput
         camera={camera}

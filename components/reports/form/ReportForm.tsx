@@ -8,10 +8,10 @@ import {
   PossibleDuplicates,
   PossibleDuplicatesNotice,
 } from "@/components/reports/form/PossibleDuplicates";
-import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Notice } from "@/components/ui/Notice";
+import { RestoredDraftNotice } from "@/components/ui/RestoredDraftNotice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { CATEGORY_ICONS } from "@/constants/categories";
@@ -44,7 +44,7 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
   const restoredValues =
     draft.restoredValues && hasUserContent(draft.restoredValues) ? draft.restoredValues : null;
 
-  const { control, formState, getValues, handleSubmit, reset, setValue, subscribe } = useForm({
+  const { control, formState, getValues, handleSubmit, setValue, subscribe } = useForm({
     defaultValues: restoredValues ?? initialValues,
     resolver: createResolver(createReportSchema(strings)),
     shouldFocusError: false,
@@ -90,7 +90,7 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
 
   return (
     <ScrollContent scrollRef={scrollRef} footer={footer}>
-      {restoredValues && <RestoredDraftNotice onDiscard={() => reset(initialValues)} />}
+      {restoredValues && <RestoredDraftNotice />}
       {facility && (
         <Notice
           tone="teal"

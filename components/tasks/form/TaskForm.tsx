@@ -1,7 +1,6 @@
 import { useForm, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { RestoredDraftNotice } from "@/components/reports/form/RestoredDraftNotice";
 import { AssigneeField } from "@/components/tasks/AssigneeField";
 import { DueDateField } from "@/components/tasks/DueDateField";
 import { ReportField } from "@/components/tasks/form/ReportField";
@@ -12,6 +11,7 @@ import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { Field } from "@/components/ui/Field";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Notice } from "@/components/ui/Notice";
+import { RestoredDraftNotice } from "@/components/ui/RestoredDraftNotice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { showToast } from "@/components/ui/Toast";
@@ -50,7 +50,7 @@ export function TaskForm({ draft, initialValues, onCreated }: TaskFormProps) {
   const mutation = useCreateTask();
   const surveys = useSurveyOptions();
   const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
-  const { control, formState, handleSubmit, reset, setValue, subscribe } = useForm({
+  const { control, formState, handleSubmit, setValue, subscribe } = useForm({
     defaultValues: draft.restoredValues ?? initialValues,
     resolver: createResolver(createTaskSchema(strings)),
     shouldFocusError: false,
@@ -115,9 +115,7 @@ export function TaskForm({ draft, initialValues, onCreated }: TaskFormProps) {
 
   return (
     <ScrollContent scrollRef={scrollRef} footer={footer}>
-      {Boolean(draft.restoredValues?.title) && (
-        <RestoredDraftNotice onDiscard={() => reset(initialValues)} />
-      )}
+      {Boolean(draft.restoredValues?.title) && <RestoredDraftNotice />}
       <FormTextField
         control={control}
         name="title"

@@ -1,9 +1,10 @@
+import type { ReportPayload } from "@/utils/report-form";
 import type { SurveyPayload } from "@/utils/survey-form";
 import type { UpdatePayload } from "@/utils/update-form";
 
 import { fieldUpdateKind } from "./field-update";
 import type { OutboxKind } from "./kind";
-import { reportKind, type ReportPayload } from "./report";
+import { reportKind } from "./report";
 import { surveyResponseKind } from "./survey-response";
 
 export interface OutboxPayloads {

@@ -1,11 +1,7 @@
 import { getData } from "@/services/api/response";
-import type { paths } from "@/types/api.generated";
+import type { ReportPayload } from "@/utils/report-form";
 
 import type { OutboxKind } from "./kind";
-
-type ReportBody = paths["/reports"]["post"]["requestBody"]["content"]["application/json"];
-
-export type ReportPayload = Omit<ReportBody, "id" | "photoUrls">;
 
 export const reportKind: OutboxKind<ReportPayload> = {
   createRecord: (api, { id, payload, photoUrls }) =>

@@ -1,5 +1,5 @@
 import { NORTH_LOCATION } from "@/dev/demo-locations";
-import type { ReportPayload } from "@/services/outbox/kinds/report";
+import type { ReportPayload } from "@/utils/report-form";
 
 import { generateId } from "./api";
 import type { Phone } from "./phone";
