@@ -33,3 +33,23 @@ def supervisor(agency):
 @pytest.fixture
 def manager(agency):
     return UserFactory(agency=agency, role="manager")
+
+
+@pytest.fixture
+def citizen_client(citizen):
+    return create_client(citizen)
+
+
+@pytest.fixture
+def field_client(field_user):
+    return create_client(field_user)
+
+
+@pytest.fixture
+def supervisor_client(supervisor):
+    return create_client(supervisor)
+
+
+@pytest.fixture
+def manager_client(manager):
+    return create_client(manager)

@@ -7340,6 +7340,7 @@ components:
         id:
           type: string
           minLength: 1
+          description: The id of the new task.
           pattern: ^[A-Za-z0-9_-]{1,64}$
         title:
           type: string
@@ -7367,17 +7368,17 @@ components:
           nullable: true
           minLength: 1
           pattern: ^[A-Za-z0-9_-]{1,64}$
-        reportId:
-          type: string
-          nullable: true
-          minLength: 1
-          pattern: ^[A-Za-z0-9_-]{1,64}$
         assetId:
           type: string
           nullable: true
           minLength: 1
           pattern: ^[A-Za-z0-9_-]{1,64}$
         surveyTemplateId:
+          type: string
+          nullable: true
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{1,64}$
+        reportId:
           type: string
           nullable: true
           minLength: 1

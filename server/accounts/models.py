@@ -30,6 +30,9 @@ class Agency(BaseModel):
     def __str__(self) -> str:
         return self.name
 
+    def get_name(self, language: str) -> str:
+        return self.name_bn if language == "bn" and self.name_bn else self.name
+
     @property
     def agency_id(self) -> str:
         """An agency's own history belongs to it."""

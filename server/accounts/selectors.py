@@ -2,7 +2,7 @@ from django.db.models import F, Func, Q, QuerySet, TextField, Value
 
 from accounts.models import User
 from accounts.scoping import scope_queryset
-from core.text import convert_digits_to_ascii
+from core.text import ASCII_DIGITS, BANGLA_DIGITS, convert_digits_to_ascii
 
 
 def select_assignable_staff(user: User, *, search_text: str, roles: list[str]) -> QuerySet[User]:
@@ -14,8 +14,8 @@ def select_assignable_staff(user: User, *, search_text: str, roles: list[str]) -
         composed_name = Func(F("name"), function="NORMALIZE")
         search_name = Func(
             composed_name,
-            Value("০১২৩৪৫৬৭৮৯"),
-            Value("0123456789"),
+            Value(BANGLA_DIGITS),
+            Value(ASCII_DIGITS),
             function="TRANSLATE",
             output_field=TextField(),
         )

@@ -9,11 +9,12 @@ import secrets
 from django.db.models import F, Func, TextField, Value
 from django.db.models.functions import Lower
 
+from core.text import ASCII_DIGITS, BANGLA_DIGITS
+
 CODE_MAX_LENGTH = 100
 CROCKFORD_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 CODE_GROUP_LENGTHS = (4, 4, 2)
 
-BANGLA_DIGITS = "০১২৩৪৫৬৭৮৯"
 # The hyphen, and the zero-width joiners that Bangla keyboards insert.
 IGNORED_CHARACTERS = "-\u200c\u200d"
 
@@ -33,7 +34,7 @@ def build_search_key(text: F | Value, ignored_characters: str = IGNORED_CHARACTE
     translated = Func(
         composed,
         Value(BANGLA_DIGITS + ignored_characters),
-        Value("0123456789"),
+        Value(ASCII_DIGITS),
         function="translate",
         output_field=TextField(),
     )

@@ -36,6 +36,6 @@ def render_label_sheet(
         "label_count": len(labels),
         "language": language,
         "instruction": INSTRUCTIONS[language],
-        "agency_name": agency and ((language == "bn" and agency.name_bn) or agency.name),
+        "agency_name": agency and agency.get_name(language),
     }
     return render_to_string("assets/label_sheet.html", context)

@@ -4,6 +4,7 @@ from django.db.models.lookups import Exact
 from assets.codes import CODE_MAX_LENGTH, build_code_key
 from assets.models import Asset, Component
 from core.errors import NotFoundError
+from core.references import get_record
 
 PUBLIC_COLUMNS = ("agency_id", "qr_code", "type", "name", "lat", "lng", "condition")
 
@@ -32,10 +33,7 @@ def find_asset_by_code(code: str) -> Asset | None:
 
 
 def get_asset_detail(asset_id: str) -> Asset:
-    asset = select_asset_details().filter(pk=asset_id).first()
-    if asset is None:
-        raise NotFoundError(f"Asset {asset_id} does not exist")
-    return asset
+    return get_record(select_asset_details(), asset_id)
 
 
 def get_asset_detail_by_code(code: str) -> Asset:

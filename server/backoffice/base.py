@@ -17,12 +17,11 @@ from backoffice.forms import RecordForm, build_plain_form_field
 from backoffice.lists import ArchivedFilter, CappedPaginator, ScopedRelatedFilter
 from core.errors import ApiError
 from core.models import ArchivableModel
-from core.text import convert_digits_to_ascii, normalize_text
+from core.text import list_digit_spellings, normalize_text
 from history.services import save_with_history
 
 ModelT = TypeVar("ModelT", bound=Model)
 
-ASCII_TO_BANGLA_DIGITS = str.maketrans("0123456789", "০১২৩৪৫৬৭৮৯")
 FILTER_OPERATORS = ("", "exact", "id__exact", "isnull", "gte", "lt")
 CONFLICT_MESSAGE = "Someone saved a conflicting record at the same moment."
 
@@ -107,7 +106,7 @@ class ScopedAdmin(ScopedFieldsMixin, admin.ModelAdmin[ModelT]):
         self, request: HttpRequest, records: QuerySet[ModelT], text: str
     ) -> QuerySet[ModelT]:
         matches = records.none()
-        for variant in {convert_digits_to_ascii(text), text.translate(ASCII_TO_BANGLA_DIGITS)}:
+        for variant in list_digit_spellings(text):
             matches |= super().get_search_results(request, records, variant)[0]
         return matches
 

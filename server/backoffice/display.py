@@ -9,11 +9,12 @@ from django.contrib import admin
 from django.contrib.admin.utils import quote
 from django.db.models import Model
 from django.urls import reverse
-from django.utils import formats, numberformat, timezone
+from django.utils import formats, timezone
 from django.utils.html import format_html, format_html_join
 from django.utils.safestring import SafeString
 
-LAKH_GROUPING = (3, 2, 0)
+from core.text import format_amount
+
 VALUES_BY_TONE = {
     "blue": ("submitted", "open", "verified", "planned"),
     "teal": ("acknowledged",),
@@ -50,10 +51,7 @@ def render_progress(record: Any) -> SafeString:
 
 
 def format_taka(amount: Decimal) -> str:
-    digits = numberformat.format(
-        amount, ".", 2, grouping=LAKH_GROUPING, thousand_sep=",", force_grouping=True
-    )
-    return f"৳{digits.removesuffix('.00')}"
+    return f"৳{format_amount(amount).removesuffix('.00')}"
 
 
 def format_time(time: datetime) -> str:

@@ -28,9 +28,8 @@ def render_evidence_page(request: HttpRequest, language: str, token: str) -> Htt
     except ApiError:
         return render(request, "billing/link_expired.html", context, status=403)
 
-    agency = detail.bill.agency
     bill_context = {
-        "agency_name": agency.name_bn if language == "bn" and agency.name_bn else agency.name,
+        "agency_name": detail.bill.agency.get_name(language),
         "bill": detail.bill,
         "figures": detail.figures,
         "updates": detail.updates,

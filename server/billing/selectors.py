@@ -8,10 +8,11 @@ from accounts.models import User
 from accounts.scoping import get_scoped_record, scope_queryset
 from billing.models import PaymentRecord, PaymentStatus
 from billing.verification import ZERO, BillFigures, Refusal, find_refusal, get_bill_figures
+from core.filters import build_search_filter
 from fieldwork.models import FieldUpdate
 from fieldwork.selectors.submissions import select_updates
 from projects.models import Contract, Project
-from projects.selectors import build_search_filter, select_packages
+from projects.selectors import select_packages
 
 
 @dataclass(frozen=True)

@@ -51,7 +51,9 @@ def calculate_earned_amount(contract_value: Decimal, percentages: Sequence[int])
 
 def calculate_bill_figures(bill: PaymentRecord, updates: Sequence[FieldUpdate]) -> BillFigures:
     contract = bill.contract
-    approved_updates = [u for u in updates if u.review_status == ReviewStatus.APPROVED]
+    approved_updates = [
+        update for update in updates if update.review_status == ReviewStatus.APPROVED
+    ]
     highest_pct = max((update.progress_pct for update in approved_updates), default=0)
     package_pcts = list(
         contract.packages.filter(is_archived=False).values_list("progress_pct", flat=True)
@@ -85,10 +87,14 @@ def find_refusal(
     """The first rule that `bill` breaks. A reason can override only the last one."""
     if not updates:
         return Refusal(RefusalCode.BILL_HAS_NO_UPDATES, "A bill needs at least one linked update")
-    if moved_ids := [u.id for u in updates if not is_update_of_contract(u, bill.contract_id)]:
+    if moved_ids := [
+        update.id for update in updates if not is_update_of_contract(update, bill.contract_id)
+    ]:
         detail = f"Updates {moved_ids} no longer belong to contract {bill.contract_id}"
         return Refusal(RefusalCode.UPDATE_OUTSIDE_CONTRACT, detail, moved_ids)
-    if unapproved_ids := [u.id for u in updates if u.review_status != ReviewStatus.APPROVED]:
+    if unapproved_ids := [
+        update.id for update in updates if update.review_status != ReviewStatus.APPROVED
+    ]:
         detail = f"Updates {unapproved_ids} are not approved"
         return Refusal(RefusalCode.UPDATE_NOT_APPROVED, detail, unapproved_ids)
     if bill.progress_pct > figures.highest_progress_pct:

@@ -1,8 +1,14 @@
 import unicodedata
+from decimal import Decimal
 from functools import lru_cache
 
-BANGLA_TO_ASCII_DIGITS = str.maketrans("০১২৩৪৫৬৭৮৯", "0123456789")
-ASCII_TO_BANGLA_DIGITS = str.maketrans("0123456789", "০১২৩৪৫৬৭৮৯")
+from django.utils import numberformat
+
+ASCII_DIGITS = "0123456789"
+BANGLA_DIGITS = "০১২৩৪৫৬৭৮৯"
+BANGLA_TO_ASCII_DIGITS = str.maketrans(BANGLA_DIGITS, ASCII_DIGITS)
+ASCII_TO_BANGLA_DIGITS = str.maketrans(ASCII_DIGITS, BANGLA_DIGITS)
+LAKH_CRORE_GROUPING = (3, 2, 0)
 
 
 def normalize_text(text: str) -> str:
@@ -16,6 +22,18 @@ def convert_digits_to_ascii(text: str) -> str:
 
 def convert_digits_to_bangla(text: str) -> str:
     return text.translate(ASCII_TO_BANGLA_DIGITS)
+
+
+def list_digit_spellings(text: str) -> set[str]:
+    """`text` with ASCII digits and with Bangla digits, for a search that matches either."""
+    return {convert_digits_to_ascii(text), convert_digits_to_bangla(text)}
+
+
+def format_amount(amount: Decimal) -> str:
+    """`amount` with two decimals, grouped in lakh and crore: `12,50,000.75`."""
+    return numberformat.format(
+        amount, ".", 2, grouping=LAKH_CRORE_GROUPING, thousand_sep=",", force_grouping=True
+    )
 
 
 @lru_cache(maxsize=1024)

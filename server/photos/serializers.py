@@ -4,6 +4,7 @@ from typing import Any
 from rest_framework import serializers
 
 from core.ids import generate_id
+from core.origin import get_origin
 from core.serializers import ApiSerializer, IdField
 from photos.links import build_photo_path, parse_photo_id
 
@@ -18,7 +19,7 @@ class PhotoUrlField(serializers.CharField):
 
     @cached_property
     def origin(self) -> str:
-        return str(self.context["request"].build_absolute_uri("/")).removesuffix("/")
+        return get_origin(self.context["request"])
 
     def to_representation(self, value: str) -> str:
         path = build_photo_path(value, is_thumbnail=self.is_thumbnail, is_signed=self.is_signed)

@@ -1,16 +1,9 @@
-from django.db.models import Prefetch, Q, QuerySet
+from django.db.models import Prefetch, QuerySet
 
 from accounts.models import User
 from accounts.scoping import get_scoped_record, scope_queryset
-from core.text import convert_digits_to_ascii, convert_digits_to_bangla
+from core.filters import build_search_filter
 from projects.models import Package, Programme, Project, Site, Tender
-
-
-def build_search_filter(search_text: str, *columns: str) -> Q:
-    """Matches part of any of `columns`, in either case and either digit script."""
-    spellings = {convert_digits_to_ascii(search_text), convert_digits_to_bangla(search_text)}
-    lookups = [(f"{column}__icontains", text) for column in columns for text in spellings]
-    return Q(*lookups, _connector=Q.OR)
 
 
 def select_programmes(user: User) -> QuerySet[Programme]:

@@ -1,7 +1,7 @@
 from django.db.models import Exists, F, OuterRef, Prefetch, Q, QuerySet, Value
 
 from accounts.callers import Caller
-from core.errors import NotFoundError
+from core.references import get_record
 from reports.models import OPEN_STATUSES, Follow, PublicReport, TimelineEvent
 
 SUMMARY_COLUMNS = (
@@ -19,13 +19,6 @@ SUMMARY_COLUMNS = (
     "created_at",
     "updated_at",
 )
-
-
-def get_report(report_id: str, reports: QuerySet[PublicReport]) -> PublicReport:
-    report = reports.filter(pk=report_id).first()
-    if report is None:
-        raise NotFoundError(f"Report {report_id} does not exist")
-    return report
 
 
 def select_report_summaries() -> QuerySet[PublicReport]:
@@ -70,11 +63,11 @@ def get_report_detail(report_id: str, caller: Caller) -> PublicReport:
         .prefetch_related(Prefetch("timeline_events", timeline))
     )
     if not caller.is_identified:
-        return get_report(
-            report_id, reports.annotate(is_following=Value(False), is_own=Value(False))
+        return get_record(
+            reports.annotate(is_following=Value(False), is_own=Value(False)), report_id
         )
     follows = Follow.objects.filter(report=OuterRef("pk"), owner_key=caller.owner_key)
     own_reports = PublicReport.objects.filter(build_reporter_filter(caller), pk=OuterRef("pk"))
-    return get_report(
-        report_id, reports.annotate(is_following=Exists(follows), is_own=Exists(own_reports))
+    return get_record(
+        reports.annotate(is_following=Exists(follows), is_own=Exists(own_reports)), report_id
     )

@@ -10,8 +10,8 @@ from django.utils.cache import patch_cache_control, patch_vary_headers
 from django.views.decorators.http import require_safe
 
 from accounts.callers import Caller
-from accounts.models import Agency
 from core.errors import NotFoundError
+from core.origin import get_origin
 from photos.links import build_photo_path
 from reports.models import PublicReport
 from reports.selectors import get_report_detail
@@ -35,12 +35,6 @@ def format_time(time: datetime, language: str) -> str:
     return text.translate(str.maketrans("0123456789", strings.digits))
 
 
-def get_agency_name(agency: Agency | None, language: str) -> str:
-    if agency is None:
-        return ""
-    return agency.name_bn if language == "bn" and agency.name_bn else agency.name
-
-
 def list_timeline_steps(report: PublicReport, language: str) -> list[dict[str, str]]:
     strings = SHARE_STRINGS[language]
     steps: list[dict[str, str]] = []
@@ -51,7 +45,7 @@ def list_timeline_steps(report: PublicReport, language: str) -> list[dict[str, s
                 "status": event.status,
                 "title": strings.transferred if is_transfer else strings.statuses[event.status],
                 "time": format_time(event.at, language),
-                "agency": get_agency_name(event.agency, language),
+                "agency": event.agency.get_name(language) if event.agency else "",
                 "note": event.note,
             }
         )
@@ -82,7 +76,7 @@ def render_share_page(request: HttpRequest, id: str) -> HttpResponse:
     language = get_page_language(request)
     other_language = "en" if language == "bn" else "bn"
     context = {
-        "origin": request.build_absolute_uri("/").removesuffix("/"),
+        "origin": get_origin(request),
         "language": language,
         "strings": SHARE_STRINGS[language],
         "other_language": other_language,

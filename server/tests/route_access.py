@@ -7,7 +7,6 @@ from importlib import import_module
 from django.conf import settings
 
 MANAGERS = frozenset({"manager"})
-MANAGERS_AND_AUDITORS = MANAGERS | {"auditor"}
 SUPERVISORS = MANAGERS | {"supervisor"}
 SUPERVISORS_AND_AUDITORS = SUPERVISORS | {"auditor"}
 # `contractor` is a contractor of the agency with no listed contract.

@@ -7,15 +7,9 @@ import pytest
 from assets.tests.factories import AssetFactory
 from fieldwork.tests.factories import SurveyTemplateFactory
 from fieldwork.tests.requests import build_response_body, post_survey_response, post_update
-from tests.clients import create_client
 
 # In Dhaka, this local time precedes the first instant that a UTC datetime can hold.
 FIRST_LOCAL_TIME = "0001-01-01T00:00:00"
-
-
-@pytest.fixture
-def field_client(field_user):
-    return create_client(field_user)
 
 
 @pytest.fixture

@@ -4,13 +4,15 @@ from typing import Any
 from django.db.models import Count, Q, QuerySet
 
 from accounts.models import Agency, User
+from core.filters import build_search_filter
 from core.queues import Queue, sum_counts
+from core.references import get_record
 from history.models import HistoryEntry
 from history.services import get_entity_type
 from reports.models import OPEN_STATUSES, PublicReport, ReportStatus
 from reports.nearby import select_nearby_reports
 from reports.ownership import validate_agency_access
-from reports.selectors import SUMMARY_COLUMNS, get_report
+from reports.selectors import SUMMARY_COLUMNS
 from triage.completion_photos import select_completion_updates
 
 MERGE_RADIUS_M = 1000
@@ -70,7 +72,7 @@ def count_queued_reports(user: User) -> dict[str, int]:
 
 
 def get_triage_report(report_id: str, user: User) -> PublicReport:
-    report = get_report(report_id, PublicReport.objects.defer("point"))
+    report = get_record(PublicReport.objects.defer("point"), report_id)
     validate_agency_access(report, user.agency_id)
     return report
 
@@ -103,5 +105,5 @@ def get_triage_detail(report: PublicReport) -> dict[str, Any]:
 
 def select_other_agencies(user: User, *, search_text: str) -> QuerySet[Agency]:
     agencies = Agency.objects.defer("area_polygon").exclude(pk=str(user.agency_id))
-    matches_text = Q(name__icontains=search_text) | Q(name_bn__icontains=search_text)
+    matches_text = build_search_filter(search_text, "name", "name_bn")
     return agencies.filter(matches_text).order_by("name", "id")

@@ -3,6 +3,7 @@ from rest_framework import serializers
 from core.notes import build_note_field
 from core.queues import MAX_COUNT
 from core.serializers import ApiSerializer, IdField, NormalizedTextField
+from fieldwork.serializers.tasks import NewTaskSerializer
 from photos.serializers import PhotoUrlField
 from reports.models import FlagReason, ReportStatus
 from reports.serializers import ReportFilterSerializer, ReportSummarySerializer
@@ -29,16 +30,7 @@ class BulkStatusChangeSerializer(StatusChangeSerializer):
     report_ids = serializers.ListField(child=IdField(), min_length=1, max_length=MAX_BULK_REPORTS)
 
 
-class AssignmentSerializer(ApiSerializer):
-    id = IdField(required=False, help_text="The id of the new task.")
-    title = NormalizedTextField(max_length=200)
-    assignee_id = IdField()
-    due_date = serializers.DateField()
-    project_id = IdField(required=False, allow_null=True)
-    package_id = IdField(required=False, allow_null=True)
-    site_id = IdField(required=False, allow_null=True)
-    asset_id = IdField(required=False, allow_null=True)
-    survey_template_id = IdField(required=False, allow_null=True)
+class AssignmentSerializer(NewTaskSerializer):
     expected_status = serializers.ChoiceField(
         ReportStatus.values,
         required=False,

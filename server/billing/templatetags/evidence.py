@@ -4,15 +4,13 @@ from datetime import date, datetime
 from decimal import Decimal
 
 from django import template
-from django.utils import dateformat, numberformat, timezone, translation
+from django.utils import dateformat, timezone, translation
 
 from billing.evidence_wording import WORDS_BY_LANGUAGE
-from core.text import convert_digits_to_bangla
+from core.text import convert_digits_to_bangla, format_amount
 from photos.links import build_photo_path
 
 register = template.Library()
-
-LAKH_CRORE_GROUPING = (3, 2, 0)
 
 
 @register.filter
@@ -23,15 +21,7 @@ def localize_digits(value: object) -> str:
 
 @register.filter
 def format_taka(amount: Decimal) -> str:
-    grouped_amount = numberformat.format(
-        abs(amount),
-        decimal_sep=".",
-        decimal_pos=2,
-        grouping=LAKH_CRORE_GROUPING,
-        thousand_sep=",",
-        force_grouping=True,
-    )
-    return f"{'−' if amount < 0 else ''}৳{localize_digits(grouped_amount)}"
+    return f"{'−' if amount < 0 else ''}৳{localize_digits(format_amount(abs(amount)))}"
 
 
 @register.filter

@@ -1,12 +1,12 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, time
+from datetime import date
 
 from django.db.models import QuerySet
-from django.utils import timezone
 
 from accounts.models import User
 from accounts.scoping import get_scoped_record, scope_queryset
+from core.filters import build_date_range_filter
 from dashboards.history.names import RecordName, find_names
 from dashboards.history.vocabulary import REFERENCE_FIELDS, SNAPSHOT_FIELDS
 from history.models import HistoryEntry
@@ -43,11 +43,7 @@ def select_history(
     if project_id:
         project = get_scoped_record(Project.objects.all(), user, project_id)
         entries = entries.filter(project_id=project.id)
-    time_zone = timezone.get_current_timezone()
-    if from_date:
-        entries = entries.filter(at__gte=datetime.combine(from_date, time.min, time_zone))
-    if to_date:
-        entries = entries.filter(at__lte=datetime.combine(to_date, time.max, time_zone))
+    entries = entries.filter(build_date_range_filter("at", from_date, to_date))
     return entries.order_by("-at", "-id")
 
 

@@ -6,9 +6,14 @@ from accounts.models import User
 from fieldwork.models import SurveyTemplate
 
 
+def select_agency_templates(agency_id: str | None) -> QuerySet[SurveyTemplate]:
+    """Every version of the agency's forms, and the ready-made ones, which have no agency."""
+    return SurveyTemplate.objects.filter(Q(agency=agency_id) | Q(agency=None))
+
+
 def select_available_templates(user: User) -> QuerySet[SurveyTemplate]:
     """The current version of each of the agency's forms, and the ready-made ones."""
-    templates = SurveyTemplate.objects.filter(Q(agency=user.agency_id) | Q(agency=None))
+    templates = select_agency_templates(user.agency_id)
     return (
         templates.filter(is_archived=False)
         .prefetch_related("survey_fields")

@@ -7,7 +7,7 @@ from typing import Any
 from rest_framework import serializers
 from rest_framework.exceptions import ErrorDetail
 
-from core.serializers import FiniteFloatField, NormalizedTextField
+from core.serializers import AnyField, FiniteFloatField, NormalizedTextField
 from core.text import convert_digits_to_ascii
 from fieldwork.models import SurveyField, SurveyFieldType, SurveyTemplate
 from fieldwork.serializers.stamps import LocationFixSerializer
@@ -27,8 +27,6 @@ ANSWERS_SCHEMA = {
     },
 }
 
-AnswerField = serializers.Field[Any, Any, Any, Any]
-
 
 class NumberAnswerField(FiniteFloatField):
     def to_internal_value(self, data: Any) -> float:
@@ -42,7 +40,7 @@ class DateAnswerField(serializers.DateField):
         return super().to_internal_value(value).isoformat()
 
 
-def build_answer_field(survey_field: SurveyField) -> AnswerField:
+def build_answer_field(survey_field: SurveyField) -> AnyField:
     required = survey_field.required
     match survey_field.type:
         case SurveyFieldType.NUMBER:
@@ -69,7 +67,7 @@ class AnswersSerializer(serializers.Serializer[Any]):
         super().__init__(*args, **kwargs)
         self.template = template
 
-    def get_fields(self) -> dict[str, AnswerField]:
+    def get_fields(self) -> dict[str, AnyField]:
         survey_fields = self.template.survey_fields.all()
         return {field.key: build_answer_field(field) for field in survey_fields}
 

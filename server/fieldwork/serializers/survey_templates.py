@@ -1,11 +1,9 @@
-from typing import Any
-
 from rest_framework import serializers
 
-from core.serializers import ApiSerializer
+from core.serializers import AnyField, ApiSerializer
 from fieldwork.models import SurveyFieldType
 
-SerializerFields = dict[str, serializers.Field[Any, Any, Any, Any]]
+SerializerFields = dict[str, AnyField]
 
 
 class SurveyFieldSerializer(ApiSerializer):

@@ -23,17 +23,20 @@ class TaskQuerySerializer(ApiSerializer):
     is_overdue = serializers.BooleanField(default=False)
 
 
-class TaskInputSerializer(ApiSerializer):
-    id = IdField(required=False)
+class NewTaskSerializer(ApiSerializer):
+    id = IdField(required=False, help_text="The id of the new task.")
     title = NormalizedTextField(max_length=200)
     assignee_id = IdField()
     due_date = serializers.DateField()
     project_id = IdField(required=False, allow_null=True)
     package_id = IdField(required=False, allow_null=True)
     site_id = IdField(required=False, allow_null=True)
-    report_id = IdField(required=False, allow_null=True)
     asset_id = IdField(required=False, allow_null=True)
     survey_template_id = IdField(required=False, allow_null=True)
+
+
+class TaskInputSerializer(NewTaskSerializer):
+    report_id = IdField(required=False, allow_null=True)
 
 
 class TaskChangeSerializer(ApiSerializer):

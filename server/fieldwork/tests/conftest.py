@@ -2,17 +2,6 @@ import pytest
 
 from fieldwork.tests.factories import TaskFactory
 from projects.tests.factories import PackageFactory, SiteFactory
-from tests.clients import create_client
-
-
-@pytest.fixture
-def field_client(field_user):
-    return create_client(field_user)
-
-
-@pytest.fixture
-def supervisor_client(supervisor):
-    return create_client(supervisor)
 
 
 @pytest.fixture

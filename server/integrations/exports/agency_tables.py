@@ -11,6 +11,7 @@ from accounts.models import Agency
 from billing.models import PaymentRecord
 from core.text import convert_to_camel_case
 from fieldwork.models import SurveyField, SurveyTemplate
+from fieldwork.selectors.survey_templates import select_agency_templates
 from integrations.exports.catalog import build_unhidden_value
 from integrations.models import FeedEntry
 from projects.models import Contract
@@ -56,7 +57,7 @@ def select_agency_tables(agency_id: str) -> list[QuerySet[Any]]:
         if "agency_id" in list_attribute_names(model) and model is not FeedEntry
     }
     # Responses can refer to a ready-made template, which has no agency.
-    templates = SurveyTemplate.objects.filter(Q(agency=agency_id) | Q(agency=None))
+    templates = select_agency_templates(agency_id)
     filters |= {
         Agency: Q(pk=agency_id),
         SurveyTemplate: Q(pk__in=templates),

@@ -1,13 +1,13 @@
 from collections.abc import Callable, Iterator, Mapping
 from dataclasses import dataclass, field
-from datetime import date, datetime, time
+from datetime import date
 from typing import Any
 
 from django.db.models import QuerySet
-from django.utils import timezone
 
 from accounts.models import User
 from accounts.scoping import scope_queryset
+from core.filters import build_date_range_filter
 from integrations.exports.batches import Row, iterate_batches
 
 
@@ -36,14 +36,8 @@ class Dataset:
     ) -> Iterator[list[Row]]:
         """Yield batches of rows. Both dates are inclusive days of the configured time zone."""
         records = scope_queryset(self.records, user)
-        time_zone = timezone.get_default_timezone()
-        if self.time_field and from_date:
-            start = datetime.combine(from_date, time.min, time_zone)
-            records = records.filter(**{f"{self.time_field}__gte": start})
-        if self.time_field and to_date:
-            end = datetime.combine(to_date, time.max, time_zone)
-            records = records.filter(**{f"{self.time_field}__lte": end})
-
+        if self.time_field:
+            records = records.filter(build_date_range_filter(self.time_field, from_date, to_date))
         for batch in iterate_batches(records, self.columns, order_field=self.time_field or "pk"):
             for row in batch:
                 row.update({name: convert(row[name]) for name, convert in self.converters.items()})

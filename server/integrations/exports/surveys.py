@@ -4,11 +4,11 @@ from itertools import groupby
 from operator import attrgetter
 from typing import Any
 
-from django.db.models import Q
 from django.db.models.fields.json import KeyTransform
 
 from accounts.models import User
 from fieldwork.models import SurveyResponse, SurveyTemplate
+from fieldwork.selectors.survey_templates import select_agency_templates
 from integrations.exports.catalog import SUBMISSION_COLUMNS, build_columns
 from integrations.exports.dataset import Dataset
 
@@ -45,7 +45,7 @@ def build_survey_dataset(versions: list[SurveyTemplate]) -> Dataset:
 def list_survey_datasets(user: User) -> list[Dataset]:
     """The agency's own forms, archived ones included, and the ready-made forms."""
     templates = (
-        SurveyTemplate.objects.filter(Q(agency=user.agency_id) | Q(agency=None))
+        select_agency_templates(user.agency_id)
         .prefetch_related("survey_fields")
         .order_by("series_id", "-version")
     )

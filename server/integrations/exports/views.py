@@ -11,6 +11,7 @@ from django.utils.text import slugify
 from backoffice.access import get_user
 from backoffice.fields import DateField
 from backoffice.site import AdminPage, render_page
+from core.origin import get_origin
 from integrations.exports.catalog import list_record_datasets
 from integrations.exports.dataset import Dataset
 from integrations.exports.formats import encode_csv, encode_geojson
@@ -41,7 +42,7 @@ class DateRangeForm(forms.Form):
 
 def list_dataset_sections(request: HttpRequest) -> dict[str, list[Dataset]]:
     return {
-        "Records": list_record_datasets(f"{request.scheme}://{request.get_host()}"),
+        "Records": list_record_datasets(get_origin(request)),
         "Survey responses": list_survey_datasets(get_user(request)),
     }
 

@@ -23,7 +23,11 @@ class Header:
 
     def list_missing_names(self, columns: Sequence[Column]) -> list[str]:
         found_columns = self.columns.values()
-        return [c.name for c in columns if c.field.required and c not in found_columns]
+        return [
+            column.name
+            for column in columns
+            if column.field.required and column not in found_columns
+        ]
 
 
 @dataclass(frozen=True)

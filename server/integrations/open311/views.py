@@ -7,14 +7,11 @@ from rest_framework.response import Response
 from accounts.models import Agency
 from core.categories import ReportCategory
 from core.errors import InvalidInputError, NotFoundError
+from core.origin import get_origin
+from core.references import get_record
 from integrations.open311 import documents, inputs, selectors
 from integrations.open311.base_view import Open311View
 from integrations.open311.services import PostedUpdate, receive_update
-from reports.selectors import get_report
-
-
-def get_origin(request: Request) -> str:
-    return f"{request.scheme}://{request.get_host()}"
 
 
 def get_jurisdiction(request: Request) -> Agency | None:
@@ -68,7 +65,7 @@ class RequestListView(Open311View):
 
 class RequestDetailView(Open311View):
     def get(self, request: Request, id: str, format: str = "") -> Response:
-        report = get_report(id, selectors.select_requests(get_jurisdiction(request)))
+        report = get_record(selectors.select_requests(get_jurisdiction(request)), id)
         return Response(
             {"service_requests": documents.build_requests([report], get_origin(request))}
         )

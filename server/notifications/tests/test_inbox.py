@@ -9,18 +9,13 @@ from notifications.models import Notification, NotificationType
 from notifications.services import create_notifications
 from notifications.tasks import delete_expired_notifications
 from notifications.tests.factories import NotificationFactory
-from tests.clients import create_client, get_result_ids
+from tests.clients import get_result_ids
 from tests.queries import count_queries
 
 
 @pytest.fixture
 def recipient_key(citizen):
     return build_user_key(citizen.id)
-
-
-@pytest.fixture
-def citizen_client(citizen):
-    return create_client(citizen)
 
 
 def get_unread_count(client):

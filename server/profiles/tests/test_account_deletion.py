@@ -16,11 +16,6 @@ from tests.clients import create_client
 from tests.concurrency import run_overlapping
 
 
-@pytest.fixture
-def citizen_client(citizen):
-    return create_client(citizen)
-
-
 def list_models_containing(text):
     return [
         model.__name__
