@@ -4,9 +4,12 @@ import django.core.validators
 import django.db.models.deletion
 import django.db.models.expressions
 import django.db.models.functions.math
+import django.db.models.functions.text
+import django.db.models.lookups
 import django.utils.timezone
 from django.db import migrations, models
 
+import assets.codes
 import core.ids
 
 
@@ -108,7 +111,50 @@ class Migration(migrations.Migration):
                         verbose_name="external reference",
                     ),
                 ),
-                ("qr_code", models.CharField(max_length=100, unique=True, verbose_name="QR code")),
+                ("name", models.CharField(max_length=200)),
+                (
+                    "condition",
+                    models.CharField(
+                        choices=[
+                            ("good", "Good"),
+                            ("fair", "Fair"),
+                            ("poor", "Poor"),
+                            ("broken", "Broken"),
+                        ],
+                        default="good",
+                        max_length=10,
+                    ),
+                ),
+                ("checked_at", models.DateTimeField(blank=True, editable=False, null=True)),
+                (
+                    "search_name",
+                    models.GeneratedField(
+                        db_persist=True,
+                        expression=django.db.models.functions.text.Lower(
+                            models.Func(
+                                models.Func(
+                                    models.F("name"),
+                                    output_field=models.TextField(),
+                                    template="normalize(%(expressions)s, NFKC)",
+                                ),
+                                models.Value("০১২৩৪৫৬৭৮৯-\u200c\u200d"),
+                                models.Value("0123456789"),
+                                function="translate",
+                                output_field=models.TextField(),
+                            )
+                        ),
+                        output_field=models.TextField(),
+                    ),
+                ),
+                (
+                    "qr_code",
+                    models.CharField(
+                        default=assets.codes.generate_asset_code,
+                        help_text="Keep the generated code, or enter the code of an existing label.",
+                        max_length=100,
+                        verbose_name="QR code",
+                    ),
+                ),
                 (
                     "type",
                     models.CharField(
@@ -123,18 +169,24 @@ class Migration(migrations.Migration):
                         max_length=20,
                     ),
                 ),
-                ("name", models.CharField(max_length=200)),
                 (
-                    "condition",
-                    models.CharField(
-                        choices=[
-                            ("good", "Good"),
-                            ("fair", "Fair"),
-                            ("poor", "Poor"),
-                            ("broken", "Broken"),
-                        ],
-                        default="good",
-                        max_length=10,
+                    "search_code",
+                    models.GeneratedField(
+                        db_persist=True,
+                        expression=django.db.models.functions.text.Lower(
+                            models.Func(
+                                models.Func(
+                                    models.F("qr_code"),
+                                    output_field=models.TextField(),
+                                    template="normalize(%(expressions)s, NFKC)",
+                                ),
+                                models.Value("০১২৩৪৫৬৭৮৯-\u200c\u200d "),
+                                models.Value("0123456789"),
+                                function="translate",
+                                output_field=models.TextField(),
+                            )
+                        ),
+                        output_field=models.TextField(),
                     ),
                 ),
                 (
@@ -194,6 +246,26 @@ class Migration(migrations.Migration):
                 ),
                 ("checked_at", models.DateTimeField(blank=True, editable=False, null=True)),
                 (
+                    "search_name",
+                    models.GeneratedField(
+                        db_persist=True,
+                        expression=django.db.models.functions.text.Lower(
+                            models.Func(
+                                models.Func(
+                                    models.F("name"),
+                                    output_field=models.TextField(),
+                                    template="normalize(%(expressions)s, NFKC)",
+                                ),
+                                models.Value("০১২৩৪৫৬৭৮৯-\u200c\u200d"),
+                                models.Value("0123456789"),
+                                function="translate",
+                                output_field=models.TextField(),
+                            )
+                        ),
+                        output_field=models.TextField(),
+                    ),
+                ),
+                (
                     "agency",
                     models.ForeignKey(
                         on_delete=django.db.models.deletion.PROTECT,
@@ -210,14 +282,33 @@ class Migration(migrations.Migration):
                     ),
                 ),
             ],
-            options={
-                "abstract": False,
-            },
         ),
         migrations.AddIndex(
             model_name="asset",
             index=django.contrib.postgres.indexes.GistIndex(
                 fields=["point"], name="asset_by_point"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="asset",
+            index=models.Index(fields=["agency", "name"], name="asset_by_name"),
+        ),
+        migrations.AddIndex(
+            model_name="asset",
+            index=django.contrib.postgres.indexes.GinIndex(
+                fastupdate=False,
+                fields=["search_name", "search_code"],
+                name="asset_search_trigrams",
+                opclasses=["gin_trgm_ops", "gin_trgm_ops"],
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="asset",
+            index=models.Index(
+                condition=models.Q(("is_archived", False)),
+                fields=["id"],
+                include=("search_name", "search_code"),
+                name="asset_search_order",
             ),
         ),
         migrations.AddConstraint(
@@ -227,6 +318,67 @@ class Migration(migrations.Migration):
                 fields=("agency", "external_ref"),
                 name="asset_external_ref_is_unique",
                 violation_error_message="Another record has this external reference.",
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="asset",
+            constraint=models.UniqueConstraint(
+                django.db.models.functions.text.Lower(
+                    models.Func(
+                        models.Func(
+                            models.F("qr_code"),
+                            output_field=models.TextField(),
+                            template="normalize(%(expressions)s, NFKC)",
+                        ),
+                        models.Value("০১২৩৪৫৬৭৮৯-\u200c\u200d "),
+                        models.Value("0123456789"),
+                        function="translate",
+                        output_field=models.TextField(),
+                    )
+                ),
+                name="asset_code_is_unique",
+                violation_error_message="Another asset has this code, ignoring case and hyphens.",
+            ),
+        ),
+        migrations.AddConstraint(
+            model_name="asset",
+            constraint=models.CheckConstraint(
+                condition=django.db.models.lookups.GreaterThan(
+                    django.db.models.functions.text.Lower(
+                        models.Func(
+                            models.Func(
+                                models.F("qr_code"),
+                                output_field=models.TextField(),
+                                template="normalize(%(expressions)s, NFKC)",
+                            ),
+                            models.Value("০১২৩৪৫৬৭৮৯-\u200c\u200d "),
+                            models.Value("0123456789"),
+                            function="translate",
+                            output_field=models.TextField(),
+                        )
+                    ),
+                    models.Value(""),
+                ),
+                name="asset_code_is_not_empty",
+                violation_error_message="A code needs more than hyphens and spaces.",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="component",
+            index=django.contrib.postgres.indexes.GinIndex(
+                fastupdate=False,
+                fields=["search_name"],
+                name="component_search_trigrams",
+                opclasses=["gin_trgm_ops"],
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="component",
+            index=models.Index(
+                condition=models.Q(("is_archived", False)),
+                fields=["asset"],
+                include=("search_name",),
+                name="component_search_order",
             ),
         ),
     ]

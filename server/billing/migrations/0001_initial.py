@@ -57,6 +57,13 @@ class Migration(migrations.Migration):
                         encoder=django.core.serializers.json.DjangoJSONEncoder, null=True
                     ),
                 ),
+                (
+                    "override_reason",
+                    models.TextField(
+                        blank=True,
+                        help_text="Why the amount may exceed the limit at the contract's mean progress.",
+                    ),
+                ),
                 ("paid_date", models.DateField(null=True)),
                 ("payment_reference", models.CharField(blank=True, max_length=100)),
                 (
@@ -106,6 +113,10 @@ class Migration(migrations.Migration):
             ],
             options={
                 "verbose_name": "bill",
+                "indexes": [
+                    models.Index(fields=["agency", "created_at"], name="bill_by_agency"),
+                    models.Index(fields=["agency", "status", "created_at"], name="bill_by_status"),
+                ],
                 "constraints": [
                     models.UniqueConstraint(
                         fields=("contract", "bill_no"), name="bill_no_is_unique"

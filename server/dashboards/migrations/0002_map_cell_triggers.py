@@ -90,7 +90,7 @@ def build_trigger_operation(**names):
 
 class Migration(migrations.Migration):
     dependencies = [
-        ("assets", "0002_search"),
+        ("assets", "0001_initial"),
         ("dashboards", "0001_initial"),
         ("reports", "0001_initial"),
     ]

@@ -116,6 +116,14 @@ class Migration(migrations.Migration):
                     ),
                 ),
                 (
+                    "min_value",
+                    models.FloatField(blank=True, null=True, verbose_name="smallest number"),
+                ),
+                (
+                    "max_value",
+                    models.FloatField(blank=True, null=True, verbose_name="largest number"),
+                ),
+                (
                     "template",
                     models.ForeignKey(
                         on_delete=django.db.models.deletion.CASCADE,
@@ -161,7 +169,35 @@ class Migration(migrations.Migration):
                         max_length=20,
                     ),
                 ),
+                (
+                    "status_rank",
+                    models.GeneratedField(
+                        db_persist=True,
+                        expression=models.Case(
+                            models.When(status="returned", then=0),
+                            models.When(status="open", then=1),
+                            models.When(status="submitted", then=2),
+                            models.When(status="approved", then=3),
+                            models.When(status="cancelled", then=4),
+                        ),
+                        output_field=models.IntegerField(),
+                    ),
+                ),
                 ("due_date", models.DateField()),
+                (
+                    "closed_at",
+                    models.DateTimeField(help_text="Set while approved or cancelled.", null=True),
+                ),
+                (
+                    "return_comment",
+                    models.TextField(blank=True, help_text="Set while the status is returned."),
+                ),
+                (
+                    "previous_assignee_ids",
+                    django.contrib.postgres.fields.ArrayField(
+                        base_field=models.CharField(max_length=64), default=list, size=None
+                    ),
+                ),
                 (
                     "agency",
                     models.ForeignKey(
@@ -306,6 +342,14 @@ class Migration(migrations.Migration):
                 ("review_comment", models.TextField(blank=True)),
                 ("reviewed_at", models.DateTimeField(null=True)),
                 ("answers", models.JSONField()),
+                ("photo_stamps", models.JSONField(default=dict)),
+                ("lat", models.FloatField(null=True)),
+                ("lng", models.FloatField(null=True)),
+                ("accuracy_m", models.FloatField(null=True)),
+                ("target_lat", models.FloatField(null=True)),
+                ("target_lng", models.FloatField(null=True)),
+                ("distance_m", models.FloatField(null=True)),
+                ("radius_m", models.PositiveIntegerField(null=True)),
                 (
                     "agency",
                     models.ForeignKey(
@@ -321,6 +365,15 @@ class Migration(migrations.Migration):
                         on_delete=django.db.models.deletion.PROTECT,
                         related_name="%(class)ss",
                         to="assets.asset",
+                    ),
+                ),
+                (
+                    "photo",
+                    models.ForeignKey(
+                        null=True,
+                        on_delete=django.db.models.deletion.PROTECT,
+                        related_name="+",
+                        to="photos.photo",
                     ),
                 ),
                 (
@@ -583,7 +636,17 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="task",
-            index=models.Index(fields=["assignee", "status", "due_date"], name="task_by_assignee"),
+            index=models.Index(
+                fields=["assignee", "status_rank", "-closed_at", "due_date", "id"],
+                name="task_list_by_assignee",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="task",
+            index=models.Index(
+                fields=["agency", "status_rank", "-closed_at", "due_date", "id"],
+                name="task_list_by_agency",
+            ),
         ),
         migrations.AddIndex(
             model_name="task",
@@ -596,6 +659,28 @@ class Migration(migrations.Migration):
             ),
         ),
         migrations.AddIndex(
+            model_name="surveyresponse",
+            index=models.Index(
+                fields=["project", "review_status", "synced_at"], name="response_queue_by_project"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="surveyresponse",
+            index=models.Index(
+                condition=models.Q(("flags", []), _negated=True),
+                fields=["agency", "review_status", "synced_at"],
+                name="response_queue_flagged",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="surveyresponse",
+            index=models.Index(fields=["agency", "effective_at"], name="response_list"),
+        ),
+        migrations.AddIndex(
+            model_name="surveyresponse",
+            index=models.Index(fields=["project", "effective_at"], name="response_list_by_project"),
+        ),
+        migrations.AddIndex(
             model_name="fieldupdate",
             index=models.Index(
                 fields=["agency", "review_status", "synced_at"], name="update_queue"
@@ -604,8 +689,48 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="fieldupdate",
             index=models.Index(
+                fields=["project", "review_status", "synced_at"], name="update_queue_by_project"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="fieldupdate",
+            index=models.Index(
+                condition=models.Q(("flags", []), _negated=True),
+                fields=["agency", "review_status", "synced_at"],
+                name="update_queue_flagged",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="fieldupdate",
+            index=models.Index(
                 fields=["package", "review_status", "effective_at"], name="update_by_package"
             ),
+        ),
+        migrations.AddIndex(
+            model_name="fieldupdate",
+            index=models.Index(fields=["agency", "effective_at"], name="update_list"),
+        ),
+        migrations.AddIndex(
+            model_name="fieldupdate",
+            index=models.Index(
+                fields=["agency", "review_status", "effective_at"], name="update_list_by_status"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="fieldupdate",
+            index=models.Index(fields=["project", "effective_at"], name="update_list_by_project"),
+        ),
+        migrations.AddIndex(
+            model_name="fieldupdate",
+            index=models.Index(fields=["asset", "effective_at"], name="update_list_by_asset"),
+        ),
+        migrations.AddIndex(
+            model_name="fieldupdate",
+            index=models.Index(fields=["package", "effective_at"], name="update_list_by_package"),
+        ),
+        migrations.AddIndex(
+            model_name="fieldupdate",
+            index=models.Index(fields=["site", "effective_at"], name="update_list_by_site"),
         ),
         migrations.AddConstraint(
             model_name="fieldupdate",

@@ -43,6 +43,11 @@ class Migration(migrations.Migration):
                 "verbose_name_plural": "history",
                 "indexes": [
                     models.Index(fields=["entity_id", "at"], name="history_by_entity"),
+                    models.Index(
+                        condition=models.Q(("entity_type", "project")),
+                        fields=["entity_id", "at", "id"],
+                        name="history_of_projects",
+                    ),
                     models.Index(fields=["agency_id", "at"], name="history_by_agency"),
                     models.Index(fields=["agency_id", "entity_type", "at"], name="history_by_type"),
                     models.Index(

@@ -9,9 +9,9 @@ class Migration(migrations.Migration):
     initial = True
 
     dependencies = [
-        ("accounts", "0002_sign_in_codes"),
-        ("history", "0002_append_only"),
-        ("reports", "0004_chronological_indexes"),
+        ("accounts", "0001_initial"),
+        ("history", "0001_initial"),
+        ("reports", "0001_initial"),
     ]
 
     operations = [

@@ -146,6 +146,12 @@ class Migration(migrations.Migration):
                 ),
                 ("device_hash", models.CharField(blank=True, max_length=64)),
                 ("follower_count", models.PositiveIntegerField(default=0)),
+                (
+                    "flag_count",
+                    models.PositiveIntegerField(
+                        db_default=0, default=0, help_text="Unresolved flags"
+                    ),
+                ),
                 ("is_hidden", models.BooleanField(default=False)),
                 ("updated_at", models.DateTimeField(default=django.utils.timezone.now)),
                 ("closed_at", models.DateTimeField(blank=True, null=True)),
@@ -263,6 +269,43 @@ class Migration(migrations.Migration):
             ],
         ),
         migrations.CreateModel(
+            name="ReportFlag",
+            fields=[
+                (
+                    "id",
+                    models.BigAutoField(
+                        auto_created=True, primary_key=True, serialize=False, verbose_name="ID"
+                    ),
+                ),
+                (
+                    "sender_hash",
+                    models.CharField(help_text="Differs from report to report", max_length=64),
+                ),
+                (
+                    "reason",
+                    models.CharField(
+                        choices=[
+                            ("offensive", "Offensive"),
+                            ("private_information", "Private Information"),
+                            ("spam", "Spam"),
+                            ("other", "Other"),
+                        ],
+                        max_length=20,
+                    ),
+                ),
+                ("is_resolved", models.BooleanField(default=False)),
+                (
+                    "report",
+                    models.ForeignKey(
+                        db_index=False,
+                        on_delete=django.db.models.deletion.CASCADE,
+                        related_name="flags",
+                        to="reports.publicreport",
+                    ),
+                ),
+            ],
+        ),
+        migrations.CreateModel(
             name="TimelineEvent",
             fields=[
                 (
@@ -316,11 +359,152 @@ class Migration(migrations.Migration):
         ),
         migrations.AddIndex(
             model_name="publicreport",
-            index=models.Index(fields=["category", "status"], name="report_by_category"),
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("category", "pothole")),
+                fields=["point", "created_epoch", "status"],
+                name="report_nearby_pothole",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("category", "broken_road")),
+                fields=["point", "created_epoch", "status"],
+                name="report_nearby_broken_road",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("category", "blocked_drain")),
+                fields=["point", "created_epoch", "status"],
+                name="report_nearby_blocked_drain",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("category", "waterlogging")),
+                fields=["point", "created_epoch", "status"],
+                name="report_nearby_waterlogging",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("category", "water_supply")),
+                fields=["point", "created_epoch", "status"],
+                name="report_nearby_water_supply",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("category", "footpath")),
+                fields=["point", "created_epoch", "status"],
+                name="report_nearby_footpath",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("category", "streetlight")),
+                fields=["point", "created_epoch", "status"],
+                name="report_nearby_streetlight",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("category", "sanitation")),
+                fields=["point", "created_epoch", "status"],
+                name="report_nearby_sanitation",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("category", "other")),
+                fields=["point", "created_epoch", "status"],
+                name="report_nearby_other",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("status", "fixed")),
+                fields=["point", "created_epoch", "category"],
+                name="report_nearby_fixed",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("status", "rejected")),
+                fields=["point", "created_epoch", "category"],
+                name="report_nearby_rejected",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(("status", "duplicate")),
+                fields=["point", "created_epoch", "category"],
+                name="report_nearby_duplicate",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=django.contrib.postgres.indexes.GistIndex(
+                condition=models.Q(
+                    ("status__in", ("submitted", "acknowledged", "assigned", "in_progress"))
+                ),
+                fields=["point", "created_epoch", "category", "status"],
+                name="report_nearby_open",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=models.Index(
+                fields=["agency", "status", "category", "created_at"], name="report_by_category"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=models.Index(fields=["created_at"], name="report_list"),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=models.Index(fields=["agency", "created_at"], name="report_list_by_agency"),
         ),
         migrations.AddIndex(
             model_name="publicreport",
             index=models.Index(fields=["agency", "status", "created_at"], name="report_by_agency"),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=models.Index(
+                condition=models.Q(("status", "fixed")),
+                fields=["agency", "closed_at"],
+                include=("created_at",),
+                name="report_fixed",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=models.Index(
+                condition=models.Q(("agency", None)),
+                fields=["status", "created_at"],
+                name="report_unrouted",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="publicreport",
+            index=models.Index(
+                condition=models.Q(("flag_count__gt", 0)),
+                fields=["agency", "created_at"],
+                name="report_flagged",
+            ),
         ),
         migrations.AddIndex(
             model_name="publicreport",
@@ -352,5 +536,15 @@ class Migration(migrations.Migration):
             constraint=models.UniqueConstraint(
                 fields=("report", "owner_key"), name="follow_is_unique"
             ),
+        ),
+        migrations.AddConstraint(
+            model_name="reportflag",
+            constraint=models.UniqueConstraint(
+                fields=("report", "sender_hash"), name="flag_is_unique"
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="timelineevent",
+            index=models.Index(fields=["agency", "at"], name="timeline_by_agency"),
         ),
     ]

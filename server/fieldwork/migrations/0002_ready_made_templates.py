@@ -182,6 +182,6 @@ def create_templates(apps, schema_editor):
 
 
 class Migration(migrations.Migration):
-    dependencies = [("fieldwork", "0002_lists_and_location_checks")]
+    dependencies = [("fieldwork", "0001_initial")]
 
     operations = [migrations.RunPython(create_templates, migrations.RunPython.noop)]
