@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { format } from "date-fns/format";
+import { formatISO } from "date-fns/formatISO";
 import { isSameYear } from "date-fns/isSameYear";
 import { bn } from "date-fns/locale/bn";
 import { enUS } from "date-fns/locale/en-US";
@@ -19,6 +20,11 @@ const MAX_RELATIVE_AGE_DAYS = 30;
 /** `parseISO` reads a date without a time as local midnight; `new Date` would read it as UTC. */
 function toDate(value: DateInput): Date {
   return typeof value === "string" ? parseISO(value) : new Date(value);
+}
+
+/** The local calendar day, as the API takes it: "2027-01-10". */
+export function toIsoDate(date: Date): string {
+  return formatISO(date, { representation: "date" });
 }
 
 /** Formatting is done in code because Hermes' `Intl` output varies with the OS version. */
@@ -68,6 +74,11 @@ export function createFormatter(language: Language) {
     return formatDatePattern(value, isSameYear(toDate(value), Date.now()) ? "d MMM" : "d MMM yyyy");
   }
 
+  /** "10 January 2027". */
+  function formatFullDate(value: DateInput): string {
+    return formatDatePattern(value, "d MMMM yyyy");
+  }
+
   function formatTime(value: DateInput): string {
     return formatDatePattern(value, "H:mm");
   }
@@ -105,6 +116,7 @@ export function createFormatter(language: Language) {
     formatDateTime,
     formatDigits,
     formatDistance,
+    formatFullDate,
     formatNumber,
     formatPercent,
     formatProximity,

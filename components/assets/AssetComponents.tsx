@@ -3,9 +3,9 @@ import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { StatusChip } from "@/components/ui/StatusChip";
+import { useCanWrite } from "@/hooks/use-can-write";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
-import { useCurrentUser } from "@/stores/session";
 import type { Schemas } from "@/types/api";
 
 interface AssetComponentsProps {
@@ -16,7 +16,7 @@ interface AssetComponentsProps {
 export function AssetComponents({ components, onReport }: AssetComponentsProps) {
   const { asset } = useStrings();
   const { formatDate } = useFormatter();
-  const canReport = !useCurrentUser()?.isReadOnly;
+  const canReport = useCanWrite();
   if (components.length === 0) return null;
   return (
     <Section title={asset.components} detail={canReport ? asset.componentHint : undefined}>

@@ -1,4 +1,3 @@
-import { formatISO } from "date-fns/formatISO";
 import { useState } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -13,6 +12,7 @@ import { usePayBill } from "@/hooks/queries/bills";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
 import type { Bill } from "@/types/billing";
+import { toIsoDate } from "@/utils/format";
 
 const MAX_REFERENCE_LENGTH = 100;
 
@@ -21,7 +21,7 @@ function PaymentForm({ bill }: { bill: Bill }) {
   const { formatTaka } = useFormatter();
   const payment = usePayBill(bill.id);
   const [today] = useState(() => new Date());
-  const [paidDate, setPaidDate] = useState(formatISO(today, { representation: "date" }));
+  const [paidDate, setPaidDate] = useState(toIsoDate(today));
   const [reference, setReference] = useState("");
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isReferenceMissing = reference.trim() === "";

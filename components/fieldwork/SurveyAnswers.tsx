@@ -16,7 +16,7 @@ interface SurveyAnswersProps {
 
 function Answer({ field, response }: SurveyAnswersProps & { field: SurveyField }) {
   const { submissions } = useStrings();
-  const { formatDatePattern, formatNumber, selectTranslation } = useFormatter();
+  const { formatFullDate, formatNumber, selectTranslation } = useFormatter();
   const formatFix = useFormatFix();
   const answer = response.answers[field.key];
 
@@ -29,7 +29,7 @@ function Answer({ field, response }: SurveyAnswersProps & { field: SurveyField }
   function formatAnswer(value: NonNullable<typeof answer>): string {
     if (typeof value === "number") return formatNumber(value);
     if (typeof value === "object") return formatFix(value);
-    if (field.type === "date") return formatDatePattern(value, "d MMMM yyyy");
+    if (field.type === "date") return formatFullDate(value);
     return selectTranslation(value, field.optionsBn[field.options.indexOf(value)]);
   }
   return <Text variant="bodyStrong">{formatAnswer(answer)}</Text>;

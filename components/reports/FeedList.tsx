@@ -5,10 +5,10 @@ import { FeedHeader } from "@/components/reports/FeedHeader";
 import { ReportRow } from "@/components/reports/ReportRow";
 import { PagedList } from "@/components/ui/PagedList";
 import { useFeed } from "@/hooks/queries/reports";
+import { useCanWrite } from "@/hooks/use-can-write";
 import { useStrings } from "@/hooks/use-strings";
 import type { Coordinates } from "@/platform/map-view";
 import { clearReportFilters, hasReportFilters, useReportFilters } from "@/stores/report-filters";
-import { useCurrentUser } from "@/stores/session";
 
 interface FeedListProps {
   center: Coordinates;
@@ -21,7 +21,7 @@ export function FeedList({ center, isAreaChosen, onRefresh }: FeedListProps) {
   const navigation = useNavigation();
   const { feed } = useStrings();
   const filters = useReportFilters();
-  const canReport = !useCurrentUser()?.isReadOnly;
+  const canReport = useCanWrite();
   const reportAction = { label: feed.emptyAction, onPress: () => navigation.navigate("NewReport") };
   const query = useFeed(center, isAreaChosen, filters);
 

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { FloatingButton } from "@/components/ui/FloatingButton";
+import { useCanWrite } from "@/hooks/use-can-write";
 import { useStrings } from "@/hooks/use-strings";
-import { useCurrentUser } from "@/stores/session";
 
 export function NewReportButton() {
   const navigation = useNavigation();
   const { feed } = useStrings();
-  if (useCurrentUser()?.isReadOnly) return null;
+  if (!useCanWrite()) return null;
   return <FloatingButton label={feed.newReport} onPress={() => navigation.navigate("NewReport")} />;
 }

@@ -3,10 +3,10 @@ import { useNavigation } from "@react-navigation/native";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { Sheet } from "@/components/ui/Sheet";
+import { useCanWrite } from "@/hooks/use-can-write";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useStrings } from "@/hooks/use-strings";
 import { hasErrorStatus } from "@/services/api/api-error";
-import { useCurrentUser } from "@/stores/session";
 
 interface LookupFailureSheetProps {
   code: string;
@@ -20,7 +20,7 @@ export function LookupFailureSheet({ code, error, onRetry, onClose }: LookupFail
   const navigation = useNavigation();
   const { assetSearch, common, scan, states } = useStrings();
   const isOnline = useIsOnline();
-  const canReport = !useCurrentUser()?.isReadOnly;
+  const canReport = useCanWrite();
 
   if (hasErrorStatus(error, 404)) {
     return (

@@ -1,11 +1,11 @@
 import { addDays } from "date-fns/addDays";
-import { formatISO } from "date-fns/formatISO";
 import { startOfToday } from "date-fns/startOfToday";
 
 import { ChipBar } from "@/components/ui/ChipBar";
 import { DateField } from "@/components/ui/DateField";
 import { FilterChip } from "@/components/ui/FilterChip";
 import { useStrings } from "@/hooks/use-strings";
+import { toIsoDate } from "@/utils/format";
 
 const SHORTCUT_DAY_COUNTS = [1, 3, 7, 14];
 
@@ -24,7 +24,7 @@ export function DueDateField(props: DueDateFieldProps) {
       <DateField label={taskDetail.dueDate} minimumDate={today} {...props} />
       <ChipBar>
         {SHORTCUT_DAY_COUNTS.map((dayCount) => {
-          const date = formatISO(addDays(today, dayCount), { representation: "date" });
+          const date = toIsoDate(addDays(today, dayCount));
           return (
             <FilterChip
               key={dayCount}

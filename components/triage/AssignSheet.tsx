@@ -1,5 +1,4 @@
 import { addDays } from "date-fns/addDays";
-import { formatISO } from "date-fns/formatISO";
 import { useState } from "react";
 import { Controller, useForm } from "react-hook-form";
 
@@ -12,6 +11,7 @@ import type { Report } from "@/hooks/queries/reports";
 import { useAssignReport } from "@/hooks/queries/triage";
 import { useStrings } from "@/hooks/use-strings";
 import { createResolver } from "@/utils/form-resolver";
+import { toIsoDate } from "@/utils/format";
 import { createId } from "@/utils/id";
 import {
   buildTaskBody,
@@ -39,7 +39,7 @@ export function AssignSheet({ report, ...sheetState }: SheetState & { report: Re
       report: { id: report.id, name: "" },
       // Not the description: a task's title enters the history, which holds no citizen's text.
       title: triage.formatTaskTitle(categories[report.category]),
-      dueDate: formatISO(addDays(new Date(), DEFAULT_DUE_DAY_COUNT), { representation: "date" }),
+      dueDate: toIsoDate(addDays(new Date(), DEFAULT_DUE_DAY_COUNT)),
     },
   });
 

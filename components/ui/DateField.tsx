@@ -1,4 +1,3 @@
-import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 
@@ -8,6 +7,7 @@ import { useAdapters } from "@/context/AppProvider";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLanguage } from "@/hooks/use-language";
 import { useTheme } from "@/hooks/use-theme";
+import { toIsoDate } from "@/utils/format";
 
 interface DateFieldProps extends FieldProps {
   /** An ISO 8601 date such as "2027-01-10"; null or empty when none is chosen. */
@@ -26,14 +26,14 @@ export function DateField({
 }: DateFieldProps) {
   const { DatePicker } = useAdapters();
   const { colors, isDark } = useTheme();
-  const { formatDatePattern } = useFormatter();
+  const { formatFullDate } = useFormatter();
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <PickerField
         {...fieldProps}
-        valueLabel={value ? formatDatePattern(value, "d MMMM yyyy") : undefined}
+        valueLabel={value ? formatFullDate(value) : undefined}
         icon="calendar"
         onPress={() => setIsOpen(!isOpen)}
       />
@@ -48,7 +48,7 @@ export function DateField({
           onDismiss={() => setIsOpen(false)}
           onSelect={(date) => {
             setIsOpen(false);
-            onChange(formatISO(date, { representation: "date" }));
+            onChange(toIsoDate(date));
           }}
         />
       )}

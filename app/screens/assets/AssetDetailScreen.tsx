@@ -14,6 +14,7 @@ import { RowsSkeleton, Skeleton } from "@/components/ui/Skeleton";
 import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import { ASSET_CATEGORIES, ASSET_ICONS } from "@/constants/assets";
 import { assetKeys, useAsset, type Asset } from "@/hooks/queries/assets";
+import { useCanWrite } from "@/hooks/use-can-write";
 import { useStrings } from "@/hooks/use-strings";
 import { useCurrentUser } from "@/stores/session";
 import type { Schemas } from "@/types/api";
@@ -31,6 +32,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<"AssetDetai
   const strings = useStrings();
   const queryClient = useQueryClient();
   const user = useCurrentUser();
+  const canWrite = useCanWrite();
   const query = useAsset(assetId);
 
   function openNewReport({ id, name, lat, lng, type }: Asset, component?: Schemas["Component"]) {
@@ -44,7 +46,7 @@ export function AssetDetailScreen({ navigation, route }: ScreenProps<"AssetDetai
   const isAgencyAsset = (asset: Asset) => asset.agencyId === user?.agencyId;
 
   function renderActions(asset: Asset) {
-    if (user?.isReadOnly) return null;
+    if (!canWrite) return null;
     return (
       <ButtonRow>
         <Button

@@ -18,7 +18,7 @@ const ENTITY_TYPES = Object.keys(ENTITY_ICONS) as EntityType[];
 
 export function HistoryScreen({ route: { params: scope } }: ScreenProps<"History">) {
   const { history } = useStrings();
-  const { formatDatePattern } = useFormatter();
+  const { formatFullDate } = useFormatter();
   const [entityType, setEntityType] = useState<EntityType | null>(null);
   const [dateRange, setDateRange] = useState<DateRange>({});
   const query = useHistory({ entityType: entityType ?? undefined, ...scope, ...dateRange });
@@ -35,7 +35,7 @@ export function HistoryScreen({ route: { params: scope } }: ScreenProps<"History
         query={query}
         items={query.data}
         getKey={(entry) => String(entry.id)}
-        getSection={(entry) => ({ title: formatDatePattern(entry.at, "d MMMM yyyy") })}
+        getSection={(entry) => ({ title: formatFullDate(entry.at) })}
         renderItem={(entry) => <HistoryRow entry={entry} />}
         header={
           <ChipBar>

@@ -23,7 +23,7 @@ import type { ScreenProps } from "@/types/navigation";
 export function ContractDetailScreen({ route }: ScreenProps<"ContractDetail">) {
   const { contractId } = route.params;
   const { bills, contracts, projects } = useStrings();
-  const { formatDatePattern, formatTaka } = useFormatter();
+  const { formatFullDate, formatTaka } = useFormatter();
   const { isSupervisor } = useStaffAccess();
   const query = useContract(contractId);
   const refetch = useRefetchQueries(["contracts", "payments"]);
@@ -43,10 +43,7 @@ export function ContractDetailScreen({ route }: ScreenProps<"ContractDetail">) {
             </StatisticCard>
             <Card>
               <KeyValueLine label={contracts.contractor} value={contract.contractor} />
-              <KeyValueLine
-                label={contracts.signed}
-                value={formatDatePattern(contract.signedDate, "d MMMM yyyy")}
-              />
+              <KeyValueLine label={contracts.signed} value={formatFullDate(contract.signedDate)} />
             </Card>
             {contract.packages.length > 0 && (
               <Section title={projects.sections.packages} detail={contract.packages.length}>

@@ -41,11 +41,10 @@ function AwardedContract({ contractId }: { contractId: string }) {
 
 export function TenderDetailScreen({ route }: ScreenProps<"TenderDetail">) {
   const { contracts } = useStrings();
-  const { formatDatePattern } = useFormatter();
+  const { formatFullDate } = useFormatter();
   const query = useTender(route.params.tenderId);
   const refetch = useRefetchQueries(["tenders", "contracts"]);
   const status = getQueryPhase(query) === "ready" ? query.data?.status : undefined;
-  const formatFullDate = (date: string) => formatDatePattern(date, "d MMMM yyyy");
   return (
     <Screen title={contracts.tender} headerTrailing={status && <StatusChip status={status} />}>
       <QueryView query={query}>

@@ -10,7 +10,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
 import type { StateViewProps } from "@/components/ui/StateView";
-import { useFormatter } from "@/hooks/use-formatter";
+import { useFormatCount } from "@/hooks/use-format-count";
 import { useLocation } from "@/hooks/use-location";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useStaffAccess } from "@/hooks/use-staff-access";
@@ -20,14 +20,11 @@ import type { TaskFilters, TaskSummary } from "@/types/fieldwork";
 import type { ScreenProps } from "@/types/navigation";
 import { joinMetadata } from "@/utils/text";
 
-/** The server stops counting here. */
-const MAX_COUNT = 1000;
-
 export function TasksScreen() {
   const navigation = useNavigation<ScreenProps<"Tasks">["navigation"]>();
   const { params } = useRoute<ScreenProps<"Tasks">["route"]>();
   const { statuses, tabs, taskForm, tasks: strings } = useStrings();
-  const { formatNumber } = useFormatter();
+  const { formatCount } = useFormatCount();
   const { isSupervisor, canSubmit, canAssign } = useStaffAccess();
   const openTab = useOpenTab();
   const { fix } = useLocation();
@@ -36,7 +33,6 @@ export function TasksScreen() {
   const isMine = filters.scope === "mine";
   const { query, tasks, counts } = useTaskList(filters);
 
-  const formatCount = (count: number) => formatNumber(count) + (count >= MAX_COUNT ? "+" : "");
   const subtitle =
     counts &&
     joinMetadata(

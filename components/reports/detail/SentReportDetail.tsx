@@ -14,15 +14,15 @@ import { Button } from "@/components/ui/Button";
 import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import type { QueryState } from "@/hooks/queries/query-state";
 import type { Report } from "@/hooks/queries/reports";
+import { useCanWrite } from "@/hooks/use-can-write";
 import { useReportAccess } from "@/hooks/use-report-access";
 import { useStrings } from "@/hooks/use-strings";
-import { useCurrentUser } from "@/stores/session";
 import { isOpenStatus } from "@/utils/review";
 
 export function SentReportDetail({ report, query }: { report: Report; query: QueryState }) {
   const navigation = useNavigation();
   const strings = useStrings();
-  const canWrite = !useCurrentUser()?.isReadOnly;
+  const canWrite = useCanWrite();
   const isOpen = isOpenStatus(report.status);
   const { canViewTasks, canViewTriage, canTriage } = useReportAccess(report);
 
