@@ -1,7 +1,17 @@
+from unittest.mock import patch
+
 import pytest
+from django.db import connection
 
 from accounts.tests.factories import AgencyFactory, CitizenFactory, UserFactory
 from tests.clients import create_client
+from tests.flush import build_flush_statements
+
+
+@pytest.fixture(autouse=True, scope="session")
+def _flush_with_delete():
+    with patch.object(type(connection.ops), "sql_flush", build_flush_statements):
+        yield
 
 
 @pytest.fixture
