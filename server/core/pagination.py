@@ -4,6 +4,7 @@ from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
 from django.core.exceptions import ValidationError
+from django.db import DataError
 from django.db.models import QuerySet
 from rest_framework import pagination, serializers
 from rest_framework.exceptions import NotFound
@@ -78,7 +79,7 @@ class CursorPagination(pagination.CursorPagination):
     ) -> list[Any] | None:
         try:
             return super().paginate_queryset(queryset, request, view)
-        except (NotFound, ValidationError, ValueError) as error:
+        except (DataError, NotFound, ValidationError, ValueError) as error:
             raise InvalidInputError(
                 "invalid_input", "cursor must be the `next` value of this list", field="cursor"
             ) from error

@@ -44,7 +44,11 @@ def test_nul_in_url_gets_400(client, url):
     assert get_error(client.get(url)) == (400, "invalid_input")
 
 
-@pytest.mark.parametrize("cursor", ["not-base64", "cD1ub3QtYS1kYXRl"])
+@pytest.mark.parametrize(
+    "cursor",
+    ["not-base64", "cD1ub3QtYS1kYXRl", "cD05OTk5LTEyLTMxIDIzOjU5OjU5LTIzOjAw"],
+    ids=["not base64", "not a time", "offset of 23 hours"],
+)
 def test_invalid_cursor_gets_400(client, cursor):
     assert get_error(client.get("/me/reports", {"cursor": cursor})) == (400, "invalid_input")
 

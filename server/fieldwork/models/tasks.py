@@ -73,4 +73,11 @@ class Task(AgencyOwnedModel, ClientCreatedModel):
 
     @classmethod
     def get_contractor_filter(cls, user: User) -> Q:
-        return Q(assignee=user)
+        """A task shows its site and its package's progress, so it leaves with its contract."""
+        projects = Project.objects.filter(Project.get_contractor_filter(user))
+        packages = Package.objects.filter(Package.get_contractor_filter(user))
+        return (
+            Q(assignee=user)
+            & (Q(project=None) | Q(project__in=projects))
+            & (Q(package=None) | Q(package__in=packages))
+        )

@@ -12,6 +12,7 @@ from fieldwork.tests.factories import (
     SurveyTemplateFactory,
     TaskFactory,
 )
+from projects.tests.factories import ContractFactory, PackageFactory
 from reports.tests.factories import ReportFactory
 from tests.clients import create_client, get_result_ids
 from tests.queries import count_queries
@@ -123,3 +124,21 @@ def test_list_makes_a_constant_number_of_queries(field_client, add_task, site, p
     add_task_with_submissions()
 
     assert count_queries(field_client, path) == query_count
+
+
+def test_contractor_lists_no_task_of_a_contract_that_they_lost(agency):
+    contractor = UserFactory(agency=agency, is_contractor=True)
+    listed_contract = ContractFactory(project__agency=agency)
+    listed_contract.contractor_users.add(contractor)
+    project = listed_contract.project
+    listed_task, _ = (
+        TaskFactory(
+            agency=agency,
+            assignee=contractor,
+            project=project,
+            package=PackageFactory(project=project, contract=contract),
+        )
+        for contract in (listed_contract, ContractFactory(project=project))
+    )
+
+    assert get_result_ids(create_client(contractor).get("/tasks")) == [listed_task.id]
