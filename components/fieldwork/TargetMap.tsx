@@ -10,8 +10,9 @@ import { calculateDistanceM } from "@/utils/distance";
 import { fitRegion } from "@/utils/map-viewport";
 
 const METERS_PER_DEGREE = 111_195;
-/** Leaves room for a pin, which is drawn above its position. */
-const REGION_PADDING_RATIO = 1.5;
+const REGION_PADDING_RATIO = 1.3;
+/** A pin is drawn above its position, over about this share of the content's height. */
+const PIN_HEIGHT_RATIO = 0.45;
 const CIRCLE_FILL_ALPHA_HEX = "29";
 
 interface TargetMapProps {
@@ -26,7 +27,9 @@ function fitTargetRegion({ target, capture = target }: TargetMapProps): MapRegio
     lat: target.lat + offset,
     lng: target.lng + offset,
   }));
-  return fitRegion([...corners, capture], REGION_PADDING_RATIO);
+  const pinHeight = (Math.abs(capture.lat - target.lat) + radius) * PIN_HEIGHT_RATIO;
+  const pinTop = { lat: capture.lat + pinHeight, lng: capture.lng };
+  return fitRegion([...corners, capture, pinTop], REGION_PADDING_RATIO);
 }
 
 /** A still map of the work location with its radius, and optionally the capture point. */

@@ -70,6 +70,14 @@ test("the approval sheet repeats the progress that it approves", async () => {
   expect(screen.getAllByText("55%")).toHaveLength(countBefore + 1);
 });
 
+test("the map leaves room for the pin of a photo taken north of the site", async () => {
+  await openUpdate(SUPERVISOR, { targetLat: 23.79, photoLat: 23.7945 });
+
+  const { lat, latDelta } = screen.getByTestId("map").props.region;
+
+  expect((lat + latDelta / 2 - 23.7945) / latDelta).toBeGreaterThan(0.3);
+});
+
 test("a comment of only spaces is not sent", async () => {
   const { server } = await openUpdate(SUPERVISOR);
   await pressButton("Return");

@@ -149,6 +149,18 @@ describe("Task Detail", () => {
     expect(await screen.findByRole("button", { name: "Approve" })).toBeOnTheScreen();
   });
 
+  test("opens the facility from the one row that names it", async () => {
+    const server = createApiServer();
+    const asset = buildAsset();
+    addAssetRoutes(server.addRoute, [asset]);
+    const target = { ...asset, kind: "asset", radiusM: 200 } as const;
+    await renderWithTask({ assetId: asset.id, asset, target }, { server, route: DETAIL_ROUTE });
+
+    await pressButton(/School pump/);
+
+    expect(await screen.findByText("Handle")).toBeOnTheScreen();
+  });
+
   test("lets a supervisor reassign", async () => {
     const server = createServerWithStaff();
     await renderWithTask({}, { server, user: SUPERVISOR, route: DETAIL_ROUTE });

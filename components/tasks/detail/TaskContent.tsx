@@ -92,7 +92,7 @@ export function TaskContent({ fetchedTask, query }: { fetchedTask: Task; query: 
       </View>
       <StaleDataNotice query={query} offlineMessage={isOwn ? tasks.offlineMessage : undefined} />
       {task.status === "returned" && <ReturnNotice comment={task.returnComment} />}
-      {task.target && <TaskLocation target={task.target} />}
+      {task.target && <TaskLocation target={task.target} assetId={task.assetId} />}
       <TaskLinks task={task} />
       <Section title={taskDetail.submissions}>
         <SubmissionList

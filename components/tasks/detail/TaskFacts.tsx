@@ -13,8 +13,8 @@ import { useStrings } from "@/hooks/use-strings";
 import type { Task } from "@/types/fieldwork";
 import { joinMetadata } from "@/utils/text";
 
-/** The report or the asset that a task is about. */
-export function TaskLinks({ task: { report, asset } }: { task: Task }) {
+/** The report or the asset that a task is about, unless `TaskLocation` already opens it. */
+export function TaskLinks({ task: { report, asset, target } }: { task: Task }) {
   const navigation = useNavigation();
   const { categories, taskForm, tasks } = useStrings();
   return (
@@ -34,7 +34,7 @@ export function TaskLinks({ task: { report, asset } }: { task: Task }) {
           onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
         />
       )}
-      {asset && (
+      {asset && target?.kind !== "asset" && (
         <MenuRow
           icon="qrcode"
           title={asset.name}

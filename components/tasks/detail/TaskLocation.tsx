@@ -1,3 +1,5 @@
+import { useNavigation } from "@react-navigation/native";
+
 import { TargetMap } from "@/components/fieldwork/TargetMap";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
@@ -9,10 +11,22 @@ import { useStrings } from "@/hooks/use-strings";
 import type { Schemas } from "@/types/api";
 import { calculateDistanceM } from "@/utils/distance";
 
-export function TaskLocation({ target }: { target: Schemas["LocationTarget"] }) {
+interface TaskLocationProps {
+  target: Schemas["LocationTarget"];
+  assetId: string | null;
+}
+
+/** Where the work is. When that is the task's asset, the row opens it. */
+export function TaskLocation({ target, assetId }: TaskLocationProps) {
+  const navigation = useNavigation();
   const { submissions, taskDetail } = useStrings();
   const { formatDistance } = useFormatter();
   const { fix, permission, requestPermission } = useLocation();
+
+  const openAsset =
+    target.kind === "asset" && assetId
+      ? () => navigation.navigate("AssetDetail", { assetId })
+      : undefined;
 
   function renderDistance(distanceM: number) {
     if (distanceM <= target.radiusM) {
@@ -29,6 +43,8 @@ export function TaskLocation({ target }: { target: Schemas["LocationTarget"] }) 
         title={target.name || taskDetail.reportLocation}
         subtitle={taskDetail.formatRadius(formatDistance(target.radiusM))}
         trailing={fix && renderDistance(calculateDistanceM(fix, target))}
+        hasChevron={openAsset !== undefined}
+        onPress={openAsset}
       />
       {permission === "undetermined" && (
         <Button
