@@ -3,6 +3,7 @@ import type { z } from "zod/v3";
 
 import { ContractField } from "@/components/bills/ContractField";
 import { EvidencePicker } from "@/components/bills/EvidencePicker";
+import { BilledAmountsCard } from "@/components/projects/BilledAmounts";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { Field } from "@/components/ui/Field";
@@ -13,6 +14,7 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { useServices } from "@/context/AppProvider";
 import { useSaveBill } from "@/hooks/queries/bills";
+import { useContract } from "@/hooks/queries/contracts";
 import { useDraftAutosave } from "@/hooks/use-draft-autosave";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -55,6 +57,7 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
     resolver: createResolver(createBillSchema(strings)),
   });
   const [contractId, updateIds] = useWatch({ control, name: ["contractId", "updateIds"] });
+  const contract = useContract(contractId).data;
   useDraftAutosave(draft, subscribe);
   const changeOptions = { shouldValidate: formState.isSubmitted };
   const isDuplicate = hasErrorCode(saving.error, "duplicate_bill_no");
@@ -105,7 +108,7 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
     <ScrollContent scrollRef={scrollRef} footer={footer}>
       {draft.restoredValues && <RestoredDraftNotice />}
       {bill ? (
-        <Text variant="label" color="textMuted">
+        <Text variant="bodyStrong">
           {joinMetadata(contracts.formatContract(bill.contractNumber), bill.contractor)}
         </Text>
       ) : (
@@ -116,6 +119,7 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
           error={formState.errors.contractId?.message}
         />
       )}
+      {contract && <BilledAmountsCard {...contract} contractValue={contract.value} />}
       <FormTextField control={control} name="billNo" label={billForm.billNo} autoCorrect={false} />
       <FormTextField
         control={control}

@@ -74,3 +74,8 @@ test("a role change closes the previous role's screens and leaves More", async (
   expect(await screen.findByRole("tab", { name: "More" })).not.toBeSelected();
   expect(screen.queryByText("What everyone can see", { includeHiddenElements: true })).toBeNull();
 });
+
+test("a contractor has a row for its payments", async () => {
+  await openMore({ user: { role: "field", isContractor: true } });
+  expect(screen.getByRole("button", { name: "Payments" })).toBeOnTheScreen();
+});

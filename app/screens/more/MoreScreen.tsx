@@ -28,12 +28,12 @@ function Destinations() {
   const role = useRole();
   const openTab = useOpenTab();
   const badgeCounts = useTabBadgeCounts();
-  const { isSupervisor } = useStaffAccess();
+  const { isSupervisor, canReadBills } = useStaffAccess();
   return (
     <Section title={more.destinations}>
       <RowGroup>
         <NotificationsMenuRow />
-        {isSupervisor && <PaymentsLinkRow />}
+        {canReadBills && <PaymentsLinkRow />}
         {isSupervisor && <HistoryLinkRow />}
         <AssetSearchMenuRow />
         {ROLE_SECONDARY_TABS[role].map((name) => (
