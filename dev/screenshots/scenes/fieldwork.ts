@@ -67,3 +67,17 @@ defineScene("survey-evidence", AT_SCHOOL, async (phone) => {
   await phone.page.getByRole("button", { name: "Record my position" }).click();
   await phone.page.getByRole("button", { name: "Record again" }).scrollIntoViewIfNeeded();
 });
+
+defineScene("update-no-photo", AT_SCHOOL, async (phone) => {
+  await openUpdate(phone);
+  await phone.page.getByRole("button", { name: "Submit update" }).click();
+  await expect(phone.page.getByText("Take a photo of the work.")).toBeVisible();
+});
+
+defineScene("update-correction", AT_SCHOOL, (phone) =>
+  phone.openScreen("FieldUpdate", { taskId: "demo-task-wall" }),
+);
+
+defineScene("survey-correction", { account: "north.field2" }, (phone) =>
+  phone.openScreen("SurveyFill", { taskId: "demo-task-drain-survey" }),
+);

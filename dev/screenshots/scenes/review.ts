@@ -1,7 +1,6 @@
 import { expect } from "@playwright/test";
 
 import { defineScene } from "@/dev/screenshots/define-scene";
-import { createApi } from "@/tests/e2e/support/api";
 import type { Phone } from "@/tests/e2e/support/phone";
 
 const SUPERVISOR = { account: "north.supervisor" };
@@ -40,6 +39,10 @@ defineScene(
   },
 );
 
+defineScene("queue-no-match", SUPERVISOR, (phone) =>
+  phone.openScreen("Review", { section: "fieldwork", type: "survey_response", isFlagged: true }),
+);
+
 defineScene("queue-offline", SUPERVISOR, async (phone) => {
   await openQueue(phone);
   await phone.waitUntilIdle();
@@ -63,13 +66,15 @@ defineScene("update-approve", SUPERVISOR, async (phone) => {
 });
 
 defineScene("update-approve-report", SUPERVISOR, async (phone) => {
-  const api = await createApi(SUPERVISOR.account);
-  const params = { path: { id: "demo-update-tank" } };
-  const { data } = await api.GET("/updates/{id}", { params });
-  const report = { reportId: "demo-report-pothole", reportStatus: "in_progress" };
-  await phone.faults.respond("GET /updates/{id}", { ...data, ...report });
+  await openUpdate(phone, "repair");
+  await pressButton(phone, "Approve");
+});
+
+defineScene("update-submitting", SUPERVISOR, async (phone) => {
+  phone.faults.hold("POST /updates/{id}/approve");
   await openUpdate(phone, "tank");
   await pressButton(phone, "Approve");
+  await phone.page.getByRole("dialog").getByRole("button", { name: "Approve" }).click();
 });
 
 defineScene("update-return-without-comment", SUPERVISOR, async (phone) => {

@@ -72,3 +72,29 @@ defineScene("create-errors", SUPERVISOR, async (phone) => {
   await phone.page.getByRole("button", { name: "Assign task" }).click();
   await expect(phone.page.getByRole("alert").first()).toBeVisible();
 });
+
+defineScene("no-match", SUPERVISOR, async ({ page }) => {
+  await page.getByRole("checkbox", { name: "Returned" }).click();
+  await expect(page.getByRole("button", { name: "Clear filters" })).toBeVisible();
+});
+
+defineScene("detail-review", SUPERVISOR, (phone) => openTask(phone, "demo-task-tank"));
+
+defineScene("cancel", SUPERVISOR, async (phone) => {
+  await openTask(phone, "demo-task-tank");
+  await phone.page.getByRole("button", { name: "Cancel task" }).click();
+});
+
+for (const subject of ["Report", "Facility"]) {
+  defineScene(`create-${subject.toLowerCase()}`, SUPERVISOR, async (phone) => {
+    await phone.openScreen("TaskCreate");
+    await phone.page.getByRole("radio", { name: subject }).click();
+    await phone.page.getByRole("button", { name: new RegExp(`^${subject}`) }).click();
+  });
+}
+
+defineScene("create-offline", SUPERVISOR, async (phone) => {
+  await phone.openScreen("TaskCreate", { asset: { id: "demo-asset-pump", name: "Booster pump" } });
+  await phone.waitUntilIdle();
+  await phone.setOnline(false);
+});
