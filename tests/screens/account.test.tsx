@@ -5,17 +5,13 @@ import { Image } from "expo-image";
 import { HttpError } from "@/dev/api-server/http";
 import { createApiServer, type ApiServer } from "@/dev/api-server/server";
 import { createDraftStorage } from "@/storage/drafts";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import { buildReportContent } from "@/tests/support/sync-harness";
 
 type App = Awaited<ReturnType<typeof renderApp>>;
 
 const EMAIL = "resident@example.org";
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -4,6 +4,7 @@ import { addBillingRoutes } from "@/dev/api-server/routes/billing";
 import { buildBill } from "@/dev/api-server/routes/billing-records";
 import { addFieldworkRoutes } from "@/dev/api-server/routes/fieldwork";
 import { createApiServer } from "@/dev/api-server/server";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import type { User } from "@/types/api";
 import type { Bill } from "@/types/billing";
@@ -32,11 +33,6 @@ async function openNewBill() {
   fireEvent.changeText(screen.getByLabelText("Amount in taka"), "১,২৫,০০০");
   fireEvent.press(await screen.findByRole("checkbox", { name: /Boreholes · 55%/ }));
   return { app, server, billing, route };
-}
-
-async function pressButton(name: string | RegExp) {
-  const buttons = await screen.findAllByRole("button", { name });
-  fireEvent.press(buttons[buttons.length - 1]!);
 }
 
 describe("Bill Detail", () => {

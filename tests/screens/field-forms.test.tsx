@@ -10,7 +10,8 @@ import {
 import { createApiServer, type ApiServer } from "@/dev/api-server/server";
 import { NORTH_LOCATION } from "@/dev/demo-locations";
 import { device, imagePickerModule } from "@/tests/support/device";
-import { pressButton, renderWithTask, STAFF } from "@/tests/support/fieldwork";
+import { renderWithTask, STAFF } from "@/tests/support/fieldwork";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import type { User } from "@/types/api";
 import type { Task } from "@/types/fieldwork";

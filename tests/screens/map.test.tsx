@@ -5,6 +5,7 @@ import { createApiServer } from "@/dev/api-server/server";
 import { NORTH_LOCATION, SOUTH_LOCATION } from "@/dev/demo-locations";
 import { clearReportFilters } from "@/stores/report-filters";
 import { device } from "@/tests/support/device";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import type { Schemas } from "@/types/api";
 
@@ -24,10 +25,6 @@ function createServer(pins: Partial<Schemas["MapPins"]> = {}) {
     return { ...NO_PINS, reports, ...pins };
   });
   return server;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 const getMapRegion = () => screen.getByTestId("map").props.region;

@@ -5,8 +5,9 @@ import {
   buildSurveyResponse,
   buildSurveyTemplate,
 } from "@/dev/api-server/routes/fieldwork-records";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
-import { AUDITOR, createReviewServer, pressButton, SUPERVISOR } from "@/tests/support/review";
+import { AUDITOR, createReviewServer, SUPERVISOR } from "@/tests/support/review";
 import type { Schemas, User } from "@/types/api";
 
 type UpdateFields = Partial<Schemas["FieldUpdate"]>;

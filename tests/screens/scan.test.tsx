@@ -6,6 +6,7 @@ import { addAssetRoutes, buildAsset } from "@/dev/api-server/routes/assets";
 import { createApiServer } from "@/dev/api-server/server";
 import type { TestAdapters } from "@/tests/support/create-test-adapters";
 import { device } from "@/tests/support/device";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 
 jest.mock("expo-haptics", () => ({
@@ -27,10 +28,6 @@ async function scanCode({ adapters }: { adapters: TestAdapters }, content: strin
   await act(async () => {
     for (let frame = 0; frame < frameCount; frame++) adapters.scanner.scan(content);
   });
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 const findPumpHeading = () => screen.findByRole("heading", { name: "School pump" });

@@ -4,7 +4,8 @@ import { addAssetRoutes, buildAsset } from "@/dev/api-server/routes/assets";
 import { buildUpdate } from "@/dev/api-server/routes/fieldwork-records";
 import { createApiServer } from "@/dev/api-server/server";
 import { runBackgroundJobs } from "@/services/background-jobs";
-import { pressButton, renderWithTask, STAFF, SUPERVISOR } from "@/tests/support/fieldwork";
+import { renderWithTask, STAFF, SUPERVISOR } from "@/tests/support/fieldwork";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import { createReviewServer } from "@/tests/support/review";
 

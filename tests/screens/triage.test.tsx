@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import type { Report } from "@/hooks/queries/reports";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
-import { AUDITOR, createReviewServer, pressButton, SUPERVISOR } from "@/tests/support/review";
+import { AUDITOR, createReviewServer, SUPERVISOR } from "@/tests/support/review";
 import type { User } from "@/types/api";
 
 function createServer(...reports: Partial<Report>[]) {

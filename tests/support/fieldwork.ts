@@ -1,5 +1,3 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
 import { createApiServer } from "@/dev/api-server/server";
 import type { Task } from "@/types/fieldwork";
 
@@ -21,8 +19,4 @@ export function renderWithTask(
   const server = options.server ?? createApiServer();
   server.fieldwork.addTask({ assigneeId: STAFF.id, ...task });
   return renderApp({ user: STAFF, ...options, server });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-
 import { addReviewRoutes } from "@/dev/api-server/routes/review";
 import { createApiServer } from "@/dev/api-server/server";
 
@@ -10,10 +8,4 @@ export function createReviewServer() {
   const server = createApiServer();
   addReviewRoutes(server.addRoute, server);
   return server;
-}
-
-/** Presses the last match, which is the open sheet's button when the screen has one of that name. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const buttons = await screen.findAllByRole("button", { name });
-  fireEvent.press(buttons[buttons.length - 1]!);
 }

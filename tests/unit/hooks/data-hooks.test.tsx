@@ -141,10 +141,12 @@ test("one item's upload progress re-renders neither the list nor another row", a
 describe("usePagedQuery", () => {
   function useReports() {
     const api = useApi();
-    return usePagedQuery({
+    // A query renders again only for the properties that are read during a render.
+    const { data, error, fetchNextPage } = usePagedQuery({
       queryKey: ["reports"],
       fetchPage: (page, signal) => api.GET("/reports", { params: { query: { page } }, signal }),
     });
+    return { data, error, fetchNextPage };
   }
 
   test("appends the next page", async () => {
