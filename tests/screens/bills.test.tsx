@@ -136,6 +136,12 @@ describe("Bill Detail", () => {
 });
 
 describe("the bill form", () => {
+  test("shows what has been paid on the contract", async () => {
+    await openNewBill();
+
+    expect(await screen.findByText("Paid ৳18,00,000")).toBeOnTheScreen();
+  });
+
   test("sends a decimal amount and the progress of the chosen update", async () => {
     const { server } = await openNewBill();
 
