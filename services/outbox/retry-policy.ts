@@ -40,12 +40,13 @@ export function getChangesAfterFailure({
 }: Failure): OutboxItemChanges {
   const apiError = error instanceof ApiError ? error : null;
   const lastError = apiError?.code ?? "unknown";
-  const attempt = { attempts: item.attempts + 1, lastError, lastAttemptAt: now };
+  const result = { lastError, lastAttemptAt: now };
 
   const isRefusal =
     apiError && apiError.status >= 400 && apiError.status !== 401 && !apiError.isTransient;
+  // A refusal is not counted, so MAX_ATTEMPT_COUNT attempts always means an unreachable server.
   if (isRefusal) {
-    return { ...attempt, state: "failed", lastErrorFields: apiError.fields, nextAttemptAt: null };
+    return { ...result, state: "failed", lastErrorFields: apiError.fields, nextAttemptAt: null };
   }
 
   // Every return from the camera is a resume, so counting early attempts would exhaust all ten
@@ -53,6 +54,7 @@ export function getChangesAfterFailure({
   const retryAfterMs = apiError?.retryAfterMs ?? 0;
   if (wasInterrupted || (wasEarly && retryAfterMs === 0)) return { state: "queued" };
 
+  const attempt = { ...result, attempts: item.attempts + 1 };
   if (attempt.attempts >= MAX_ATTEMPT_COUNT) {
     return { ...attempt, state: "failed", nextAttemptAt: null };
   }

@@ -86,6 +86,18 @@ test("the tenth failure fails the item", async () => {
   expect(server.getRequests("POST /reports")).toHaveLength(10);
 });
 
+test("a refusal after nine failures is not reported as exhausted attempts", async () => {
+  const { server, outbox, submitReport, getItem } = createSyncHarness();
+  server.injectFault("POST /reports", { type: "status", status: 503 }, 9);
+  server.injectFault("POST /reports", { type: "status", status: 400, code: "invalid" });
+  outbox.setTimerEnabled(true);
+
+  await submitReport();
+  await jest.advanceTimersByTimeAsync(12 * HOUR_MS);
+
+  expect(getItem()).toMatchObject({ state: "failed", attempts: 9, lastError: "invalid" });
+});
+
 test("the backoff survives a restart", async () => {
   const { server, submitReport, launch } = createOutageHarness();
   await submitReport();
