@@ -31,7 +31,7 @@ def parse_position(value: Any) -> Position:
     numbers = value[:2] if isinstance(value, list) else []
     if len(numbers) < 2 or any(type(number) not in (int, float) for number in numbers):
         raise ValidationError(
-            f"A point must be two numbers, [longitude, latitude], but one is {str(value)[:60]}."
+            f"A point must be two numbers, [longitude, latitude], but one is {json.dumps(value)[:60]}."
         )
     lng, lat = numbers
     if not (abs(lng) <= MAX_LONGITUDE and abs(lat) <= MAX_LATITUDE):
@@ -90,7 +90,7 @@ def collect_polygons(node: Any) -> list[Polygon]:
             return [parse_polygon(node.get("coordinates"))]
     raise ValidationError(
         "A boundary is a Polygon, MultiPolygon, Feature or FeatureCollection, "
-        f"but the file has the type {str(node.get('type', 'missing'))[:40]}."
+        f"but the file has the type {json.dumps(node.get('type'))[:40]}."
     )
 
 

@@ -86,7 +86,7 @@ def test_boundary_merges_adjacent_features():
         (build_polygon([[90, 23], [91, 24], [91, 23], [90, 24], [90, 23]]), "Self-intersection"),
         (build_polygon(SQUARE[:-1]), "not closed"),
         (build_polygon([["90", "23"]] * 4), "two numbers"),
-        ({"type": "LineString", "coordinates": SQUARE}, "the type LineString"),
+        ({"type": "LineString", "coordinates": SQUARE}, 'the type "LineString"'),
         ({"type": "FeatureCollection", "features": []}, "not empty"),
         (build_feature(None), "no geometry"),
     ],
@@ -94,6 +94,14 @@ def test_boundary_merges_adjacent_features():
 def test_invalid_boundary_is_refused_with_its_cause(document, cause):
     with pytest.raises(ValidationError, match=cause):
         parse_document(document)
+
+
+@pytest.mark.parametrize("document", [{"type": "\ud800"}, build_polygon(["\ud800"] * 4)])
+def test_message_escapes_a_lone_surrogate_that_utf8_cannot_encode(document):
+    with pytest.raises(ValidationError) as error:
+        parse_document(document)
+
+    assert error.value.message.isascii()
 
 
 def test_boundary_that_is_not_json_is_refused():
