@@ -31,7 +31,8 @@ def parse_position(value: Any) -> Position:
     numbers = value[:2] if isinstance(value, list) else []
     if len(numbers) < 2 or any(type(number) not in (int, float) for number in numbers):
         raise ValidationError(
-            f"A point must be two numbers, [longitude, latitude], but one is {json.dumps(value)[:60]}."
+            "A point must be two numbers, [longitude, latitude], "
+            f"but one is {json.dumps(value)[:60]}."
         )
     lng, lat = numbers
     if not (abs(lng) <= MAX_LONGITUDE and abs(lat) <= MAX_LATITUDE):
