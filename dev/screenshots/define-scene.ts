@@ -5,6 +5,7 @@ import type { Phone, PhoneOptions } from "@/tests/e2e/support/phone";
 import { expect, test } from "@/tests/e2e/support/test";
 
 import { findAccessibilityViolations } from "./accessibility";
+import { findSmallTouchTargets } from "./touch-targets";
 import { OUTPUT_DIRECTORY, SELECTED_VARIANTS, type Variant } from "./variants";
 
 /** Saves the page as one variant of the running scene. A serious axe-core violation fails the scene. */
@@ -41,6 +42,8 @@ export function defineScene(
       await phone.setSize(size);
       await phone.waitUntilIdle();
       await captureVariant(phone.page, testInfo, variant);
+      const smallTargets = await findSmallTouchTargets(phone.page);
+      expect.soft(smallTargets, `small touch targets in ${variant.name}`).toEqual([]);
     }
   });
 }
