@@ -1,5 +1,3 @@
-import { useForm } from "react-hook-form";
-
 import { CredentialsForm } from "@/components/account/CredentialsForm";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
@@ -8,8 +6,8 @@ import { Notice } from "@/components/ui/Notice";
 import { showToast } from "@/components/ui/Toast";
 import { useRequestCode, useSignInWithCode, type DeviceRecords } from "@/hooks/queries/account";
 import { useStrings } from "@/hooks/use-strings";
+import { useValidatedForm } from "@/hooks/use-validated-form";
 import { createCodeSchema } from "@/utils/account-forms";
-import { createResolver } from "@/utils/form-resolver";
 
 interface CodeFormProps {
   email: string;
@@ -22,8 +20,7 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps) {
   const { signIn } = strings;
   const verification = useSignInWithCode();
   const resend = useRequestCode();
-  const { control, handleSubmit, reset } = useForm({
-    resolver: createResolver(createCodeSchema(strings)),
+  const { control, handleSubmit, reset } = useValidatedForm(createCodeSchema(strings), {
     defaultValues: { code: "" },
   });
 

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 
 import { CredentialsForm } from "@/components/account/CredentialsForm";
 import { Button } from "@/components/ui/Button";
@@ -8,8 +7,8 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { Text } from "@/components/ui/Text";
 import { useRequestCode } from "@/hooks/queries/account";
 import { useStrings } from "@/hooks/use-strings";
+import { useValidatedForm } from "@/hooks/use-validated-form";
 import { createEmailSchema } from "@/utils/account-forms";
-import { createResolver } from "@/utils/form-resolver";
 
 interface EmailFormProps {
   header: ReactNode;
@@ -22,8 +21,7 @@ export function EmailForm({ header, initialEmail, onCodeRequested }: EmailFormPr
   const { signIn, privacy } = strings;
   const navigation = useNavigation();
   const mutation = useRequestCode();
-  const { control, handleSubmit } = useForm({
-    resolver: createResolver(createEmailSchema(strings)),
+  const { control, handleSubmit } = useValidatedForm(createEmailSchema(strings), {
     defaultValues: { email: initialEmail },
   });
   const submitForm = handleSubmit(({ email }) => {

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 
 import { CredentialsForm } from "@/components/account/CredentialsForm";
 import { PasswordField } from "@/components/account/PasswordField";
@@ -7,8 +6,8 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { Text } from "@/components/ui/Text";
 import { useSignInWithPassword } from "@/hooks/queries/account";
 import { useStrings } from "@/hooks/use-strings";
+import { useValidatedForm } from "@/hooks/use-validated-form";
 import { createPasswordSignInSchema } from "@/utils/account-forms";
-import { createResolver } from "@/utils/form-resolver";
 
 interface PasswordSignInFormProps {
   header: ReactNode;
@@ -20,10 +19,10 @@ export function PasswordSignInForm({ header, initialUsername = "" }: PasswordSig
   const strings = useStrings();
   const { signIn } = strings;
   const mutation = useSignInWithPassword();
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: createResolver(createPasswordSignInSchema(strings)),
-    defaultValues: { username: initialUsername, password: "" },
-  });
+  const { control, handleSubmit, setFocus } = useValidatedForm(
+    createPasswordSignInSchema(strings),
+    { defaultValues: { username: initialUsername, password: "" } },
+  );
   const submitForm = handleSubmit((values) => mutation.mutate(values));
   return (
     <CredentialsForm

@@ -1,4 +1,4 @@
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import type { z } from "zod/v3";
 
 import { ContractField } from "@/components/bills/ContractField";
@@ -20,6 +20,7 @@ import { useFieldScroll } from "@/hooks/use-field-scroll";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useStrings } from "@/hooks/use-strings";
+import { useValidatedForm } from "@/hooks/use-validated-form";
 import { hasErrorCode } from "@/services/api/api-error";
 import type { Draft } from "@/services/drafts";
 import type { Bill, BillScope } from "@/types/billing";
@@ -30,7 +31,6 @@ import {
   createBillSchema,
   type BillFormValues,
 } from "@/utils/bill-form";
-import { createResolver } from "@/utils/form-resolver";
 import { joinMetadata } from "@/utils/text";
 
 interface BillFormProps {
@@ -52,10 +52,10 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
   const initialValues = bill
     ? buildEditedValues(bill, formatDigits)
     : buildEmptyValues(scope?.contractId);
-  const { control, formState, getValues, handleSubmit, setError, setValue, subscribe } = useForm({
-    defaultValues: draft.restoredValues ?? initialValues,
-    resolver: createResolver(createBillSchema(strings)),
-  });
+  const { control, formState, getValues, handleSubmit, setError, setValue, subscribe } =
+    useValidatedForm(createBillSchema(strings), {
+      defaultValues: draft.restoredValues ?? initialValues,
+    });
   const [contractId, updateIds] = useWatch({ control, name: ["contractId", "updateIds"] });
   const contract = useContract(contractId).data;
   useDraftAutosave(draft, subscribe);

@@ -1,6 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { Controller } from "react-hook-form";
 
 import { AssigneeField } from "@/components/tasks/AssigneeField";
 import { DueDateField } from "@/components/tasks/DueDateField";
@@ -10,15 +10,10 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import type { Report } from "@/hooks/queries/reports";
 import { useAssignReport } from "@/hooks/queries/triage";
 import { useStrings } from "@/hooks/use-strings";
-import { createResolver } from "@/utils/form-resolver";
+import { useValidatedForm } from "@/hooks/use-validated-form";
 import { toIsoDate } from "@/utils/format";
 import { createId } from "@/utils/id";
-import {
-  buildTaskBody,
-  createTaskSchema,
-  EMPTY_TASK_VALUES,
-  type TaskValues,
-} from "@/utils/task-form";
+import { buildTaskBody, createTaskSchema, EMPTY_TASK_VALUES } from "@/utils/task-form";
 
 const DEFAULT_DUE_DAY_COUNT = 3;
 
@@ -31,8 +26,7 @@ export function AssignSheet({ report, ...sheetState }: SheetState & { report: Re
     taskId: createId(),
     expectedStatus: report.status,
   }));
-  const { control, handleSubmit } = useForm<TaskValues>({
-    resolver: createResolver(createTaskSchema(strings)),
+  const { control, handleSubmit } = useValidatedForm(createTaskSchema(strings), {
     defaultValues: {
       ...EMPTY_TASK_VALUES,
       subjectKind: "report",

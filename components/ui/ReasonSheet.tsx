@@ -47,17 +47,18 @@ export function ReasonSheet({
 }: ReasonSheetProps) {
   const { common } = useStrings();
   const [reason, setReason] = useState("");
-  const [fieldError, setFieldError] = useState<string>();
+  const [isErrorVisible, setIsErrorVisible] = useState(false);
+
+  function getFieldError() {
+    const characterCount = countCharacters(reason);
+    if (characterCount === 0 && !isOptional) return requiredMessage ?? common.required;
+    if (characterCount > MAX_REASON_LENGTH) return common.formatTooLong(MAX_REASON_LENGTH);
+    return undefined;
+  }
 
   function submitReason() {
-    const characterCount = countCharacters(reason);
-    if (characterCount === 0 && !isOptional) {
-      setFieldError(requiredMessage ?? common.required);
-    } else if (characterCount > MAX_REASON_LENGTH) {
-      setFieldError(common.formatTooLong(MAX_REASON_LENGTH));
-    } else {
-      onConfirm(reason.trim());
-    }
+    if (getFieldError()) setIsErrorVisible(true);
+    else onConfirm(reason.trim());
   }
 
   return (
@@ -70,10 +71,10 @@ export function ReasonSheet({
         multiline
         maxCharacters={MAX_REASON_LENGTH}
         value={reason}
-        error={fieldError}
+        error={isErrorVisible ? getFieldError() : undefined}
         onChangeText={(text) => {
           setReason(text);
-          setFieldError(undefined);
+          setIsErrorVisible(false);
         }}
       />
     </ConfirmSheet>

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getCurrentPositionAsync } from "expo-location";
 
 import { createApiServer, type ApiServer } from "@/dev/api-server/server";
+import { updatePreferences } from "@/stores/preferences";
 import { device, locationModule } from "@/tests/support/device";
 import { renderApp } from "@/tests/support/render-app";
 
@@ -144,6 +145,16 @@ test("a report takes at most three photos", async () => {
 
   expect(await screen.findAllByRole("button", { name: /^Remove photo/ })).toHaveLength(3);
   expect(screen.queryByRole("button", { name: "Camera" })).toBeNull();
+});
+
+test("field errors follow a language change", async () => {
+  await renderApp({ route: NEW_REPORT });
+  await screen.findByRole("radio", { name: "Pothole" });
+  await pressSend();
+
+  await act(async () => updatePreferences({ language: "bn" }));
+
+  expect(await screen.findByText("অন্তত একটি ছবি দিন।")).toBeOnTheScreen();
 });
 
 test("full storage keeps the form open with an error", async () => {

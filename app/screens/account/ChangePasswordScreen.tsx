@@ -1,5 +1,3 @@
-import { useForm } from "react-hook-form";
-
 import { CredentialsForm } from "@/components/account/CredentialsForm";
 import { PasswordField } from "@/components/account/PasswordField";
 import { Screen } from "@/components/ui/Screen";
@@ -7,11 +5,11 @@ import { Text } from "@/components/ui/Text";
 import { showToast } from "@/components/ui/Toast";
 import { useChangePassword } from "@/hooks/queries/account";
 import { useStrings } from "@/hooks/use-strings";
+import { useValidatedForm } from "@/hooks/use-validated-form";
 import { ApiError } from "@/services/api/api-error";
 import type { ScreenProps } from "@/types/navigation";
 import { createPasswordChangeSchema } from "@/utils/account-forms";
 import { getErrorMessage } from "@/utils/error-message";
-import { createResolver } from "@/utils/form-resolver";
 
 const SENT_FIELDS = ["currentPassword", "newPassword"] as const;
 
@@ -23,10 +21,10 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
   const strings = useStrings();
   const { account } = strings;
   const mutation = useChangePassword();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: createResolver(createPasswordChangeSchema(strings)),
-    defaultValues: { currentPassword: "", newPassword: "", repeatedPassword: "" },
-  });
+  const { control, handleSubmit, setError } = useValidatedForm(
+    createPasswordChangeSchema(strings),
+    { defaultValues: { currentPassword: "", newPassword: "", repeatedPassword: "" } },
+  );
 
   const submitForm = handleSubmit(({ currentPassword, newPassword }) =>
     mutation.mutate(

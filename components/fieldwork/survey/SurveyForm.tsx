@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { useForm, useWatch, type FieldErrors } from "react-hook-form";
+import { useWatch, type FieldErrors } from "react-hook-form";
 import { View } from "react-native";
 
 import { SubjectHeading } from "@/components/fieldwork/SubjectHeading";
@@ -14,10 +14,10 @@ import { useFieldScroll } from "@/hooks/use-field-scroll";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
 import { useTrackedLocation } from "@/hooks/use-tracked-location";
+import { useValidatedForm } from "@/hooks/use-validated-form";
 import type { Draft } from "@/services/drafts";
 import type { OutboxItem } from "@/services/outbox/item";
 import type { WorkSubject } from "@/types/fieldwork";
-import { createResolver } from "@/utils/form-resolver";
 import {
   buildSurveyPayload,
   createSurveySchema,
@@ -51,12 +51,14 @@ export function SurveyForm({
   // A draft with no answer must not hold the user on an older version of the template.
   const hasAnswers = Object.values(draft.restoredValues?.answers ?? {}).some(isAnswered);
   const restoredValues = hasAnswers ? draft.restoredValues : null;
-  const { control, formState, getValues, handleSubmit, setError, subscribe } = useForm({
-    defaultValues: restoredValues ?? initialValues,
-    resolver: createResolver(createSurveySchema(strings, formatter)),
-    mode: "onTouched",
-    shouldFocusError: false,
-  });
+  const { control, formState, getValues, handleSubmit, setError, subscribe } = useValidatedForm(
+    createSurveySchema(strings, formatter),
+    {
+      defaultValues: restoredValues ?? initialValues,
+      mode: "onTouched",
+      shouldFocusError: false,
+    },
+  );
   const template = useWatch({ control, name: "template" });
   const { hasStorageError, submitDraft } = useDraftAutosave(draft, subscribe);
   // Asks for the permission before the first photo needs its stamp.

@@ -1,4 +1,4 @@
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { CameraInput } from "@/components/fieldwork/CameraInput";
@@ -16,11 +16,11 @@ import { useFieldScroll } from "@/hooks/use-field-scroll";
 import { useStampedCapture } from "@/hooks/use-stamped-capture";
 import { useStrings } from "@/hooks/use-strings";
 import { useTrackedLocation } from "@/hooks/use-tracked-location";
+import { useValidatedForm } from "@/hooks/use-validated-form";
 import type { Draft } from "@/services/drafts";
 import { isFixFresh } from "@/services/location";
 import type { WorkSubject } from "@/types/fieldwork";
 import { toFix } from "@/utils/capture-stamps";
-import { createResolver } from "@/utils/form-resolver";
 import {
   buildUpdatePayload,
   createUpdateSchema,
@@ -43,11 +43,13 @@ export function UpdateForm({ draft, subject, initialValues, onSubmitted }: Updat
   const { common, fieldUpdate } = strings;
   const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
   const { restoredValues } = draft;
-  const { control, formState, getValues, handleSubmit, setValue, subscribe } = useForm({
-    defaultValues: restoredValues ?? initialValues,
-    resolver: createResolver(createUpdateSchema(strings)),
-    shouldFocusError: false,
-  });
+  const { control, formState, getValues, handleSubmit, setValue, subscribe } = useValidatedForm(
+    createUpdateSchema(strings),
+    {
+      defaultValues: restoredValues ?? initialValues,
+      shouldFocusError: false,
+    },
+  );
   const { errors, isSubmitting } = formState;
   const [photo, progressPct] = useWatch({ control, name: ["photo", "progressPct"] });
   const { hasStorageError, submitDraft } = useDraftAutosave(draft, subscribe);

@@ -1,4 +1,4 @@
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
 import { CategoryField } from "@/components/reports/form/CategoryField";
@@ -19,8 +19,8 @@ import { MAX_DESCRIPTION_LENGTH } from "@/constants/limits";
 import { useDraftAutosave } from "@/hooks/use-draft-autosave";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
 import { useStrings } from "@/hooks/use-strings";
+import { useValidatedForm } from "@/hooks/use-validated-form";
 import type { Draft } from "@/services/drafts";
-import { createResolver } from "@/utils/form-resolver";
 import {
   buildReportPayload,
   createReportSchema,
@@ -44,11 +44,13 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
   const restoredValues =
     draft.restoredValues && hasUserContent(draft.restoredValues) ? draft.restoredValues : null;
 
-  const { control, formState, getValues, handleSubmit, setValue, subscribe } = useForm({
-    defaultValues: restoredValues ?? initialValues,
-    resolver: createResolver(createReportSchema(strings)),
-    shouldFocusError: false,
-  });
+  const { control, formState, getValues, handleSubmit, setValue, subscribe } = useValidatedForm(
+    createReportSchema(strings),
+    {
+      defaultValues: restoredValues ?? initialValues,
+      shouldFocusError: false,
+    },
+  );
   const { errors, isSubmitted, isSubmitting } = formState;
   const [category, photoPaths, pin, facility, previousReportId] = useWatch({
     control,

@@ -1,4 +1,4 @@
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { AssigneeField } from "@/components/tasks/AssigneeField";
@@ -22,10 +22,10 @@ import { useDraftAutosave } from "@/hooks/use-draft-autosave";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
 import { useIsOnline } from "@/hooks/use-is-online";
 import { useStrings } from "@/hooks/use-strings";
+import { useValidatedForm } from "@/hooks/use-validated-form";
 import { useSurveyOptions } from "@/hooks/use-survey-options";
 import { hasErrorCode } from "@/services/api/api-error";
 import type { Draft } from "@/services/drafts";
-import { createResolver } from "@/utils/form-resolver";
 import {
   buildTaskBody,
   createTaskSchema,
@@ -50,11 +50,13 @@ export function TaskForm({ draft, initialValues, onCreated }: TaskFormProps) {
   const mutation = useCreateTask();
   const surveys = useSurveyOptions();
   const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
-  const { control, formState, handleSubmit, setValue, subscribe } = useForm({
-    defaultValues: draft.restoredValues ?? initialValues,
-    resolver: createResolver(createTaskSchema(strings)),
-    shouldFocusError: false,
-  });
+  const { control, formState, handleSubmit, setValue, subscribe } = useValidatedForm(
+    createTaskSchema(strings),
+    {
+      defaultValues: draft.restoredValues ?? initialValues,
+      shouldFocusError: false,
+    },
+  );
   const values = useWatch({ control, compute: (allValues: TaskValues) => allValues });
   useDraftAutosave(draft, subscribe);
   const changeOptions = { shouldValidate: formState.isSubmitted };
