@@ -1,9 +1,8 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 
 import { ReportRow } from "@/components/reports/ReportRow";
-import { Button } from "@/components/ui/Button";
+import { ListPreview } from "@/components/ui/ListPreview";
 import { Notice } from "@/components/ui/Notice";
-import { RowGroup } from "@/components/ui/RowGroup";
 import { Section } from "@/components/ui/Section";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { useAdapters } from "@/context/AppProvider";
@@ -32,36 +31,31 @@ export function AssetIssues({ asset }: { asset: Asset }) {
   return (
     <Section title={strings.asset.openIssues} detail={isCountKnown ? reports.length : undefined}>
       {reports.length > 0 && (
-        <RowGroup>
-          {reports.map((report) => (
+        <ListPreview
+          title={strings.asset.openIssues}
+          query={query.data && query}
+          items={reports}
+          getKey={(report) => report.id}
+          renderItem={(report) => (
             <ReportRow
-              key={report.id}
               report={report}
               detail={asset.components.find(({ id }) => id === report.componentId)?.name}
               onPress={() =>
                 navigation.dispatch(StackActions.push("ReportDetail", { reportId: report.id }))
               }
             />
-          ))}
-        </RowGroup>
+          )}
+        />
       )}
       {query.isPending && <RowsSkeleton rowCount={1} />}
       {query.data && reports.length === 0 && (
         <Notice tone="green" icon="check-circle-outline" title={strings.asset.noOpenIssues} />
       )}
-      {(query.isLoadingError || query.isFetchNextPageError) && (
+      {query.isLoadingError && (
         <Notice
           icon="cloud-off-outline"
           title={strings.asset.issuesUnavailable}
           action={{ label: strings.common.retry, onPress: () => void query.refetch() }}
-        />
-      )}
-      {query.hasNextPage && (
-        <Button
-          variant="text"
-          label={strings.asset.showMore}
-          isLoading={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
         />
       )}
     </Section>

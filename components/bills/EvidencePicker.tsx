@@ -1,11 +1,15 @@
 import { UpdateRow } from "@/components/fieldwork/SubmissionRows";
-import { EmbeddedList } from "@/components/ui/EmbeddedList";
 import { Icon } from "@/components/ui/Icon";
+import { ListPreview } from "@/components/ui/ListPreview";
+import { QueryFallback } from "@/components/ui/QueryView";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
+import { StateView } from "@/components/ui/StateView";
 import { Thumbnail } from "@/components/ui/Thumbnail";
 import { useUpdates } from "@/hooks/queries/submissions";
 import { useStrings } from "@/hooks/use-strings";
 import { useTheme } from "@/hooks/use-theme";
 import type { UpdateSummary } from "@/types/fieldwork";
+import { joinMetadata } from "@/utils/text";
 
 interface EvidencePickerProps {
   contractId: string;
@@ -21,11 +25,18 @@ export function EvidencePicker({
   selectedIds,
   onToggle,
 }: EvidencePickerProps) {
-  const { billForm } = useStrings();
+  const { billForm, bills } = useStrings();
   const { colors } = useTheme();
   const query = useUpdates({ contractId });
+  if (!query.data) return <QueryFallback query={query} skeleton={<RowsSkeleton rowCount={2} />} />;
+
   const isLinked = ({ id }: UpdateSummary) => linkedUpdates.some((update) => update.id === id);
-  const data = query.data && [...linkedUpdates, ...query.data.filter((row) => !isLinked(row))];
+  const updates = [...linkedUpdates, ...query.data.filter((update) => !isLinked(update))];
+  if (updates.length === 0) {
+    return (
+      <StateView icon="camera" title={billForm.noUpdates} message={billForm.noUpdatesMessage} />
+    );
+  }
 
   function renderUpdate(update: UpdateSummary) {
     const isSelected = selectedIds.includes(update.id);
@@ -48,10 +59,13 @@ export function EvidencePicker({
   }
 
   return (
-    <EmbeddedList
-      query={{ ...query, data }}
+    <ListPreview
+      title={joinMetadata(bills.evidence, billForm.formatSelectedCount(selectedIds.length))}
+      query={query}
+      items={updates}
+      getKey={(update) => update.id}
       renderItem={renderUpdate}
-      empty={{ icon: "camera", title: billForm.noUpdates, message: billForm.noUpdatesMessage }}
+      isPinned={(update) => isLinked(update) || selectedIds.includes(update.id)}
     />
   );
 }

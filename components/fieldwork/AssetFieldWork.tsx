@@ -8,7 +8,7 @@ import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Section } from "@/components/ui/Section";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
 import type { Asset } from "@/hooks/queries/assets";
-import { getQueryPhase } from "@/hooks/queries/query-state";
+import { combinePagedQueries, getQueryPhase } from "@/hooks/queries/query-state";
 import { useAssetSurveyResponses, useUpdates } from "@/hooks/queries/submissions";
 import { useLocalSubmissions } from "@/hooks/use-local-submissions";
 import { useStaffAccess } from "@/hooks/use-staff-access";
@@ -52,25 +52,18 @@ export function AssetFieldWork({ asset: { id: assetId, name } }: { asset: Asset 
     .map(({ item }) => item)
     .filter((item) => item.payload.subject.asset?.id === assetId);
   const phase = getQueryPhase(updates);
-  const pagedQueries = [updates, responses].filter((query) => query.hasNextPage);
 
   return (
     <Section title={submissions.pastUpdates}>
       <SubmissionList
+        title={submissions.pastUpdates}
+        query={updates.data && combinePagedQueries(updates, responses)}
         localItems={localItems}
         submissions={[...(updates.data ?? []), ...(responses.data ?? [])]}
         emptyMessage={phase === "ready" ? submissions.noUpdates : undefined}
       />
       {phase === "loading" && <RowsSkeleton rowCount={1} />}
       {phase === "error" && <ErrorNotice error={updates.error} />}
-      {pagedQueries.length > 0 && (
-        <Button
-          variant="text"
-          label={submissions.showMore}
-          isLoading={pagedQueries.some((query) => query.isFetchingNextPage)}
-          onPress={() => pagedQueries.forEach((query) => void query.fetchNextPage())}
-        />
-      )}
       {canSubmit && <FillSurveyButton assetId={assetId} />}
       {canAssign && (
         <Button

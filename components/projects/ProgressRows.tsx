@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Row } from "@/components/ui/Row";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { Section } from "@/components/ui/Section";
 import { StatusChip } from "@/components/ui/StatusChip";
 import { Text } from "@/components/ui/Text";
 import { STATUS_TONES } from "@/constants/statuses";
@@ -33,17 +34,16 @@ export function ProjectRow({ project }: { project: Schemas["ProjectSummary"] }) 
   );
 }
 
-interface PackageRowsProps {
-  packages: Schemas["Package"][];
-  reviews?: ProjectTotals["packages"];
+interface PackageRowProps {
+  workPackage: Schemas["Package"];
+  review?: ProjectTotals["packages"][number];
 }
 
-export function PackageRows({ packages, reviews = [] }: PackageRowsProps) {
+export function PackageRow({ workPackage: { name, progressPct }, review }: PackageRowProps) {
   const { projects } = useStrings();
   const { formatDate } = useFormatter();
 
-  function describeReviews(packageId: string): string | undefined {
-    const review = reviews.find(({ id }) => id === packageId);
+  function describeReview(): string | undefined {
     if (!review) return undefined;
     const { approvedAt, pendingCount } = review;
     return joinMetadata(
@@ -53,17 +53,26 @@ export function PackageRows({ packages, reviews = [] }: PackageRowsProps) {
   }
 
   return (
-    <RowGroup>
-      {packages.map(({ id, name, progressPct }) => (
-        <Row
-          key={id}
-          title={name}
-          trailing={<PercentText percent={progressPct} />}
-          footerText={describeReviews(id)}
-        >
-          <ProgressBar percent={progressPct} label={name} />
-        </Row>
-      ))}
-    </RowGroup>
+    <Row
+      title={name}
+      trailing={<PercentText percent={progressPct} />}
+      footerText={describeReview()}
+    >
+      <ProgressBar percent={progressPct} label={name} />
+    </Row>
+  );
+}
+
+export function ContractPackages({ packages }: { packages: Schemas["Package"][] }) {
+  const { projects } = useStrings();
+  if (packages.length === 0) return null;
+  return (
+    <Section title={projects.sections.packages} detail={packages.length}>
+      <RowGroup>
+        {packages.map((workPackage) => (
+          <PackageRow key={workPackage.id} workPackage={workPackage} />
+        ))}
+      </RowGroup>
+    </Section>
   );
 }

@@ -19,7 +19,7 @@ import { useTheme } from "@/hooks/use-theme";
 import { buildListEntries, type ListSection } from "@/utils/list-entries";
 import { getQueryPhase, type QueryState } from "@/hooks/queries/query-state";
 
-interface PagedListProps<Item> {
+export interface PagedListProps<Item> {
   /** A plain or an infinite query. Omit it for data that is already on the phone. */
   query?: QueryState;
   /** Undefined until the first page arrives. */
@@ -31,11 +31,15 @@ interface PagedListProps<Item> {
   getSection?: (item: Item) => ListSection;
   /** Scrolls with the rows, and stays in every state. */
   header?: ReactNode;
+  /** Follows the rows, or the state that replaces them. */
+  footer?: ReactNode;
   empty: StateViewProps;
   /** Pass it only while a filter is set: an empty list then shows the no-match state. */
   onClearFilters?: () => void;
   skeleton?: ReactNode;
   offlineMessage?: string;
+  /** False when `header` holds its own `StaleDataNotice`. */
+  hasStaleDataNotice?: boolean;
   hasFloatingButton?: boolean;
 }
 
@@ -64,10 +68,12 @@ export function PagedList<Item>({
   renderItem,
   getSection,
   header,
+  footer,
   empty,
   onClearFilters,
   skeleton = <RowsSkeleton />,
   offlineMessage,
+  hasStaleDataNotice = true,
   hasFloatingButton = false,
 }: PagedListProps<Item>) {
   const refreshControl = useRefreshControl(query?.refetch);
@@ -83,7 +89,7 @@ export function PagedList<Item>({
   }
 
   // `items` can hold unsent records before the query is ready, so its state follows the rows.
-  function renderFooter() {
+  function renderStatus() {
     if (query && phase !== "ready") return <QueryFallback query={query} skeleton={skeleton} />;
     if (entries.length > 0) return query && <NextPageStatus query={query} />;
     return onClearFilters ? (
@@ -112,11 +118,16 @@ export function PagedList<Item>({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          {query && <StaleDataNotice query={query} offlineMessage={offlineMessage} />}
+          {query && hasStaleDataNotice && (
+            <StaleDataNotice query={query} offlineMessage={offlineMessage} />
+          )}
         </View>
       }
       ListFooterComponent={
-        <View style={entries.length > 0 && styles.spaced}>{renderFooter()}</View>
+        <View style={[styles.footer, entries.length > 0 && styles.spaced]}>
+          {renderStatus()}
+          {footer}
+        </View>
       }
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
@@ -135,6 +146,7 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  footer: { gap: SPACING.md },
   section: { paddingBottom: SPACING.sm },
   spaced: { paddingTop: SPACING.md },
 });

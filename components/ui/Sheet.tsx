@@ -24,6 +24,13 @@ export interface SheetProps {
 
 const SHEET_SPRING = { ...SPRING, overshootClamping: true };
 
+/** A virtualised list needs a fixed height, and the drag gesture for its own scrolling. */
+const LIST_MODAL_PROPS = {
+  snapPoints: ["100%"],
+  enableDynamicSizing: false,
+  enableContentPanningGesture: false,
+};
+
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
     <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
@@ -39,7 +46,11 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
-function OpenSheet({ onClose, title, children }: PropsWithChildren<SheetProps>) {
+interface OpenSheetProps extends PropsWithChildren<SheetProps> {
+  isList?: boolean;
+}
+
+function OpenSheet({ onClose, title, isList = false, children }: OpenSheetProps) {
   const styles = useStyles();
   const { common } = useStrings();
   const insets = useSafeAreaInsets();
@@ -57,8 +68,24 @@ function OpenSheet({ onClose, title, children }: PropsWithChildren<SheetProps>) 
     return () => subscription.remove();
   }, []);
 
+  const dialogProps = {
+    role: "dialog",
+    "aria-modal": true,
+    "aria-label": title,
+    onAccessibilityEscape: onClose,
+  } as const;
+  const header = (
+    <View style={[styles.header, isList && styles.listHeader]}>
+      <Text role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="close" label={common.close} onPress={onClose} />
+    </View>
+  );
+
   return (
     <BottomSheetModal
+      {...(isList && LIST_MODAL_PROPS)}
       ref={modalRef}
       // An unmounted modal animates out and then reports it, when another sheet may be open.
       onDismiss={() => modalRef.current && onClose()}
@@ -73,25 +100,29 @@ function OpenSheet({ onClose, title, children }: PropsWithChildren<SheetProps>) 
       backgroundComponent={Background}
       handleComponent={Handle}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, keyboardHeight === 0 && { marginBottom: insets.bottom }]}
-        >
-          <View style={styles.header}>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={common.close} onPress={onClose} />
-          </View>
+      {isList ? (
+        <View {...dialogProps} style={styles.list}>
+          {header}
           {children}
         </View>
-      </BottomSheetScrollView>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            {...dialogProps}
+            style={[styles.content, keyboardHeight === 0 && { marginBottom: insets.bottom }]}
+          >
+            {header}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
+}
+
+/** A full-height sheet for one `PagedList`. */
+export function ListSheet(props: PropsWithChildren<SheetProps>) {
+  return props.isOpen ? <OpenSheet {...props} isList /> : null;
 }
 
 /** A bottom sheet sized to its content. Its children are mounted only while it is open. */
@@ -117,4 +148,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xl },
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   title: { flex: 1 },
+  list: { flex: 1 },
+  listHeader: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.xs },
 }));

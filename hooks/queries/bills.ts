@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { useAdapters, useApi } from "@/context/AppProvider";
-import { usePagedQuery } from "@/hooks/queries/query-options";
+import { usePagedQuery, type QueryActivation } from "@/hooks/queries/query-options";
 import { useLanguage } from "@/hooks/use-language";
 import { hasErrorCode, hasErrorStatus } from "@/services/api/api-error";
 import { getData } from "@/services/api/response";
@@ -11,9 +11,13 @@ import type { Bill, BillScope, BillStatus } from "@/types/billing";
 
 const getDetailKey = (id: string) => ["payments", "detail", id];
 
-export function useBills(filters: BillScope & { status?: BillStatus }) {
+export function useBills(
+  filters: BillScope & { status?: BillStatus },
+  activation?: QueryActivation,
+) {
   const api = useApi();
   return usePagedQuery({
+    ...activation,
     queryKey: ["payments", "list", filters],
     fetchPage: (cursor: string | undefined, signal) =>
       api.GET("/payments", { params: { query: { ...filters, cursor } }, signal }),

@@ -1,12 +1,16 @@
 import { skipToken, useQuery } from "@tanstack/react-query";
 
 import { useApi } from "@/context/AppProvider";
-import { usePagedQuery } from "@/hooks/queries/query-options";
+import { usePagedQuery, type QueryActivation } from "@/hooks/queries/query-options";
 import { getData } from "@/services/api/response";
 
-export function useContracts(filters: { projectId?: string; q?: string }) {
+export function useContracts(
+  filters: { projectId?: string; q?: string },
+  activation?: QueryActivation,
+) {
   const api = useApi();
   return usePagedQuery({
+    ...activation,
     queryKey: ["contracts", "list", filters],
     fetchPage: (page, signal) =>
       api.GET("/contracts", { params: { query: { ...filters, page } }, signal }),
@@ -24,9 +28,10 @@ export function useContract(id: string | null) {
   });
 }
 
-export function useTenders(projectId: string) {
+export function useTenders(projectId: string, activation?: QueryActivation) {
   const api = useApi();
   return usePagedQuery({
+    ...activation,
     queryKey: ["tenders", "list", projectId],
     fetchPage: (page, signal) =>
       api.GET("/tenders", { params: { query: { projectId, page } }, signal }),

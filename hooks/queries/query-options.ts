@@ -11,14 +11,18 @@ export interface Page<Row, PageParam> {
   next: PageParam | null;
 }
 
-interface PagedQueryOptions<PageData, PageParam> {
+export interface QueryActivation {
+  /** False fetches nothing, such as for a list that is not on screen. */
+  enabled?: boolean;
+}
+
+interface PagedQueryOptions<PageData, PageParam> extends QueryActivation {
   queryKey: QueryKey;
   /** `pageParam` is undefined for the first page, then the previous page's `next`. */
   fetchPage: (
     pageParam: PageParam | undefined,
     signal: AbortSignal,
   ) => Promise<{ data?: PageData }>;
-  enabled?: boolean;
   staleTime?: number;
   isPersisted?: boolean;
 }

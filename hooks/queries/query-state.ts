@@ -21,3 +21,18 @@ export function getQueryPhase({ data, error, fetchStatus }: QueryState): QueryPh
   if (data !== undefined) return "ready";
   return error && fetchStatus === "idle" ? "error" : "loading";
 }
+
+/** The state of a list that merges the rows of two paged queries, and pages through both. */
+export function combinePagedQueries(first: QueryState, second: QueryState): QueryState {
+  const queries = [first, second];
+  const unfinishedQueries = queries.filter((query) => query.hasNextPage);
+  return {
+    ...first,
+    fetchStatus: first.fetchStatus === "idle" ? second.fetchStatus : first.fetchStatus,
+    hasNextPage: unfinishedQueries.length > 0,
+    isFetchNextPageError: queries.some((query) => query.isFetchNextPageError),
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+    fetchNextPage: (options) =>
+      Promise.all(unfinishedQueries.map(async (query) => query.fetchNextPage?.(options))),
+  };
+}

@@ -1,7 +1,11 @@
 import { useQuery } from "@tanstack/react-query";
 
 import { useApi } from "@/context/AppProvider";
-import { PERSISTED_QUERY, usePagedQuery } from "@/hooks/queries/query-options";
+import {
+  PERSISTED_QUERY,
+  usePagedQuery,
+  type QueryActivation,
+} from "@/hooks/queries/query-options";
 import { getData } from "@/services/api/response";
 import type { paths } from "@/types/api.generated";
 
@@ -12,9 +16,10 @@ export const submissionKeys = {
   surveyResponse: (id: string) => ["survey-responses", "detail", id],
 };
 
-export function useUpdates(filters: UpdateFilters) {
+export function useUpdates(filters: UpdateFilters, activation?: QueryActivation) {
   const api = useApi();
   return usePagedQuery({
+    ...activation,
     queryKey: ["updates", "list", filters],
     fetchPage: (cursor: string | undefined, signal) =>
       api.GET("/updates", { params: { query: { ...filters, cursor } }, signal }),

@@ -155,6 +155,23 @@ describe("the bill form", () => {
     });
   });
 
+  test("an older update is chosen under See all, and then stays in the form", async () => {
+    const server = createApiServer();
+    const fieldwork = addFieldworkRoutes(server.addRoute);
+    addBillingRoutes(server.addRoute);
+    for (const progressPct of [50, 40, 30, 20, 10]) {
+      fieldwork.addUpdate({ id: `update-${progressPct}`, progressPct });
+    }
+    const route = { name: "NewBill", params: { contractId: "contract-1" } } as const;
+    await renderApp({ server, user: MANAGER, route });
+
+    await pressButton("See all");
+    fireEvent.press(await screen.findByRole("checkbox", { name: /Boreholes · 10%/ }));
+    await pressButton("Close");
+
+    expect(screen.getByRole("checkbox", { name: /Boreholes · 10%/ })).toBeChecked();
+  });
+
   test("explains a duplicate bill number", async () => {
     const { server } = await openNewBill();
     server.injectFault("POST /payments", {

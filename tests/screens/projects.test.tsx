@@ -36,10 +36,11 @@ async function openProgrammes(user: Partial<User> = MANAGER, server = createServ
   return server;
 }
 
-async function openProject(user: Partial<User> = MANAGER) {
+async function openProject(user: Partial<User> = MANAGER, server = createServer()) {
   const route = { name: "ProjectDetail", params: { projectId: "project-1" } } as const;
-  await renderApp({ server: createServer(), user, route });
+  await renderApp({ server, user, route });
   await screen.findByRole("heading", { name: "Safe water" });
+  return server;
 }
 
 describe("Programmes", () => {
@@ -115,6 +116,15 @@ describe("Project Detail", () => {
 
     const labels = screen.getAllByRole("checkbox").map((chip) => chip.props.accessibilityLabel);
     expect(labels.join(" ")).toBe(expectedSections);
+  });
+
+  test("requests only the selected section", async () => {
+    const server = await openProject();
+
+    fireEvent.press(screen.getByRole("checkbox", { name: "Contracts" }));
+
+    await screen.findByText("Contract W-19/2026");
+    expect(server.getRequests("GET /history")).toEqual([]);
   });
 
   test("offers an auditor no new bill", async () => {

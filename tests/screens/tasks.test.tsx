@@ -8,6 +8,7 @@ import { renderWithTask, STAFF, SUPERVISOR } from "@/tests/support/fieldwork";
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import { createReviewServer } from "@/tests/support/review";
+import { scrollList } from "@/tests/support/scroll-list";
 
 const DETAIL_ROUTE = { name: "TaskDetail", params: { taskId: "task-1" } } as const;
 const AUDITOR = { ...SUPERVISOR, role: "manager", isReadOnly: true } as const;
@@ -233,7 +234,8 @@ describe("Task Create", () => {
     fireEvent.press(await screen.findByRole("radio", { name: "Report" }));
     await pressButton(/^Report/);
 
-    await pressButton("Show more");
+    const [firstRow] = await screen.findAllByRole("radio", { name: /Deep pothole/ });
+    scrollList(firstRow!, 15);
 
     expect(await screen.findByRole("radio", { name: /Open manhole/ })).toBeOnTheScreen();
   });

@@ -1,26 +1,26 @@
 import { useState } from "react";
 
 import { BillRow } from "@/components/bills/BillRow";
+import { NewBillButton } from "@/components/bills/NewBillButton";
+import { useNoBillsState } from "@/components/bills/use-no-bills-state";
 import { ChipBar } from "@/components/ui/ChipBar";
 import { FilterChip } from "@/components/ui/FilterChip";
-import { FloatingButton } from "@/components/ui/FloatingButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
-import { ENTITY_ICONS } from "@/constants/history";
 import { useBills } from "@/hooks/queries/bills";
 import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import type { BillStatus } from "@/types/billing";
-import type { ScreenProps } from "@/types/navigation";
 
 const STATUS_FILTERS = [undefined, "draft", "verified", "paid"] as const;
 
-export function PaymentsScreen({ navigation }: ScreenProps<"Payments">) {
+export function PaymentsScreen() {
   const { bills, common, statuses } = useStrings();
   const { canWriteBills } = useStaffAccess();
   const [status, setStatus] = useState<BillStatus>();
   const query = useBills({ status });
+  const noBillsState = useNoBillsState();
   return (
     <Screen title={bills.payments}>
       <PagedList
@@ -40,18 +40,12 @@ export function PaymentsScreen({ navigation }: ScreenProps<"Payments">) {
             ))}
           </ChipBar>
         }
-        empty={{
-          icon: ENTITY_ICONS.payment_record,
-          title: bills.emptyTitle,
-          message: bills.emptyMessage,
-        }}
+        empty={noBillsState}
         skeleton={<RowsSkeleton leadingSize={0} />}
         onClearFilters={status && (() => setStatus(undefined))}
         hasFloatingButton={canWriteBills}
       />
-      {canWriteBills && (
-        <FloatingButton label={bills.newBill} onPress={() => navigation.navigate("NewBill")} />
-      )}
+      <NewBillButton />
     </Screen>
   );
 }

@@ -1,63 +1,92 @@
-import { BillsSection } from "@/components/bills/BillsSection";
+import { BillRow } from "@/components/bills/BillRow";
+import { NewBillButton } from "@/components/bills/NewBillButton";
+import { useNoBillsState } from "@/components/bills/use-no-bills-state";
 import { HistoryLinkRow } from "@/components/history/HistoryLinkRow";
 import { BilledAmountsBar } from "@/components/projects/BilledAmounts";
-import { PackageRows } from "@/components/projects/ProgressRows";
+import { ContractPackages } from "@/components/projects/ProgressRows";
 import { ProjectLinkRow } from "@/components/projects/ProjectLinkRow";
 import { Card } from "@/components/ui/Card";
 import { KeyValueLine } from "@/components/ui/KeyValueLine";
 import { Notice } from "@/components/ui/Notice";
+import { PagedList } from "@/components/ui/PagedList";
 import { QueryView } from "@/components/ui/QueryView";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
-import { ScrollContent } from "@/components/ui/ScrollContent";
-import { Section } from "@/components/ui/Section";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import { StatisticCard } from "@/components/ui/StatisticCard";
+import { useBills } from "@/hooks/queries/bills";
 import { useContract } from "@/hooks/queries/contracts";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useRefetchQueries } from "@/hooks/use-refetch-queries";
 import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
+import type { Contract } from "@/types/billing";
 import type { ScreenProps } from "@/types/navigation";
+
+function ContractSummary({ contract }: { contract: Contract }) {
+  const { contracts } = useStrings();
+  const { formatFullDate, formatTaka } = useFormatter();
+  return (
+    <>
+      {contract.isArchived && <Notice icon="archive-outline" title={contracts.archived} />}
+      <StatisticCard
+        overline={contracts.formatContract(contract.number)}
+        value={formatTaka(contract.value)}
+        label={contracts.value}
+      >
+        <BilledAmountsBar {...contract} contractValue={contract.value} />
+      </StatisticCard>
+      <Card>
+        <KeyValueLine label={contracts.contractor} value={contract.contractor} />
+        <KeyValueLine label={contracts.signed} value={formatFullDate(contract.signedDate)} />
+      </Card>
+    </>
+  );
+}
 
 export function ContractDetailScreen({ route }: ScreenProps<"ContractDetail">) {
   const { contractId } = route.params;
-  const { bills, contracts, projects } = useStrings();
-  const { formatFullDate, formatTaka } = useFormatter();
-  const { isSupervisor } = useStaffAccess();
+  const { bills, contracts } = useStrings();
+  const { isSupervisor, canWriteBills } = useStaffAccess();
   const query = useContract(contractId);
+  const billsQuery = useBills({ contractId });
   const refetch = useRefetchQueries(["contracts", "payments"]);
+  const noBillsState = useNoBillsState();
   return (
     <Screen title={contracts.contract}>
       <QueryView query={query}>
         {(contract) => (
-          <ScrollContent onRefresh={refetch}>
-            <StaleDataNotice query={query} />
-            {contract.isArchived && <Notice icon="archive-outline" title={contracts.archived} />}
-            <StatisticCard
-              overline={contracts.formatContract(contract.number)}
-              value={formatTaka(contract.value)}
-              label={contracts.value}
-            >
-              <BilledAmountsBar {...contract} contractValue={contract.value} />
-            </StatisticCard>
-            <Card>
-              <KeyValueLine label={contracts.contractor} value={contract.contractor} />
-              <KeyValueLine label={contracts.signed} value={formatFullDate(contract.signedDate)} />
-            </Card>
-            {contract.packages.length > 0 && (
-              <Section title={projects.sections.packages} detail={contract.packages.length}>
-                <PackageRows packages={contract.packages} />
-              </Section>
+          <>
+            <PagedList
+              query={{ ...billsQuery, refetch }}
+              items={billsQuery.data}
+              getKey={(bill) => bill.id}
+              renderItem={(bill) => <BillRow bill={bill} />}
+              header={
+                <>
+                  <StaleDataNotice query={query} />
+                  <ContractSummary contract={contract} />
+                  <ContractPackages packages={contract.packages} />
+                  <SectionHeader title={bills.payments} />
+                </>
+              }
+              footer={
+                <RowGroup>
+                  <ProjectLinkRow {...contract} />
+                  {isSupervisor && <HistoryLinkRow entityType="contract" entityId={contractId} />}
+                </RowGroup>
+              }
+              empty={noBillsState}
+              skeleton={<RowsSkeleton rowCount={2} leadingSize={0} />}
+              hasStaleDataNotice={false}
+              hasFloatingButton={canWriteBills}
+            />
+            {!contract.isArchived && (
+              <NewBillButton scope={{ contractId, projectId: contract.projectId }} />
             )}
-            <Section title={bills.payments}>
-              <BillsSection scope={{ contractId, projectId: contract.projectId }} />
-            </Section>
-            <RowGroup>
-              <ProjectLinkRow {...contract} />
-              {isSupervisor && <HistoryLinkRow entityType="contract" entityId={contractId} />}
-            </RowGroup>
-          </ScrollContent>
+          </>
         )}
       </QueryView>
     </Screen>

@@ -1,6 +1,6 @@
 import { HistoryLinkRow } from "@/components/history/HistoryLinkRow";
 import { ContractRow } from "@/components/projects/ContractRows";
-import { PackageRows } from "@/components/projects/ProgressRows";
+import { ContractPackages } from "@/components/projects/ProgressRows";
 import { ProjectLinkRow } from "@/components/projects/ProjectLinkRow";
 import { Card } from "@/components/ui/Card";
 import { KeyValueLine } from "@/components/ui/KeyValueLine";
@@ -21,7 +21,7 @@ import { useStrings } from "@/hooks/use-strings";
 import type { ScreenProps } from "@/types/navigation";
 
 function AwardedContract({ contractId }: { contractId: string }) {
-  const { contracts, projects } = useStrings();
+  const { contracts } = useStrings();
   const query = useContract(contractId);
   const contract = query.data;
   if (!contract) return <QueryFallback query={query} skeleton={<RowsSkeleton />} />;
@@ -30,11 +30,7 @@ function AwardedContract({ contractId }: { contractId: string }) {
       <Section title={contracts.awardedContract}>
         <ContractRow contract={contract} />
       </Section>
-      {contract.packages.length > 0 && (
-        <Section title={projects.sections.packages} detail={contract.packages.length}>
-          <PackageRows packages={contract.packages} />
-        </Section>
-      )}
+      <ContractPackages packages={contract.packages} />
     </>
   );
 }

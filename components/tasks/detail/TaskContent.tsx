@@ -96,6 +96,7 @@ export function TaskContent({ fetchedTask, query }: { fetchedTask: Task; query: 
       <TaskLinks task={task} />
       <Section title={taskDetail.submissions}>
         <SubmissionList
+          title={taskDetail.submissions}
           localItems={localSubmissions.map(({ item }) => item)}
           submissions={submissions}
           emptyMessage={taskDetail.noSubmissions}

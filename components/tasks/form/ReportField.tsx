@@ -4,9 +4,9 @@ import { ReportRow } from "@/components/reports/ReportRow";
 import { CategoryAndOrderChips } from "@/components/review/ReportQueueFilterBar";
 import type { NamedRecord, RecordInputProps } from "@/components/tasks/RecordField";
 import { ChipBar } from "@/components/ui/ChipBar";
-import { EmbeddedList } from "@/components/ui/EmbeddedList";
+import { PagedList } from "@/components/ui/PagedList";
 import { PickerField } from "@/components/ui/PickerField";
-import { Sheet } from "@/components/ui/Sheet";
+import { ListSheet } from "@/components/ui/Sheet";
 import { useAssignableReports } from "@/hooks/queries/tasks";
 import { useStrings } from "@/hooks/use-strings";
 import type { ReportQueueFilters } from "@/types/review";
@@ -19,26 +19,30 @@ interface ReportOptionsProps {
 function ReportOptions({ selectedId, onSelect }: ReportOptionsProps) {
   const { categories, reviewQueue } = useStrings();
   const [filters, setFilters] = useState<ReportQueueFilters>({});
+  const query = useAssignableReports(filters);
   return (
-    <>
-      <ChipBar>
-        <CategoryAndOrderChips filters={filters} onChange={setFilters} />
-      </ChipBar>
-      <EmbeddedList
-        query={useAssignableReports(filters)}
-        renderItem={(report) => (
-          <ReportRow
-            report={report}
-            role="radio"
-            aria-checked={report.id === selectedId}
-            onPress={() =>
-              onSelect({ id: report.id, name: report.description || categories[report.category] })
-            }
-          />
-        )}
-        empty={{ icon: "inbox", title: reviewQueue.reportsEmptyTitle }}
-      />
-    </>
+    <PagedList
+      query={query}
+      items={query.data}
+      getKey={(report) => report.id}
+      renderItem={(report) => (
+        <ReportRow
+          report={report}
+          role="radio"
+          aria-checked={report.id === selectedId}
+          onPress={() =>
+            onSelect({ id: report.id, name: report.description || categories[report.category] })
+          }
+        />
+      )}
+      header={
+        <ChipBar>
+          <CategoryAndOrderChips filters={filters} onChange={setFilters} />
+        </ChipBar>
+      }
+      empty={{ icon: "inbox", title: reviewQueue.reportsEmptyTitle }}
+      onClearFilters={filters.category ? () => setFilters({}) : undefined}
+    />
   );
 }
 
@@ -61,9 +65,9 @@ export function ReportField({ value, onChange, error }: RecordInputProps) {
         icon="chevron-down"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label}>
+      <ListSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label}>
         <ReportOptions selectedId={value?.id} onSelect={selectReport} />
-      </Sheet>
+      </ListSheet>
     </>
   );
 }

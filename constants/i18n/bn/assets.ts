@@ -17,7 +17,6 @@ export const asset: typeof en.asset = {
   openIssues: "চলমান সমস্যা",
   noOpenIssues: "কোনো চলমান সমস্যা নেই",
   issuesUnavailable: "চলমান সমস্যাগুলো আনা যায়নি",
-  showMore: "আরও দেখুন",
   location: "স্থাপনার জায়গা",
   reportIssue: "সমস্যা জানান",
   formatCondition: (condition) => `অবস্থা: ${condition}`,

@@ -24,7 +24,7 @@ export const common: typeof en.common = {
   retry: "আবার চেষ্টা",
   save: "সংরক্ষণ",
   search: "খুঁজুন",
-  showMore: "আরও দেখুন",
+  seeAll: "সব দেখুন",
   status: "অবস্থা",
   formatBadgeLabel: (label, count) => `${label}, অপেক্ষায় ${toBanglaDigits(count)}`,
   formatPosition: (position, total) => toBanglaDigits(`${position} / ${total}`),

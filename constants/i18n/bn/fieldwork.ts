@@ -27,7 +27,6 @@ export const submissions: typeof en.submissions = {
   reportLocation: "রিপোর্টের জায়গা",
   pastUpdates: "মাঠের আপডেট",
   noUpdates: "এখনো মাঠের কোনো আপডেট নেই।",
-  showMore: "আরও দেখুন",
   saved: "এই ফোনে রাখা হয়েছে। নিজে থেকেই চলে যাবে।",
   takePhoto: "ছবি তুলুন",
   retakePhoto: "আবার ছবি তুলুন",

@@ -42,6 +42,8 @@ export const projects: typeof en.projects = {
   formatSince: (month) => `${month} থেকে`,
   formatReference: (reference) => `রেফারেন্স ${reference}`,
   formatSiteCount: (count) => `${toBanglaDigits(count)}টি সাইট`,
+  formatPinLimit: (count) =>
+    `এই ম্যাপে প্রথম ${toBanglaDigits(count)}টি সাইট আছে। সবগুলো ম্যাপ ট্যাবে দেখুন।`,
   formatRadius: (distance) => `ছবি তোলার সীমা ${distance}`,
   formatApprovedOn: (date) => `অনুমোদন ${date}`,
   formatPendingCount: (count) => `${toBanglaDigits(count)}টি আপডেট অপেক্ষমাণ`,

@@ -17,7 +17,6 @@ export const asset = {
   openIssues: "Open issues",
   noOpenIssues: "No open issues",
   issuesUnavailable: "Could not load the open issues",
-  showMore: "Show more",
   location: "Location of the asset",
   reportIssue: "Report issue",
   formatCondition: (condition: string) => `Condition: ${condition.toLowerCase()}`,

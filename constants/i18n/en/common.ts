@@ -23,7 +23,7 @@ export const common = {
   retry: "Retry",
   save: "Save",
   search: "Search",
-  showMore: "Show more",
+  seeAll: "See all",
   status: "Status",
   formatBadgeLabel: (label: string, count: number) => `${label}, ${count} waiting`,
   formatPosition: (position: number, total: number) => `${position} of ${total}`,

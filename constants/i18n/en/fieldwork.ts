@@ -33,7 +33,6 @@ export const submissions = {
   reportLocation: "the reported spot",
   pastUpdates: "Field updates",
   noUpdates: "No field updates yet.",
-  showMore: "Show more",
   saved: "Saved on this phone. It will send by itself.",
   takePhoto: "Take photo",
   retakePhoto: "Retake photo",

@@ -39,6 +39,8 @@ export const projects = {
   formatSince: (month: string) => `Since ${month}`,
   formatReference: (reference: string) => `Ref. ${reference}`,
   formatSiteCount: (count: number) => pluralize(count, "site"),
+  formatPinLimit: (count: number) =>
+    `The map shows the first ${count} sites. The Map tab shows them all.`,
   formatRadius: (distance: string) => `Photos count as on site within ${distance}`,
   formatApprovedOn: (date: string) => `Approved ${date}`,
   formatPendingCount: (count: number) => `${pluralize(count, "update")} pending`,

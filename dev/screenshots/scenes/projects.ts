@@ -2,6 +2,8 @@ import { defineScene } from "@/dev/screenshots/define-scene";
 import type { Phone, PhoneOptions } from "@/tests/e2e/support/phone";
 
 const MANAGER = { account: "north.manager" };
+const AUDITOR = { account: "north.auditor" };
+const CONTRACTOR = { account: "north.contractor" };
 
 function withFaults(faults: PhoneOptions["faults"]): PhoneOptions {
   return { ...MANAGER, faults };
@@ -9,6 +11,11 @@ function withFaults(faults: PhoneOptions["faults"]): PhoneOptions {
 
 async function pressButton(phone: Phone, name: string): Promise<void> {
   await phone.page.getByRole("button", { name }).last().click();
+}
+
+async function scrollToEnd({ page }: Phone): Promise<void> {
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 10_000);
 }
 
 const openProgrammes = (phone: Phone) => phone.openScreen("Programmes");
@@ -57,9 +64,35 @@ for (const section of [
   defineScene(`project-${section.toLowerCase()}`, MANAGER, openProject("water", section));
 }
 defineScene("project-not-started", MANAGER, openProject("toilets", "Photos"));
+defineScene("project-site", MANAGER, async (phone) => {
+  await openProject("water", "Sites")(phone);
+  await pressButton(phone, "Kitchen market");
+});
+defineScene(
+  "project-section-loading",
+  withFaults((faults) => faults.hold("GET /contracts")),
+  openProject("water", "Contracts"),
+);
+defineScene(
+  "project-section-error",
+  withFaults((faults) => faults.fail("GET /contracts")),
+  async (phone) => {
+    await openProject("water", "Contracts")(phone);
+    await phone.page.getByRole("button", { name: "Retry" }).waitFor();
+  },
+);
+defineScene("project-contractor", CONTRACTOR, openProject("water"));
 defineScene("project-denied", MANAGER, openProject("south"));
 defineScene("contract", MANAGER, (phone) =>
   phone.openScreen("ContractDetail", { contractId: "demo-contract-supply" }),
+);
+defineScene("contract-end", MANAGER, async (phone) => {
+  await phone.openScreen("ContractDetail", { contractId: "demo-contract-supply" });
+  await phone.waitUntilIdle();
+  await scrollToEnd(phone);
+});
+defineScene("tender-open", MANAGER, (phone) =>
+  phone.openScreen("TenderDetail", { tenderId: "demo-tender-meters" }),
 );
 defineScene("tender", MANAGER, (phone) =>
   phone.openScreen("TenderDetail", { tenderId: "demo-tender-supply" }),
@@ -71,12 +104,40 @@ defineScene(
   withFaults((faults) => faults.respondEmpty("GET /payments")),
   openPayments,
 );
+defineScene("payments-no-match", MANAGER, async (phone) => {
+  await openPayments(phone);
+  await phone.waitUntilIdle();
+  phone.faults.respondEmpty("GET /payments");
+  await phone.page.getByRole("checkbox", { name: "Verified" }).click();
+});
+defineScene("payments-contractor", CONTRACTOR, openPayments);
 defineScene("bill-refused", MANAGER, openBill("boreholes-3"));
 defineScene("bill-verify", MANAGER, openBill("supply-3", "Verify bill"));
+defineScene(
+  "bill-verifying",
+  withFaults((faults) => faults.hold("POST /payments/{id}/verify")),
+  async (phone) => {
+    await openBill("supply-3", "Verify bill")(phone);
+    await phone.page.getByRole("dialog").getByRole("button", { name: "Verify bill" }).click();
+  },
+);
+defineScene("bill-delete", MANAGER, openBill("supply-3", "Delete draft"));
 defineScene("bill-reason", MANAGER, openBill("drains-2", "Verify bill"));
 defineScene("bill-pay", MANAGER, openBill("supply-2", "Mark as paid"));
-defineScene("bill-paid-flagged", { account: "north.auditor" }, openBill("drains-1"));
+defineScene("bill-paid-flagged", AUDITOR, openBill("drains-1"));
 defineScene("bill-edit", MANAGER, openBill("boreholes-3", "Edit"));
+defineScene("bill-all-updates", MANAGER, async (phone) => {
+  await openBill("supply-3", "Edit")(phone);
+  await pressButton(phone, "See all");
+});
+defineScene("bill-new", MANAGER, (phone) =>
+  phone.openScreen("NewBill", { contractId: "demo-contract-supply" }),
+);
+defineScene("bill-form-offline", MANAGER, async (phone) => {
+  await openBill("supply-3", "Edit")(phone);
+  await phone.waitUntilIdle();
+  await phone.setOnline(false);
+});
 defineScene("bill-form-errors", MANAGER, async (phone) => {
   await phone.openScreen("NewBill");
   await pressButton(phone, "Save draft");
@@ -92,12 +153,18 @@ defineScene(
   withFaults((faults) => faults.respondEmpty("GET /history")),
   openHistory,
 );
+defineScene("history-no-match", MANAGER, async (phone) => {
+  await openHistory(phone);
+  await phone.waitUntilIdle();
+  phone.faults.respondEmpty("GET /history");
+  await pressButton(phone, "Record type");
+  await phone.page.getByRole("radio", { name: "Tender" }).click();
+});
 defineScene("history-next-page", MANAGER, async (phone) => {
   await openHistory(phone);
   await phone.waitUntilIdle();
   phone.faults.hold("GET /history");
-  await phone.page.mouse.move(200, 400);
-  await phone.page.mouse.wheel(0, 10_000);
+  await scrollToEnd(phone);
 });
 defineScene("programmes-no-match", MANAGER, async (phone) => {
   await openProgrammes(phone);
