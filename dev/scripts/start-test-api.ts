@@ -10,13 +10,16 @@ const env = getDjangoEnvironment({
   TEST_STATE_DIRECTORY,
 });
 
+// Longer than any test: a client that reuses a connection while uvicorn closes it gets an error.
+const KEEP_ALIVE_SECONDS = 600;
+
 rmSync(TEST_STATE_DIRECTORY, { recursive: true, force: true });
 runPython(["-m", "nojor_dev.prepare", "--recreate"], env);
 
 runServices([
   createPythonService(
     "api",
-    `uvicorn config.asgi:application --port ${TEST_API_PORT} --no-access-log`,
+    `uvicorn config.asgi:application --port ${TEST_API_PORT} --log-level warning --timeout-keep-alive ${KEEP_ALIVE_SECONDS}`,
     env,
   ),
   createPythonService(
