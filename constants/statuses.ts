@@ -1,3 +1,4 @@
+import type { IconName } from "@/constants/icons";
 import type { Tone } from "@/constants/theme";
 
 /** Every status, state and condition that a record can show, across all record types. */
@@ -54,3 +55,13 @@ export const REPORT_STATUSES = [
   "rejected",
   "duplicate",
 ] as const satisfies readonly Status[];
+
+export const REPORT_STATUS_ICONS: Record<(typeof REPORT_STATUSES)[number], IconName> = {
+  submitted: "send",
+  acknowledged: "eye",
+  assigned: "account-hard-hat",
+  in_progress: "hammer-wrench",
+  fixed: "check",
+  rejected: "cancel",
+  duplicate: "source-merge",
+};

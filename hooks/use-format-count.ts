@@ -8,7 +8,7 @@ export function useFormatCount() {
   const { formatNumber } = useFormatter();
 
   function formatCount(count: number): string {
-    return count >= MAX_QUEUE_COUNT ? `${formatNumber(MAX_QUEUE_COUNT - 1)}+` : formatNumber(count);
+    return count >= MAX_QUEUE_COUNT ? `${formatNumber(MAX_QUEUE_COUNT)}+` : formatNumber(count);
   }
 
   /** "Flagged · 3", or the bare label while the count is unknown or 0. */

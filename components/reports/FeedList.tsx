@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { FeedFilterBar } from "@/components/reports/FeedFilterBar";
 import { FeedHeader } from "@/components/reports/FeedHeader";
+import { NewReportButton } from "@/components/reports/NewReportButton";
 import { ReportRow } from "@/components/reports/ReportRow";
 import { PagedList } from "@/components/ui/PagedList";
 import { useFeed } from "@/hooks/queries/reports";
@@ -24,6 +25,8 @@ export function FeedList({ center, isAreaChosen, onRefresh }: FeedListProps) {
   const canReport = useCanWrite();
   const reportAction = { label: feed.emptyAction, onPress: () => navigation.navigate("NewReport") };
   const query = useFeed(center, isAreaChosen, filters);
+  const isFiltered = hasReportFilters(filters);
+  const isEmptyStateVisible = query.data?.length === 0 && !isFiltered;
 
   function refetch() {
     onRefresh();
@@ -31,31 +34,35 @@ export function FeedList({ center, isAreaChosen, onRefresh }: FeedListProps) {
   }
 
   return (
-    <PagedList
-      query={{ ...query, refetch }}
-      items={query.data}
-      getKey={(report) => report.id}
-      renderItem={(report) => (
-        <ReportRow
-          report={report}
-          origin={center}
-          onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
-        />
-      )}
-      header={
-        <>
-          <FeedHeader isAreaChosen={isAreaChosen} />
-          <FeedFilterBar isAreaChosen={isAreaChosen} />
-        </>
-      }
-      empty={{
-        icon: "map-marker-plus-outline",
-        title: feed.emptyTitle,
-        message: feed.emptyMessage,
-        action: canReport ? reportAction : undefined,
-      }}
-      onClearFilters={hasReportFilters(filters) ? clearReportFilters : undefined}
-      hasFloatingButton
-    />
+    <>
+      <PagedList
+        query={{ ...query, refetch }}
+        items={query.data}
+        getKey={(report) => report.id}
+        renderItem={(report) => (
+          <ReportRow
+            report={report}
+            origin={center}
+            onPress={() => navigation.navigate("ReportDetail", { reportId: report.id })}
+          />
+        )}
+        header={
+          <>
+            <FeedHeader isAreaChosen={isAreaChosen} />
+            <FeedFilterBar isAreaChosen={isAreaChosen} />
+          </>
+        }
+        empty={{
+          icon: "map-marker-plus-outline",
+          title: feed.emptyTitle,
+          message: feed.emptyMessage,
+          action: canReport ? reportAction : undefined,
+        }}
+        onClearFilters={isFiltered ? clearReportFilters : undefined}
+        hasFloatingButton
+      />
+      {/* The empty state has the same action, which this button would cover on a small phone. */}
+      {!isEmptyStateVisible && <NewReportButton />}
+    </>
   );
 }

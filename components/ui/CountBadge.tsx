@@ -1,14 +1,12 @@
-import { Text, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
-import { RADII, SPACING, TYPOGRAPHY } from "@/constants/theme";
+import { lightTheme, MEDIA_COLORS, RADII, SPACING, TYPOGRAPHY } from "@/constants/theme";
 import { useFormatter } from "@/hooks/use-formatter";
-import { createThemedStyles } from "@/hooks/use-theme";
 
 const MAX_DISPLAYED_COUNT = 99;
 
 /** Renders nothing for a count of 0. Its size is fixed because it overlaps an icon. */
 export function CountBadge({ count }: { count: number }) {
-  const styles = useStyles();
   const { formatNumber } = useFormatter();
   if (count === 0) return null;
   return (
@@ -22,17 +20,18 @@ export function CountBadge({ count }: { count: number }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors, tones }) => ({
+const styles = StyleSheet.create({
   badge: {
     minWidth: 18,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.full,
-    backgroundColor: tones.red.text,
+    // The dark theme's red does not stand out on the brand header.
+    backgroundColor: lightTheme.tones.red.text,
   },
   count: {
     ...TYPOGRAPHY.captionStrong,
     lineHeight: 18,
     textAlign: "center",
-    color: colors.surface,
+    color: MEDIA_COLORS.foreground,
   },
-}));
+});

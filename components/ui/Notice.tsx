@@ -9,7 +9,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING, type Tone } from "@/constants/theme";
 import { useTextScale } from "@/hooks/use-text-scale";
 import { useTheme } from "@/hooks/use-theme";
 
-const MIN_TEXT_WIDTH = 130;
+const MIN_TEXT_WIDTH = 116;
 
 interface NoticeProps {
   tone?: Tone;
@@ -20,7 +20,8 @@ interface NoticeProps {
 }
 
 export function Notice({ tone = "grey", icon, title, message, action }: NoticeProps) {
-  const { text, fill } = useTheme().tones[tone];
+  const { colors, tones } = useTheme();
+  const { text, fill } = tones[tone];
   const flexBasis = MIN_TEXT_WIDTH * useTextScale();
   return (
     <View style={[styles.notice, { backgroundColor: fill }]}>
@@ -42,9 +43,11 @@ export function Notice({ tone = "grey", icon, title, message, action }: NoticePr
         </View>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
-            <Text variant="labelStrong" tone={tone} style={styles.actionLabel}>
-              {action.label}
-            </Text>
+            <View style={[styles.actionPill, { backgroundColor: colors.surface }]}>
+              <Text variant="labelStrong" tone={tone} style={styles.actionLabel}>
+                {action.label}
+              </Text>
+            </View>
           </Touchable>
         )}
       </View>
@@ -72,7 +75,14 @@ const styles = StyleSheet.create({
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    maxWidth: "100%",
     justifyContent: "center",
+    paddingVertical: SPACING.xs,
   },
-  actionLabel: { textDecorationLine: "underline" },
+  actionPill: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.header,
+  },
+  actionLabel: { textAlign: "center" },
 });

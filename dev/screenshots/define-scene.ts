@@ -1,4 +1,4 @@
-import type { Page, TestInfo } from "@playwright/test";
+import type { Locator, Page, TestInfo } from "@playwright/test";
 import path from "node:path";
 
 import type { Phone, PhoneOptions } from "@/tests/e2e/support/phone";
@@ -25,15 +25,17 @@ export async function captureVariant(page: Page, testInfo: TestInfo, variant: Va
 /**
  * Declares one screen state. `reachState` runs once, in light English, and must wait for the state
  * to be visible. The variants are then applied to the running app, so they need no reload.
+ * For a state below the fold, it returns the element to keep in the middle of the screen.
  */
 export function defineScene(
   name: string,
   options: PhoneOptions,
-  reachState: (phone: Phone) => Promise<void>,
+  reachState: (phone: Phone) => Promise<Locator | void>,
 ): void {
   test(name, async ({ openPhone }, testInfo) => {
     const phone = await openPhone({ pixelRatio: Number(process.env.PIXEL_RATIO ?? 1), ...options });
-    await reachState(phone);
+    // A handle, because a locator's English text does not match after a language change.
+    const anchor = await (await reachState(phone))?.elementHandle();
     await phone.page.mouse.move(0, 0);
 
     for (const variant of SELECTED_VARIANTS) {
@@ -41,6 +43,10 @@ export function defineScene(
       await phone.setPreferences({ language, theme, textScale });
       await phone.setSize(size);
       await phone.waitUntilIdle();
+      if (anchor) {
+        await anchor.evaluate((element) => element.scrollIntoView({ block: "center" }));
+        await phone.waitUntilIdle();
+      }
       await captureVariant(phone.page, testInfo, variant);
       const smallTargets = await findSmallTouchTargets(phone.page);
       expect.soft(smallTargets, `small touch targets in ${variant.name}`).toEqual([]);

@@ -14,7 +14,7 @@ const DESCRIPTION = "Deep pothole beside the bus stand";
 
 async function sendPotholeReport(phone: Phone) {
   const { page } = phone;
-  await page.getByRole("button", { name: "Report", exact: true }).click();
+  await page.getByRole("button", { name: /^Report( a problem)?$/ }).click();
   await page.getByRole("radio", { name: "Pothole" }).click();
   await phone.providePhoto(page.getByRole("button", { name: "Gallery" }));
   await expect(page.getByRole("button", { name: "Remove photo 1" })).toBeVisible();

@@ -18,12 +18,14 @@ export function HomeScreen() {
       {center ? (
         <FeedList center={center} isAreaChosen={isChosen} onRefresh={refreshLocation} />
       ) : (
-        <ScrollContent hasFloatingButton>
-          <FeedHeader isAreaChosen={false} />
-          <LocationPrompt location={location} />
-        </ScrollContent>
+        <>
+          <ScrollContent hasFloatingButton>
+            <FeedHeader isAreaChosen={false} />
+            <LocationPrompt location={location} />
+          </ScrollContent>
+          <NewReportButton />
+        </>
       )}
-      <NewReportButton />
     </Screen>
   );
 }

@@ -25,6 +25,9 @@ export function MyReportsScreen() {
     (unsentReport) => !sentReports.some((report) => report.id === unsentReport.id),
   );
 
+  const reports = relation === "own" ? [...unsentReports, ...sentReports] : sentReports;
+  const isEmptyStateVisible = query.data !== undefined && reports.length === 0;
+
   const emptyStates: Record<ReportRelation, StateViewProps> = {
     own: {
       icon: "camera-plus-outline",
@@ -44,7 +47,7 @@ export function MyReportsScreen() {
     <Screen>
       <PagedList
         query={query}
-        items={relation === "own" ? [...unsentReports, ...sentReports] : sentReports}
+        items={reports}
         getKey={(report) => report.id}
         renderItem={(report) => (
           <ReportRow
@@ -69,7 +72,7 @@ export function MyReportsScreen() {
         empty={emptyStates[relation]}
         hasFloatingButton
       />
-      <NewReportButton />
+      {!isEmptyStateVisible && <NewReportButton />}
     </Screen>
   );
 }

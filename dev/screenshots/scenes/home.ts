@@ -24,7 +24,7 @@ async function scrollUntilVisible({ page }: Phone, locator: Locator) {
     await page.mouse.wheel(0, 4000);
     await expect(locator).toBeInViewport({ timeout: 500 });
   }).toPass();
-  await page.mouse.wheel(0, 4000);
+  return locator;
 }
 
 defineScene("content", {}, async ({ page }) => {
@@ -57,28 +57,46 @@ defineScene("offline", {}, async (phone) => {
   await phone.setOnline(false);
 });
 
+defineScene("offline-no-cache", {}, async (phone) => {
+  await phone.setOnline(false);
+  await phone.page.getByRole("checkbox", { name: "Pothole" }).click();
+  await expect(phone.page.getByText("You are offline")).toBeVisible();
+});
+
 defineScene("first-launch", { location: "undetermined" }, async () => {});
 
 defineScene("location-denied", { location: "denied" }, async () => {});
 
 defineScene("choose-area", { location: "denied" }, (phone) => phone.openScreen("ChooseArea"));
 
+defineScene("chosen-area", { location: "denied" }, async ({ page }) => {
+  await page.getByRole("button", { name: "Choose an area on the map" }).click();
+  await page.getByRole("button", { name: "Show reports here" }).click();
+  await expect(page.getByText("In your area")).toBeVisible();
+});
+
 defineScene("next-page-loading", {}, async (phone) => {
   await loadFirstPage(phone);
   phone.faults.hold(FEED);
-  await scrollUntilVisible(phone, phone.page.getByRole("progressbar", { name: "Loading" }));
+  return scrollUntilVisible(phone, phone.page.getByRole("progressbar", { name: "Loading" }));
 });
 
 defineScene("next-page-error", {}, async (phone) => {
   await loadFirstPage(phone);
   phone.faults.fail(FEED);
-  await scrollUntilVisible(phone, phone.page.getByText("Could not load more"));
+  return scrollUntilVisible(phone, phone.page.getByText("Could not load more"));
 });
 
 defineScene("unsent", {}, async (phone) => {
   phone.faults.hold("POST /reports");
   await queueReport(phone);
   await expect(phone.page.getByText("1 item waiting to send")).toBeVisible();
+});
+
+defineScene("send-failed", {}, async (phone) => {
+  phone.faults.fail("POST /reports", 429, "daily_limit_reached");
+  await queueReport(phone);
+  await expect(phone.page.getByRole("button", { name: "Open Outbox" })).toBeVisible();
 });
 
 defineScene("unfinished-draft", {}, async (phone) => {
