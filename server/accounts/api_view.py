@@ -1,4 +1,3 @@
-from collections.abc import Iterable
 from functools import cached_property
 from typing import Any, ClassVar
 
@@ -37,6 +36,13 @@ class ApiView(GenericAPIView[Any]):
                 f"The body must be at most {self.max_body_bytes} bytes, got {content_length}",
             )
 
+    def finalize_response(
+        self, request: Request, response: Any, *args: Any, **kwargs: Any
+    ) -> Response:
+        # A phone's HTTP cache would otherwise keep agency data on disk after sign-out.
+        response.headers.setdefault("Cache-Control", "no-store")
+        return super().finalize_response(request, response, *args, **kwargs)
+
     @cached_property
     def caller(self) -> Caller:
         user = self.request.user
@@ -74,8 +80,12 @@ class ApiView(GenericAPIView[Any]):
         serializer = serializer_class(record, context=self.get_serializer_context())
         return Response(serializer.data, status=201 if is_created else 200)
 
+    def get_page(self, rows: Any) -> list[Any]:
+        """`rows` is whatever the view's `pagination_class` pages: a queryset, list or queue."""
+        return list(self.paginate_queryset(rows) or [])
+
     def build_page_response(self, serializer_class: SerializerClass, rows: Any) -> Response:
-        page: Iterable[Any] | None = self.paginate_queryset(rows)
+        page = self.get_page(rows)
         serializer = serializer_class(page, many=True, context=self.get_serializer_context())
         return self.get_paginated_response(serializer.data)
 

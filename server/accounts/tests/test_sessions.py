@@ -155,3 +155,7 @@ def test_cleanup_deletes_only_expired_sessions_and_codes(field_user, time_machin
     delete_expired_credentials()
 
     assert (AuthSession.objects.count(), SignInCode.objects.count()) == (1, 0)
+
+
+def test_api_response_is_not_stored_by_an_http_cache(field_client):
+    assert field_client.get("/projects")["Cache-Control"] == "no-store"

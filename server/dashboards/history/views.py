@@ -17,5 +17,5 @@ class HistoryListView(ApiView):
     def get(self, request: Request) -> Response:
         """The agency's history, newest first."""
         entries = select_history(self.user, **self.parse_query(HistoryQuerySerializer))
-        named_entries = add_names(self.paginate_queryset(entries) or [], self.user)
+        named_entries = add_names(self.get_page(entries), self.user)
         return self.get_paginated_response(HistoryEntrySerializer(named_entries, many=True).data)

@@ -34,9 +34,7 @@ class OfflineTaskListView(TaskView):
     def get(self, request: Request) -> Response:
         """The detail of the caller's active tasks, and of those closed in the last 7 days."""
         tasks = add_task_details(select_offline_tasks(self.user), self.user)
-        return self.get_paginated_response(
-            self.serialize_tasks(self.paginate_queryset(tasks) or [])
-        )
+        return self.get_paginated_response(self.serialize_tasks(self.get_page(tasks)))
 
 
 @method_decorator(gzip_page, name="dispatch")

@@ -1,6 +1,5 @@
 from typing import cast
 
-from django.utils.cache import add_never_cache_headers
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -28,7 +27,4 @@ class ChangeFeedView(ApiView):
     def get(self, request: Request) -> Response:
         agency_id = cast(ApiKey, request.auth).agency_id
         page = read_changes(agency_id, **self.parse_query(ChangeQuerySerializer))
-        response = self.build_response(FeedPageSerializer, page)
-        # A shared cache knows that Authorization makes a response private, but not X-API-Key.
-        add_never_cache_headers(response)
-        return response
+        return self.build_response(FeedPageSerializer, page)

@@ -1,6 +1,5 @@
 from typing import Any
 
-from django.utils.cache import add_never_cache_headers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
@@ -76,9 +75,7 @@ class UpdateListView(Open311View):
         agency_id = self.require_api_key().agency_id
         events = selectors.list_updates(agency_id, **self.parse_query(inputs.RangeQuerySerializer))
         updates = documents.build_updates(events, get_origin(request))
-        response = Response({"service_request_updates": updates})
-        add_never_cache_headers(response)
-        return response
+        return Response({"service_request_updates": updates})
 
     def post(self, request: Request, format: str = "") -> Response:
         api_key = self.require_api_key()

@@ -40,3 +40,7 @@ def test_signature_of_another_photo_is_refused(client):
     path = build_photo_path(other_photo.id, is_signed=True).replace(other_photo.id, photo.id)
 
     assert client.get(path).status_code == 404
+
+
+def test_photo_is_cached_only_by_the_phone(client):
+    assert client.get(f"/media/{PhotoFactory().id}")["Cache-Control"] == "private, max-age=86400"
