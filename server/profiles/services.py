@@ -12,7 +12,7 @@ from notifications.models import Notification
 from photos.models import Photo
 from photos.services import select_unattached_photos
 from reports.follows import update_follower_count
-from reports.locks import lock_reports
+from reports.locks import lock_selected_reports
 from reports.models import Follow, PublicReport
 from reports.selectors import select_own_reports
 
@@ -38,8 +38,10 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> User:
 def lock_owner_reports(owner: Caller) -> list[PublicReport]:
     """Lock the reports that `owner` sent or follows."""
     follows = Follow.objects.filter(owner_key=owner.owner_key)
-    own_report_ids = select_own_reports(owner).values_list("pk", flat=True)
-    return lock_reports([*follows.values_list("report_id", flat=True), *own_report_ids])
+    report_ids = follows.values_list("report_id").union(
+        select_own_reports(owner).order_by().values_list("pk")
+    )
+    return lock_selected_reports(lambda: {report_id for (report_id,) in report_ids.all()})
 
 
 @transaction.atomic
@@ -52,7 +54,7 @@ def attach_device(*, citizen: User, device: Caller) -> None:
     user_key = build_user_key(citizen.id)
     reports = lock_owner_reports(device)
 
-    device_follows = Follow.objects.filter(owner_key=device.owner_key)
+    device_follows = Follow.objects.filter(owner_key=device.owner_key, report__in=reports)
     user_report_ids = Follow.objects.filter(owner_key=user_key).values("report_id")
     device_follows.filter(report__in=user_report_ids).delete()
     device_follows.update(owner_key=user_key)

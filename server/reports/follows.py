@@ -1,8 +1,10 @@
 from django.db import transaction
 
 from accounts.callers import Caller
+from accounts.services import lock_user
+from core.references import get_record
 from history.services import build_history_entry
-from reports.locks import lock_report
+from reports.locks import lock_selected_reports
 from reports.models import Follow, PublicReport
 
 
@@ -22,9 +24,23 @@ def update_follower_count(report: PublicReport) -> None:
     ).save()
 
 
+def lock_followed_report(report_id: str) -> PublicReport:
+    """The report that holds the follows of `report_id`: its target, once it is a duplicate."""
+
+    def select_ids() -> set[str]:
+        report = get_record(PublicReport.objects.only("duplicate_of"), report_id)
+        return {report.duplicate_of_id or report.id}
+
+    (report,) = lock_selected_reports(select_ids)
+    return report
+
+
 @transaction.atomic
 def follow_report(*, caller: Caller, report_id: str, push_token: str | None = None) -> None:
-    report = lock_report(report_id)
+    if caller.user is not None:
+        # A concurrent deletion of the account would otherwise miss this follow.
+        lock_user(caller.user)
+    report = lock_followed_report(report_id)
     Follow.objects.update_or_create(
         report=report, owner_key=caller.owner_key, defaults={"push_token": push_token or ""}
     )
@@ -33,6 +49,6 @@ def follow_report(*, caller: Caller, report_id: str, push_token: str | None = No
 
 @transaction.atomic
 def unfollow_report(*, caller: Caller, report_id: str) -> None:
-    report = lock_report(report_id)
+    report = lock_followed_report(report_id)
     report.follows.filter(owner_key=caller.owner_key).delete()
     update_follower_count(report)

@@ -1,4 +1,5 @@
 from django.db.models import Exists, F, OuterRef, Prefetch, Q, QuerySet, Value
+from django.db.models.functions import Coalesce
 
 from accounts.callers import Caller
 from core.references import get_record
@@ -66,7 +67,9 @@ def get_report_detail(report_id: str, caller: Caller) -> PublicReport:
         return get_record(
             reports.annotate(is_following=Value(False), is_own=Value(False)), report_id
         )
-    follows = Follow.objects.filter(report=OuterRef("pk"), owner_key=caller.owner_key)
+    # The follows of a duplicate are on its target.
+    followed_id = Coalesce(OuterRef("duplicate_of_id"), OuterRef("pk"))
+    follows = Follow.objects.filter(report=followed_id, owner_key=caller.owner_key)
     own_reports = PublicReport.objects.filter(build_reporter_filter(caller), pk=OuterRef("pk"))
     return get_record(
         reports.annotate(is_following=Exists(follows), is_own=Exists(own_reports)), report_id

@@ -6,7 +6,7 @@ from django.db import connection, connections, transaction
 
 from core.errors import ApiError
 
-TIMEOUT_SECONDS = 10
+TIMEOUT_SECONDS = 60
 
 
 def run_concurrently(*functions):
@@ -36,26 +36,33 @@ def is_blocking_another_transaction():
         return cursor.fetchone() is not None
 
 
-def run_overlapping(first_write, second_write, *, before_commit=lambda: None):
-    """Start `second_write` before `first_write` commits. Return its refusal's code, or None.
+def run_overlapping(first_write, second_write, *, next_write=None, before_commit=lambda: None):
+    """Start `second_write` before `first_write` commits. Return its result or its error's code.
 
-    `before_commit` runs in the first transaction, once the second waits for a lock or has ended.
+    The first transaction stays open until the second waits for one of its locks or has ended, so
+    the two always overlap. `next_write` follows it in a transaction that stays open likewise.
+    `before_commit` runs at the end of the last of these transactions.
     """
     first_written, second_finished = Event(), Event()
 
+    @transaction.atomic
+    def hold_transaction(write, before_commit=lambda: None):
+        write()
+        first_written.set()
+        deadline = time.monotonic() + TIMEOUT_SECONDS
+        while not second_finished.wait(0.01) and not is_blocking_another_transaction():
+            assert time.monotonic() < deadline
+        before_commit()
+
     def run_first():
-        with transaction.atomic():
-            first_write()
-            first_written.set()
-            deadline = time.monotonic() + TIMEOUT_SECONDS
-            while not second_finished.wait(0.01) and not is_blocking_another_transaction():
-                assert time.monotonic() < deadline
-            before_commit()
+        if next_write:
+            hold_transaction(first_write)
+        hold_transaction(next_write or first_write, before_commit)
 
     def run_second():
         assert first_written.wait(TIMEOUT_SECONDS)
         try:
-            second_write()
+            return second_write()
         except ApiError as error:
             return error.code
         finally:

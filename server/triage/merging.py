@@ -7,7 +7,7 @@ from core.errors import InvalidInputError
 from history.services import save_with_history
 from reports.events import publish_report_change
 from reports.follows import update_follower_count
-from reports.locks import lock_reports
+from reports.locks import lock_selected_reports
 from reports.models import OPEN_STATUSES, PublicReport, ReportStatus
 from reports.ownership import claim_report
 from reports.status_changes import apply_status_change, build_report_conflict
@@ -16,7 +16,9 @@ from reports.status_changes import apply_status_change, build_report_conflict
 def lock_reports_for_merge(report_ids: Sequence[str], target_id: str) -> None:
     """A merge changes the reports, their target, and the duplicates that point at the reports."""
     duplicates = PublicReport.objects.filter(duplicate_of__in=report_ids)
-    lock_reports([*report_ids, target_id, *duplicates.values_list("pk", flat=True)])
+    lock_selected_reports(
+        lambda: {*report_ids, target_id, *duplicates.values_list("pk", flat=True)}
+    )
 
 
 def claim_merge_target(
@@ -50,11 +52,11 @@ def move_followers(report: PublicReport, target: PublicReport) -> None:
 def merge_report(
     report: PublicReport, target: PublicReport, *, actor: User | None, note: str
 ) -> None:
-    """The caller has locked both reports."""
+    """The caller has called `lock_reports_for_merge`."""
     report.duplicate_of = target
     apply_status_change(report, status=ReportStatus.DUPLICATE, actor=actor, note=note)
     move_followers(report, target)
-    for duplicate in report.duplicates.select_for_update(no_key=True).order_by("pk"):
+    for duplicate in report.duplicates.order_by("pk"):
         duplicate.duplicate_of = target
         save_with_history(duplicate, actor=actor)
     publish_report_change(target)

@@ -9,7 +9,8 @@ from notifications.tests.factories import NotificationFactory
 from photos.models import Photo
 from photos.tests.factories import PhotoFactory, upload_photo_url
 from profiles.services import delete_account
-from reports.models import PublicReport
+from reports.follows import follow_report
+from reports.models import Follow, PublicReport
 from reports.services import ReportSubmission, submit_report
 from reports.tests.factories import ReportFactory, post_report
 from tests.clients import create_client
@@ -93,3 +94,15 @@ def test_deletion_unlinks_a_report_that_is_being_sent(citizen):
     )
 
     assert Photo.objects.values_list("owner_key", "request_digest").get() == ("", "")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_follow_that_overlaps_the_deletion_is_not_stored(citizen):
+    caller, report = Caller(user=User.objects.get(pk=citizen.pk)), ReportFactory()
+
+    run_overlapping(
+        lambda: delete_account(citizen=citizen),
+        lambda: follow_report(caller=caller, report_id=report.id),
+    )
+
+    assert not Follow.objects.exists()

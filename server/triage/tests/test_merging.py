@@ -47,6 +47,33 @@ def test_merge_notifies_the_moved_followers(client, supervisor_client, report, t
     assert (notification.type, notification.params["report_id"]) == ("report_merged", target.id)
 
 
+def test_follow_after_a_merge_goes_to_the_target(client, supervisor_client, report, target):
+    post_merge(supervisor_client, report, target)
+
+    follow_reports(client, report)
+
+    assert get_result_ids(client.get("/me/reports?relation=followed")) == [target.id]
+
+
+def test_duplicate_is_shown_as_followed_to_a_follower_of_its_target(
+    client, supervisor_client, report, target
+):
+    post_merge(supervisor_client, report, target)
+
+    body = client.put(f"/reports/{report.id}/follow", {}).json()
+
+    assert (body["id"], body["isFollowing"], body["followerCount"]) == (report.id, True, 0)
+
+
+def test_unfollow_after_a_merge_removes_the_moved_follow(client, supervisor_client, report, target):
+    follow_reports(client, report)
+    post_merge(supervisor_client, report, target)
+
+    body = client.delete(f"/reports/{report.id}/follow").json()
+
+    assert (body["isFollowing"], reload_report(target).follower_count) == (False, 0)
+
+
 def test_merging_a_target_moves_its_duplicates_along(supervisor_client, agency, report, target):
     final_target = ReportFactory(agency=agency)
     post_merge(supervisor_client, report, target)
