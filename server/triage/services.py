@@ -7,6 +7,7 @@ from django.db import transaction
 from django.utils import timezone
 
 from accounts.models import Agency, User
+from accounts.scoping import scope_queryset
 from core.errors import AccessDeniedError, InvalidInputError
 from core.notes import require_text
 from core.references import get_record
@@ -79,7 +80,9 @@ def change_report_statuses(
 def start_assigned_report(report_id: str, change: StatusChange, *, assignee: User) -> None:
     """The only status change that field staff can make."""
     report = lock_report(report_id)
-    own_tasks = report.tasks.filter(assignee=assignee, agency=report.agency_id)
+    own_tasks = scope_queryset(
+        report.tasks.filter(assignee=assignee, agency=report.agency_id), assignee
+    )
     is_assignee = own_tasks.exclude(status=TaskStatus.CANCELLED).exists()
     if change.status != ReportStatus.IN_PROGRESS or not is_assignee:
         raise AccessDeniedError(

@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
+from accounts.scoping import scope_queryset
 from fieldwork.location import LocationFix, LocationTarget, calculate_distance_m
-from fieldwork.models import ReviewFlag, Submission, TaskStatus
+from fieldwork.models import ReviewFlag, Submission, Task, TaskStatus
 from photos.models import Photo, PhotoVisibility
 
 MAX_ACCURACY_M = 100
@@ -26,9 +27,15 @@ def has_duplicate_photo(photo_ids: Sequence[str]) -> bool:
 
 
 def is_task_changed(submission: Submission) -> bool:
-    task = submission.task
-    return task is not None and (
-        task.status == TaskStatus.CANCELLED or task.assignee_id != submission.submitter_id
+    """Whether the task was cancelled or reassigned, or has left its contractor's contracts."""
+    task, submitter = submission.task, submission.submitter
+    if task is None:
+        return False
+    if task.status == TaskStatus.CANCELLED or task.assignee_id != submitter.id:
+        return True
+    return (
+        submitter.is_contractor
+        and not scope_queryset(Task.objects.filter(pk=task.id), submitter).exists()
     )
 
 

@@ -10,6 +10,7 @@ from fieldwork.tests.factories import FieldUpdateFactory, TaskFactory
 from fieldwork.tests.requests import offset_lat, post_update
 from photos.tests.factories import upload_photo_url
 from projects.models import Site
+from projects.tests.factories import ContractFactory, PackageFactory
 from reports.tests.factories import ReportFactory
 from tests.clients import create_client
 
@@ -138,3 +139,20 @@ def test_update_of_a_reassigned_task_is_accepted_and_flagged(
     response = post_update(create_client(previous_assignee), taskId=task.id)
 
     assert (response.status_code, response.json()["flags"]) == (201, ["task_changed"])
+
+
+@pytest.mark.parametrize(("is_listed", "expected_flags"), [(True, []), (False, ["task_changed"])])
+def test_update_of_a_contractor_is_flagged_after_the_contract_is_withdrawn(
+    site, is_listed, expected_flags
+):
+    contractor = UserFactory(agency=site.agency, is_contractor=True)
+    contract = ContractFactory(project=site.project)
+    contract.contractor_users.set([contractor] if is_listed else [])
+    package = PackageFactory(project=site.project, contract=contract)
+    task = TaskFactory(
+        agency=site.agency, assignee=contractor, project=site.project, package=package, site=site
+    )
+
+    response = post_update(create_client(contractor), taskId=task.id)
+
+    assert (response.status_code, response.json()["flags"]) == (201, expected_flags)

@@ -1,8 +1,10 @@
 import pytest
 
+from accounts.tests.factories import UserFactory
 from fieldwork.tests.factories import FieldUpdateFactory, TaskFactory
 from history.models import HistoryEntry
 from notifications.models import Notification
+from projects.tests.factories import ProjectFactory
 from reports.tests.factories import ReportFactory
 from tests.clients import create_client, get_error
 from triage.services import StatusChange, change_report_statuses
@@ -141,6 +143,16 @@ def test_field_user_with_a_cancelled_task_cannot_start_the_work(field_user, agen
     TaskFactory(agency=agency, report=report, assignee=field_user, status="cancelled")
 
     assert post_status(create_client(field_user), report, "in_progress").status_code == 403
+
+
+def test_contractor_whose_contract_was_withdrawn_cannot_start_the_work(agency):
+    contractor = UserFactory(agency=agency, is_contractor=True)
+    report = ReportFactory(agency=agency, status="assigned")
+    TaskFactory(
+        agency=agency, report=report, assignee=contractor, project=ProjectFactory(agency=agency)
+    )
+
+    assert post_status(create_client(contractor), report, "in_progress").status_code == 403
 
 
 def test_bulk_change_applies_to_every_report(supervisor_client, agency):
