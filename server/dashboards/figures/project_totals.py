@@ -4,8 +4,10 @@ from dataclasses import dataclass
 from datetime import date
 from decimal import Decimal
 
-from django.db.models import Count, Max, OuterRef, Q, QuerySet, Subquery, Sum
-from django.db.models.functions import Coalesce, TruncDate
+from django.db import connection
+from django.db.models import Count, OuterRef, Q, QuerySet, Subquery, Sum
+from django.db.models.functions import Coalesce
+from django.utils import timezone
 
 from accounts.models import User
 from accounts.scoping import get_scoped_record, scope_queryset
@@ -13,11 +15,29 @@ from billing.models import PaymentRecord, PaymentStatus
 from billing.permissions import allow_bill_readers
 from billing.verification import ZERO
 from fieldwork.models import FieldUpdate, ReviewStatus
-from history.models import HistoryEntry
 from projects.models import Contract, Package, Project
 from projects.selectors import select_packages
 
 MAX_PROGRESS_POINTS = 366
+
+# One descent of the `history_of_projects` index for each day, from the newest day backwards.
+# GROUP BY would read every entry of the project.
+PROGRESS_POINTS_SQL = """
+WITH RECURSIVE point (day_start, progress_pct) AS (
+    SELECT 'infinity'::timestamptz, NULL::float
+    UNION ALL
+    SELECT date_trunc('day', entry.at, %(time_zone)s), (entry.after ->> 'progressPct')::float
+    FROM point, LATERAL (
+        SELECT at, after FROM history_historyentry
+        WHERE entity_type = 'project' AND entity_id = %(project_id)s AND at < point.day_start
+        ORDER BY at DESC, id DESC
+        LIMIT 1
+    ) AS entry
+)
+SELECT (day_start AT TIME ZONE %(time_zone)s)::date, progress_pct FROM point
+WHERE isfinite(day_start)
+LIMIT %(limit)s
+"""
 
 
 @dataclass(frozen=True)
@@ -42,16 +62,14 @@ class ProjectTotals:
 
 def list_progress_points(project: Project) -> list[ProgressPoint]:
     """The project's progress at the end of each day on which it was changed, oldest first."""
-    entries = HistoryEntry.objects.annotate(day=TruncDate("at"))
-    last_id_of_each_day = (
-        entries.filter(entity_type="project", entity_id=project.id)
-        .values("day")
-        .annotate(last_id=Max("id"))
-        .order_by("-day")
-        .values("last_id")[:MAX_PROGRESS_POINTS]
-    )
-    last_entries = entries.filter(id__in=last_id_of_each_day).order_by("day")
-    return [ProgressPoint(*row) for row in last_entries.values_list("day", "after__progressPct")]
+    parameters: dict[str, str | int] = {
+        "project_id": project.id,
+        "time_zone": timezone.get_default_timezone_name(),
+        "limit": MAX_PROGRESS_POINTS,
+    }
+    with connection.cursor() as cursor:
+        cursor.execute(PROGRESS_POINTS_SQL, parameters)
+        return [ProgressPoint(*row) for row in reversed(cursor.fetchall())]
 
 
 def select_package_reviews(project: Project, user: User) -> QuerySet[Package]:

@@ -1,3 +1,5 @@
+from datetime import UTC, datetime, timedelta
+
 import pytest
 import time_machine
 
@@ -5,9 +7,11 @@ from accounts.tests.factories import UserFactory
 from billing.tests.factories import BillFactory, create_package
 from fieldwork.models import FieldUpdate
 from fieldwork.tests.factories import FieldUpdateFactory
+from history.models import HistoryEntry
 from projects.tests.factories import ContractFactory
 from review.services import approve_submission
 from tests.clients import create_client
+from tests.queries import count_read_rows
 
 
 @pytest.fixture
@@ -35,6 +39,35 @@ def test_progress_has_the_last_value_of_each_local_day(supervisor, contract):
         {"date": "2026-08-01", "progressPct": 20},
         {"date": "2026-08-02", "progressPct": 45},
     ]
+
+
+def create_progress_entries(project, *, count, interval):
+    first_time = datetime(2025, 1, 1, tzinfo=UTC)
+    HistoryEntry.objects.bulk_create(
+        HistoryEntry(
+            entity_type="project",
+            entity_id=project.id,
+            after={"progressPct": 50},
+            at=first_time + index * interval,
+        )
+        for index in range(count)
+    )
+
+
+def test_progress_has_the_last_366_days_with_a_change(supervisor, contract):
+    create_progress_entries(contract.project, count=367, interval=timedelta(days=1))
+
+    points = get_totals(supervisor, contract)["progress"]
+
+    assert (len(points), points[0]["date"]) == (366, "2025-01-02")
+
+
+def test_progress_does_not_read_every_entry_of_a_day(supervisor_client, contract):
+    create_progress_entries(contract.project, count=1000, interval=timedelta(minutes=3))
+
+    path = f"/projects/{contract.project_id}/totals"
+
+    assert count_read_rows(supervisor_client, path, HistoryEntry) < 10
 
 
 def test_package_has_its_approval_time_and_pending_count(supervisor, contract):
