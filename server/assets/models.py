@@ -81,8 +81,8 @@ class Asset(ImportableModel, LocatedModel, InspectedModel):
                 name="asset_search_trigrams",
             ),
             models.Index(
-                fields=["id"],
-                include=["search_name", "search_code"],
+                fields=["search_name", "id"],
+                include=["search_code", "agency"],
                 condition=Q(is_archived=False),
                 name="asset_search_order",
             ),

@@ -3,15 +3,16 @@ import pytest
 from assets.models import Asset
 from assets.tests.factories import AssetFactory, ComponentFactory
 from tests.clients import get_error, get_result_ids
-from tests.queries import count_queries
+from tests.queries import count_queries, count_read_rows
 
 # The two encodings of বাড়ি: one code point for ড়, and ড followed by a nukta.
 PRECOMPOSED_WORD = "বা\u09dcি"
 DECOMPOSED_WORD = "বা\u09a1\u09bcি"
 
 
-def search_names(client, text):
-    return [match["name"] for match in client.get("/assets", {"q": text}).json()["results"]]
+def search_names(client, text, page=1):
+    matches = client.get("/assets", {"q": text, "page": page}).json()["results"]
+    return [match["name"] for match in matches]
 
 
 @pytest.mark.parametrize("stored_word", [PRECOMPOSED_WORD, DECOMPOSED_WORD])
@@ -96,10 +97,39 @@ def test_pages_of_25_hold_every_match_once(client, agency, text):
     assert len({asset_id for page in pages for asset_id in get_result_ids(page)}) == 60
 
 
-def test_search_makes_one_query(client):
+@pytest.mark.parametrize("text", ["", "pump", "valve"])
+def test_matches_are_in_name_order_across_pages(client, agency, text):
+    names = [f"{'Pump' if index % 2 else 'pump'} {index:02}" for index in range(30)]
+    for index, name in enumerate(names):
+        asset = AssetFactory(id=f"asset-{99 - index}", agency=agency, name=name)
+        ComponentFactory(asset=asset, name="Valve")
+
+    assert search_names(client, text) + search_names(client, text, page=2) == names
+
+
+def test_search_makes_one_query_for_each_rank_and_one_for_the_page(client):
     ComponentFactory.create_batch(3)
 
-    assert count_queries(client, "/assets?q=handle") == 1
+    assert count_queries(client, "/assets?q=handle") == 4
+
+
+def test_two_letters_match_the_start_of_a_word(client):
+    for name in ("Pump house", "School pump", "Campus tank"):
+        AssetFactory(name=name)
+
+    assert search_names(client, "pu") == ["Pump house", "School pump"]
+
+
+def test_two_digits_match_inside_a_word(client):
+    AssetFactory(name="Ward-19")
+
+    assert search_names(client, "19") == ["Ward-19"]
+
+
+def test_two_letters_without_a_match_read_no_asset(client, agency):
+    Asset.objects.bulk_create(AssetFactory.build_batch(1000, agency=agency))
+
+    assert count_read_rows(client, "/assets?q=zq", Asset) < 10
 
 
 def test_search_refuses_text_over_100_characters(client):
