@@ -1712,7 +1712,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/HideRequest'
+              $ref: '#/components/schemas/TriageReasonRequest'
       security:
       - jwtAuth: []
       responses:
@@ -1762,6 +1762,39 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ReportSummaryPage'
+          description: ''
+  /reports/{id}/restore:
+    post:
+      operationId: reports_restore_create
+      description: Publish again the description and photos that the caller's agency
+        hid.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TriageReasonRequest'
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
           description: ''
   /reports/{id}/status:
     post:
@@ -4380,17 +4413,6 @@ components:
           x-spec-enum-id: 1a8344f4f44a3351
       required:
       - status
-    HideRequest:
-      type: object
-      description: |-
-        Fields are declared and validated in snake_case, and named in camelCase in JSON.
-
-        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
-      properties:
-        reason:
-          type: string
-          description: Required. Kept in the history, and not public.
-          maxLength: 500
     HistoryEntry:
       type: object
       description: |-
@@ -4467,6 +4489,7 @@ components:
           - published
           - reassigned
           - reopened
+          - restored
           - returned
           - returned_to_draft
           - status_changed
@@ -4494,6 +4517,7 @@ components:
             * `published` - published
             * `reassigned` - reassigned
             * `reopened` - reopened
+            * `restored` - restored
             * `returned` - returned
             * `returned_to_draft` - returned_to_draft
             * `status_changed` - status_changed
@@ -4501,7 +4525,7 @@ components:
             * `unfollowed` - unfollowed
             * `updated` - updated
             * `verified` - verified
-          x-spec-enum-id: c3fd5038e5fa8e05
+          x-spec-enum-id: 9bba5de98e3fc645
         before:
           type: object
           additionalProperties: {}
@@ -7701,12 +7725,27 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/CompletionUpdate'
+        hideReason:
+          type: string
+          description: Set while the agency can restore the hidden content.
         transferReason:
           type: string
       required:
       - completionUpdates
       - flags
+      - hideReason
       - transferReason
+    TriageReasonRequest:
+      type: object
+      description: |-
+        Fields are declared and validated in snake_case, and named in camelCase in JSON.
+
+        Per-field checks go in the field's `validators`: DRF would look for `validate_<camelCase>`.
+      properties:
+        reason:
+          type: string
+          description: Required. Kept in the history, and not public.
+          maxLength: 500
     UnreadCount:
       type: object
       description: |-

@@ -1,4 +1,5 @@
 import { HideButton } from "@/components/triage/HideButton";
+import { HideReasonNotice } from "@/components/triage/HideReasonNotice";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Notice } from "@/components/ui/Notice";
@@ -9,12 +10,12 @@ import { useFormatCount } from "@/hooks/use-format-count";
 import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 
-/** What only supervisors see of a report: its flags, and how it came to the agency. */
+/** What only supervisors see of a report: its flags, why it is hidden, and how it came to the agency. */
 export function TriageNotices({ report }: { report: Report }) {
   const { triage, sharing } = useStrings();
   const { appendCount } = useFormatCount();
   const canDecide = useStaffAccess().canAssign;
-  const { flags = [], transferReason } = useTriageDetail(report.id).data ?? {};
+  const { flags = [], hideReason, transferReason } = useTriageDetail(report.id).data ?? {};
   const dismissal = useDismissFlags(report.id);
   const flagCount = flags.reduce((total, { count }) => total + count, 0);
 
@@ -27,6 +28,9 @@ export function TriageNotices({ report }: { report: Report }) {
 
   return (
     <>
+      {report.isHidden && hideReason ? (
+        <HideReasonNotice reportId={report.id} hideReason={hideReason} canRestore={canDecide} />
+      ) : null}
       {flagCount > 0 && (
         <Notice
           tone="red"

@@ -122,6 +122,13 @@ export function useHideReport(id: string) {
   );
 }
 
+export function useRestoreReport(id: string) {
+  const api = useApi();
+  return useTriageMutation((reason: string) =>
+    api.POST("/reports/{id}/restore", { params: { path: { id } }, body: { reason } }),
+  );
+}
+
 export function useDismissFlags(id: string) {
   const api = useApi();
   return useTriageMutation<void>(() =>

@@ -9,7 +9,7 @@ from assets.models import Asset, Component
 from core.categories import ReportCategory
 from core.ids import ID_MAX_LENGTH
 from core.models import BaseModel, ClientCreatedModel, LocatedModel
-from photos.models import Photo
+from photos.models import Photo, PhotoVisibility
 
 
 class ReportStatus(models.TextChoices):
@@ -148,6 +148,13 @@ class PublicReport(BaseModel, ClientCreatedModel, LocatedModel):
     @property
     def public_photo_ids(self) -> list[str]:
         return [] if self.is_hidden else self.photo_ids
+
+    @property
+    def public_completion_photo_id(self) -> str | None:
+        """A completion photo that is published after the report was hidden stays public."""
+        photo = self.completion_photo if self.is_hidden else None
+        is_photo_hidden = photo is not None and photo.visibility == PhotoVisibility.HIDDEN
+        return None if is_photo_hidden else self.completion_photo_id
 
     @property
     def thumbnail_photo_id(self) -> str | None:

@@ -110,7 +110,7 @@ class ReportSerializer(ReportSummarySerializer):
     component_name = serializers.CharField(source="component.name", allow_null=True)
     duplicate_of = serializers.CharField(source="duplicate_of_id", allow_null=True)
     previous_report_id = serializers.CharField(allow_null=True)
-    completion_photo_url = PhotoUrlField(source="completion_photo_id", allow_null=True)
+    completion_photo_url = PhotoUrlField(source="public_completion_photo_id", allow_null=True)
     is_following = serializers.BooleanField()
     is_own = serializers.BooleanField()
     timeline = TimelineEventSerializer(source="timeline_events", many=True)

@@ -54,7 +54,7 @@ def list_timeline_steps(report: PublicReport, language: str) -> list[dict[str, s
 
 def build_report_context(report: PublicReport, language: str) -> dict[str, Any]:
     strings = SHARE_STRINGS[language]
-    completion_photo_id = report.completion_photo_id
+    completion_photo_id = report.public_completion_photo_id
     return {
         "report_id": report.id,
         "category": strings.categories[report.category],

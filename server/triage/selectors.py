@@ -84,12 +84,23 @@ def select_merge_candidates(report: PublicReport, user: User) -> QuerySet[Public
     return reports.filter(build_triage_filter(user)).exclude(pk=report.pk)
 
 
+def find_latest_entry(report: PublicReport, action: str) -> HistoryEntry | None:
+    entries = HistoryEntry.objects.filter(
+        entity_type=get_entity_type(PublicReport), entity_id=report.id, action=action
+    )
+    return entries.order_by("-id").first()
+
+
+def find_hide_reason(report: PublicReport) -> str:
+    """Why the report's present agency hid it, or "" when it is public or another agency hid it."""
+    entry = find_latest_entry(report, "hidden") if report.is_hidden else None
+    return entry.reason if entry and entry.agency_id == report.agency_id else ""
+
+
 def find_transfer_reason(report: PublicReport) -> str:
     """Why the report came to its present agency, or "" when it was never transferred."""
-    transfers = HistoryEntry.objects.filter(
-        entity_type=get_entity_type(PublicReport), entity_id=report.id, action="transferred"
-    )
-    return transfers.order_by("-id").values_list("reason", flat=True).first() or ""
+    entry = find_latest_entry(report, "transferred")
+    return entry.reason if entry else ""
 
 
 def get_triage_detail(report: PublicReport) -> dict[str, Any]:
@@ -99,6 +110,7 @@ def get_triage_detail(report: PublicReport) -> dict[str, Any]:
     return {
         "flags": flag_counts.order_by("-count", "reason"),
         "completion_updates": select_completion_updates(report)[:MAX_COMPLETION_PHOTOS],
+        "hide_reason": find_hide_reason(report),
         "transfer_reason": find_transfer_reason(report),
     }
 

@@ -38,11 +38,11 @@ class AssignmentSerializer(NewTaskSerializer):
     )
 
 
-class HideSerializer(ApiSerializer):
+class TriageReasonSerializer(ApiSerializer):
     reason = build_note_field("Required. Kept in the history, and not public.")
 
 
-class TransferSerializer(HideSerializer):
+class TransferSerializer(TriageReasonSerializer):
     agency_id = IdField()
 
 
@@ -88,4 +88,7 @@ class CompletionUpdateSerializer(ApiSerializer):
 class TriageDetailSerializer(ApiSerializer):
     flags = FlagCountSerializer(many=True)
     completion_updates = CompletionUpdateSerializer(many=True)
+    hide_reason = serializers.CharField(
+        allow_blank=True, help_text="Set while the agency can restore the hidden content."
+    )
     transfer_reason = serializers.CharField(allow_blank=True)

@@ -7,6 +7,7 @@ urlpatterns = [
     path("reports/<slug:id>/assign", views.AssignView.as_view()),
     path("reports/<slug:id>/transfer", views.TransferView.as_view()),
     path("reports/<slug:id>/hide", views.HideView.as_view()),
+    path("reports/<slug:id>/restore", views.RestoreView.as_view()),
     path("reports/<slug:id>/dismiss-flags", views.DismissFlagsView.as_view()),
     path("reports/<slug:id>/triage", views.TriageDetailView.as_view()),
     path("reports/<slug:id>/merge-candidates", views.MergeCandidateListView.as_view()),

@@ -10,7 +10,7 @@ from fieldwork.services.tasks import TaskRequest
 from reports.serializers import ReportSerializer, ReportSummarySerializer
 from reports.views import ReportView
 from triage import selectors, serializers, services
-from triage.moderation import dismiss_flags, hide_report
+from triage.moderation import dismiss_flags, hide_report, restore_report
 
 
 class TriageActionView(ReportView):
@@ -74,10 +74,19 @@ class TransferView(TriageActionView):
 
 
 class HideView(TriageActionView):
-    @extend_schema(request=serializers.HideSerializer, responses=ReportSerializer)
+    @extend_schema(request=serializers.TriageReasonSerializer, responses=ReportSerializer)
     def post(self, request: Request, id: str) -> Response:
-        reason = self.parse_body(serializers.HideSerializer).get("reason", "")
+        reason = self.parse_body(serializers.TriageReasonSerializer).get("reason", "")
         hide_report(id, reason=reason, agency_id=self.agency_id, actor=self.user)
+        return self.build_report_response(id)
+
+
+class RestoreView(TriageActionView):
+    @extend_schema(request=serializers.TriageReasonSerializer, responses=ReportSerializer)
+    def post(self, request: Request, id: str) -> Response:
+        """Publish again the description and photos that the caller's agency hid."""
+        reason = self.parse_body(serializers.TriageReasonSerializer).get("reason", "")
+        restore_report(id, reason=reason, agency_id=self.agency_id, actor=self.user)
         return self.build_report_response(id)
 
 

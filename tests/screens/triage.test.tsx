@@ -97,6 +97,7 @@ describe("Report Detail", () => {
     server.addRoute("GET", "/reports/{id}/triage", () => ({
       flags: [{ reason: "offensive" as const, count: 2 }],
       completionUpdates: [],
+      hideReason: "",
       transferReason: "",
     }));
     await openReport(SUPERVISOR, server);
@@ -107,6 +108,24 @@ describe("Report Detail", () => {
     await pressButton("Hide");
 
     expect(await screen.findByText(/The agency has hidden them/)).toBeOnTheScreen();
+  });
+
+  test("a hidden report can be restored with a reason", async () => {
+    await openReport(SUPERVISOR, createServer({ isHidden: true, description: "Open manhole" }));
+    await pressButton("Restore");
+    fireEvent.changeText(screen.getByLabelText("Reason"), "Hid the wrong report");
+
+    await pressButton("Restore");
+
+    expect(await screen.findByText("Open manhole")).toBeOnTheScreen();
+  });
+
+  test("an auditor reads why a report is hidden, and cannot restore it", async () => {
+    await openReport(AUDITOR, createServer({ isHidden: true }));
+
+    await screen.findByText("Shows a face");
+
+    expect(screen.queryByRole("button", { name: "Restore" })).toBeNull();
   });
 
   test.each([

@@ -39,6 +39,7 @@ const actions: typeof en.history.actions = {
   published: (actor, subject) => `${actor} ${subject} প্রকাশ করেছেন`,
   reassigned: (actor, subject) => `${actor} ${subject} অন্যজনকে দিয়েছেন`,
   reopened: (actor, subject) => `${actor} ${subject} আবার খুলেছেন`,
+  restored: (actor, subject) => `${actor} ${subject}-এর ছবি ও বিবরণ ফিরিয়ে এনেছেন`,
   returned: (actor, subject) => `${actor} ${subject} ফেরত পাঠিয়েছেন`,
   returned_to_draft: (actor, subject) => `${actor} ${subject} আবার খসড়া করেছেন`,
   status_changed: (actor, subject) => `${actor} ${subject}-এর অবস্থা বদলেছেন`,

@@ -39,6 +39,7 @@ const actions: Record<HistoryAction, (actor: string, subject: string) => string>
   published: (actor, subject) => `${actor} published ${subject}`,
   reassigned: (actor, subject) => `${actor} reassigned ${subject}`,
   reopened: (actor, subject) => `${actor} reopened ${subject}`,
+  restored: (actor, subject) => `${actor} restored the content of ${subject}`,
   returned: (actor, subject) => `${actor} returned ${subject}`,
   returned_to_draft: (actor, subject) => `${actor} returned ${subject} to draft`,
   status_changed: (actor, subject) => `${actor} changed the status of ${subject}`,

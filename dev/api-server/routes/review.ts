@@ -20,9 +20,10 @@ function addTriageRoutes(addRoute: AddRoute, { reports }: Stores) {
       query,
     );
   });
-  addRoute("GET", "/reports/{id}/triage", () => ({
+  addRoute("GET", "/reports/{id}/triage", ({ params }) => ({
     flags: [],
     completionUpdates: [],
+    hideReason: getRecordOr404(reports.records, params.id).isHidden ? "Shows a face" : "",
     transferReason: "",
   }));
   addRoute("GET", "/reports/{id}/merge-candidates", ({ params, query }) =>
@@ -42,6 +43,9 @@ function addTriageRoutes(addRoute: AddRoute, { reports }: Stores) {
   );
   addRoute("POST", "/reports/{id}/hide", ({ params }) =>
     changeReport(params.id, { isHidden: true }),
+  );
+  addRoute("POST", "/reports/{id}/restore", ({ params }) =>
+    changeReport(params.id, { isHidden: false }),
   );
   addRoute("POST", "/reports/{id}/flag", () => undefined);
 }

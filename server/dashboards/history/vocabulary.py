@@ -43,6 +43,7 @@ ACTIONS = (
     "published",
     "reassigned",
     "reopened",
+    "restored",
     "returned",
     "returned_to_draft",
     "status_changed",

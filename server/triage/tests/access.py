@@ -29,6 +29,7 @@ ROUTE_ACCESS = {
     ),
     "POST /reports/{id}/transfer": declare_action(agencyId="unknown-agency-id"),
     "POST /reports/{id}/hide": declare_action(reason="Shows a face"),
+    "POST /reports/{id}/restore": declare_action(reason="Hid the wrong report"),
     "POST /reports/{id}/dismiss-flags": declare_action(),
     "GET /reports/{id}/triage": RouteAccess(SUPERVISORS_AND_AUDITORS, build_report_request),
     "GET /reports/{id}/merge-candidates": RouteAccess(

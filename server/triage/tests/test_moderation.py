@@ -1,5 +1,6 @@
 import pytest
 
+from accounts.tests.factories import UserFactory
 from history.models import HistoryEntry
 from photos.tests.factories import PhotoFactory
 from reports.tests.factories import ReportFactory
@@ -13,6 +14,10 @@ def post_flag(client, report, reason="spam"):
 
 def post_hide(client, report, reason="Shows a face"):
     return client.post(f"/reports/{report.id}/hide", {"reason": reason})
+
+
+def post_restore(client, report, reason="Hid the wrong report"):
+    return client.post(f"/reports/{report.id}/restore", {"reason": reason})
 
 
 def test_agency_sees_flags_counted_by_reason(supervisor_client, report):
@@ -96,3 +101,71 @@ def test_hiding_records_its_reason(supervisor_client, report):
 
 def test_hiding_requires_a_reason(supervisor_client, report):
     assert get_error(post_hide(supervisor_client, report, reason="")) == (400, "reason_required")
+
+
+def test_share_page_of_a_hidden_report_has_no_completion_photo(client, supervisor_client, agency):
+    report = ReportFactory(agency=agency, status="fixed", completion_photo=PhotoFactory(id="done"))
+
+    post_hide(supervisor_client, report)
+
+    assert "/media/done" not in client.get(f"/r/{report.id}").text
+
+
+def test_agency_reads_why_it_hid_a_report(supervisor_client, report):
+    post_hide(supervisor_client, report)
+
+    detail = supervisor_client.get(f"/reports/{report.id}/triage").json()
+
+    assert detail["hideReason"] == "Shows a face"
+
+
+def test_restored_report_shows_its_description(client, supervisor_client, agency):
+    report = ReportFactory(agency=agency, description="The drain overflows")
+    post_hide(supervisor_client, report)
+
+    post_restore(supervisor_client, report)
+
+    assert client.get(f"/reports/{report.id}").json()["description"] == "The drain overflows"
+
+
+def test_restored_photo_url_works_again(client, supervisor_client, report):
+    post_hide(supervisor_client, report)
+
+    response = post_restore(supervisor_client, report)
+
+    assert client.get(response.json()["photoUrls"][0]).status_code == 200
+
+
+def test_restoring_publishes_the_completion_photo_again(client, supervisor_client, agency):
+    report = ReportFactory(agency=agency, status="fixed", completion_photo=PhotoFactory())
+    post_hide(supervisor_client, report)
+
+    response = post_restore(supervisor_client, report)
+
+    assert client.get(response.json()["completionPhotoUrl"]).status_code == 200
+
+
+def test_repeated_restore_is_recorded_once_with_its_reason(supervisor_client, report):
+    post_hide(supervisor_client, report)
+
+    post_restore(supervisor_client, report)
+    post_restore(supervisor_client, report)
+
+    assert HistoryEntry.objects.get(action="restored").reason == "Hid the wrong report"
+
+
+def test_restoring_requires_a_reason(supervisor_client, report):
+    post_hide(supervisor_client, report)
+
+    assert get_error(post_restore(supervisor_client, report, "")) == (400, "reason_required")
+
+
+def test_receiving_agency_cannot_restore_what_the_sender_hid(supervisor_client, report):
+    recipient = UserFactory(role="supervisor")
+    post_hide(supervisor_client, report)
+    transfer = {"agencyId": recipient.agency_id, "reason": "Their road"}
+    supervisor_client.post(f"/reports/{report.id}/transfer", transfer)
+
+    response = post_restore(create_client(recipient), report)
+
+    assert (response.status_code, reload_report(report).is_hidden) == (403, True)
