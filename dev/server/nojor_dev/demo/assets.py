@@ -1,6 +1,6 @@
 """Assets of every type, their components and reports. Every id is `demo-asset-<key>`."""
 
-from datetime import timedelta
+from django.utils import timezone
 
 from assets.models import Asset, Component
 from assets.services import record_condition, save_assets, save_components
@@ -63,7 +63,7 @@ def load_assets(demo: Demo) -> None:
                 asset_id=asset.id,
                 component_id=component.id,
                 condition=component_condition,
-                checked_at=demo.now - timedelta(days=6),
+                checked_at=timezone.now(),
                 actor=manager,
             )
 

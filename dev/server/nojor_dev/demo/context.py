@@ -1,7 +1,7 @@
 import random
 from collections.abc import Iterator
 from contextlib import contextmanager
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 
 import time_machine
 from django.utils import timezone
@@ -10,20 +10,9 @@ from accounts.callers import Caller, hash_device_id
 from accounts.models import Agency, User
 from core.ids import generate_id
 from nojor_dev.demo.photos import get_photo_content
+from nojor_dev.demo.working_time import move_to_workday, subtract_working_time
 from photos.models import Photo
 from photos.services import upload_photo
-
-WORKDAY_START_HOUR = 9
-WORKDAY_LENGTH = timedelta(hours=8)
-
-
-def subtract_working_days(moment: datetime, days: float) -> datetime:
-    """Count back on a clock that runs only during working hours, which preserves event order."""
-    local_moment = timezone.localtime(moment)
-    start = local_moment.replace(hour=WORKDAY_START_HOUR, minute=0, second=0, microsecond=0)
-    elapsed_fraction = min(max((local_moment - start) / WORKDAY_LENGTH, 0), 1)
-    day_offset, day_fraction = divmod(elapsed_fraction - days, 1)
-    return start + timedelta(days=day_offset) + day_fraction * WORKDAY_LENGTH
 
 
 class Demo:
@@ -39,9 +28,14 @@ class Demo:
     @contextmanager
     def backdate(self, *, days: float = 0, hours: float = 0) -> Iterator[datetime]:
         """Set the clock back, so that services write past timestamps and history."""
-        moment = subtract_working_days(self.now, days + hours / 24).astimezone(UTC)
+        moment = subtract_working_time(self.now, days + hours / 24).astimezone(UTC)
         with time_machine.travel(moment):
             yield moment
+
+    def get_workday(self, *, day_offset: int) -> date:
+        """The date `day_offset` days from today, moved further from today if it is a weekend."""
+        day = timezone.localdate(self.now) + timedelta(days=day_offset)
+        return move_to_workday(day, step_days=-1 if day_offset < 0 else 1)
 
     def create_device_caller(self) -> Caller:
         """Return a new anonymous phone, which has its own daily limits."""

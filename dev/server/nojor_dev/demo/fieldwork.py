@@ -101,7 +101,7 @@ def load_task(demo: Demo, sample: TaskSample) -> None:
         id=f"demo-task-{sample.key}",
         title=sample.title,
         assignee_id=assignee.id,
-        due_date=timezone.localdate(demo.now) + timedelta(days=sample.due_in_days),
+        due_date=demo.get_workday(day_offset=sample.due_in_days),
         site_id=sample.site and f"demo-site-{sample.site}",
         package_id=sample.package and f"demo-package-{sample.package}",
         asset_id=sample.asset and f"demo-asset-{sample.asset}",

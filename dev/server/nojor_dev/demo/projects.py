@@ -4,8 +4,6 @@ from datetime import date, timedelta
 from decimal import Decimal
 from typing import Any
 
-from django.utils import timezone
-
 from accounts.models import AgencyOwnedModel
 from history.services import save_with_history
 from nojor_dev.demo.context import Demo
@@ -127,7 +125,7 @@ def load_contracts(demo: Demo, signed_date: date) -> None:
 
 def load_tenders(demo: Demo) -> None:
     for key, project_key, contract_key, reference, status, age_days in TENDERS:
-        open_date = timezone.localdate(demo.now) - timedelta(days=age_days)
+        open_date = demo.get_workday(day_offset=-age_days)
         create_project_part(
             demo,
             Tender,

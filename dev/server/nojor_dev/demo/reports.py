@@ -10,6 +10,7 @@ from fieldwork.services.tasks import TaskRequest
 from fieldwork.services.updates import UpdateRequest, submit_update
 from nojor_dev.demo.context import Demo
 from nojor_dev.demo.report_samples import REPORT_SAMPLES, ReportSample
+from nojor_dev.demo.working_time import move_to_workday
 from reports.follows import follow_report
 from reports.models import PublicReport
 from reports.services import ReportSubmission, submit_report
@@ -53,7 +54,7 @@ def assign_task(demo: Demo, report: PublicReport, sample: ReportSample) -> None:
         id=f"{report.id}-task",
         title=sample.task_title,
         assignee_id=demo.users[sample.assignee].id,
-        due_date=timezone.localdate() + timedelta(days=4),
+        due_date=move_to_workday(timezone.localdate() + timedelta(days=4), step_days=1),
         report_id=report.id,
     )
     assign_report(request, actor=demo.users[f"{report.agency_id}.supervisor"])
