@@ -52,8 +52,8 @@ def load_assets(demo: Demo) -> None:
             type=asset_type,
             name=name,
             condition=condition,
-            lat=site.lat + lat_offset * OFFSET_UNIT_DEGREES,
-            lng=site.lng + lng_offset * OFFSET_UNIT_DEGREES,
+            lat=round(site.lat + lat_offset * OFFSET_UNIT_DEGREES, 6),
+            lng=round(site.lng + lng_offset * OFFSET_UNIT_DEGREES, 6),
         )
         save_assets([asset], actor=manager)
         for component_name, component_condition in COMPONENTS.get(key, []):

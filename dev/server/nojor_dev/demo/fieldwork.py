@@ -1,6 +1,7 @@
 """Ids are `demo-task-<key>`, `demo-update-<key>` and `demo-response-<key>`."""
 
 import math
+import random
 from dataclasses import asdict
 from datetime import timedelta
 from typing import Any
@@ -31,11 +32,13 @@ def build_fix(task: Task, sample: SubmissionSample) -> LocationFix:
     """A position `distance_m` east of the task's target."""
     target = task.target
     assert target is not None
+    rng = random.Random(sample.key)
+    distance_m = sample.distance_m or rng.randint(8, 70)
     parallel_radius_m = EARTH_RADIUS_M * math.cos(math.radians(target.lat))
     return LocationFix(
         lat=target.lat,
-        lng=target.lng + math.degrees(sample.distance_m / parallel_radius_m),
-        accuracy_m=sample.accuracy_m,
+        lng=target.lng + math.degrees(distance_m / parallel_radius_m),
+        accuracy_m=sample.accuracy_m or rng.randint(4, 18),
         is_mocked=sample.is_mocked,
     )
 

@@ -20,8 +20,9 @@ class SubmissionSample:
     answers: dict[str, Any] = field(default_factory=dict)
     # Empty leaves it pending, "approve" approves it, and any other text is a return comment.
     decision: str = ""
-    distance_m: float = 30
-    accuracy_m: float = 8
+    # None draws a value that raises no flag.
+    distance_m: float | None = None
+    accuracy_m: float | None = None
     is_mocked: bool = False
     clock_skew_hours: float = 0
     # Equal seeds give equal bytes, and so the duplicate_photo flag.
@@ -124,7 +125,7 @@ TASKS = [
         "tank",
         submissions=(
             SubmissionSample(
-                "tank-first", 2.5, "tank", 75, decision="Too dark. Take it again in daylight."
+                "tank-first", 2.5, "tank", 75, decision="Show the coat inside the tank."
             ),
             SubmissionSample("tank", 0.8, "tank", 80, "Second coat finished inside."),
         ),
