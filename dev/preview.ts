@@ -1,6 +1,7 @@
 import { startApp } from "@/app/start-app";
 import { webSockets } from "@/platform/sockets";
 import { getAppServices } from "@/services/app-services";
+import { cameraPermission } from "@/services/photo-capture";
 
 import { createPreviewControls } from "./preview-controls";
 import { DatePicker } from "./stand-ins/browser/DatePicker";
@@ -19,6 +20,8 @@ async function startPreview(parameters: URLSearchParams): Promise<void> {
   const [photoFiles] = await Promise.all([loadPhotoFiles(), loadSurveyedRoads()]);
   const standIns = createRecordingAdapters();
   if (parameters.get("camera") === "blocked") standIns.scanner.permission.setState("blocked");
+  // A phone has one camera permission, but expo-image-picker's web build always grants its own.
+  Object.assign(cameraPermission, standIns.scanner.permission);
   const adapters = {
     ...standIns,
     MapView,

@@ -36,6 +36,35 @@ defineScene(
 
 defineScene("update-denied", { ...FIELD_STAFF, location: "denied" }, openUpdate);
 
+defineScene("update-camera-denied", { ...AT_SCHOOL, camera: "blocked" }, async (phone) => {
+  await openUpdate(phone);
+  await expect(phone.page.getByRole("button", { name: "Open Settings" })).toBeVisible();
+});
+
+defineScene("update-no-gps", { ...FIELD_STAFF, location: "denied" }, async (phone) => {
+  await openUpdate(phone);
+  await phone.providePhoto(phone.page.getByRole("button", { name: "Take photo" }));
+  await expect(phone.page.getByText("This photo has no GPS position")).toBeAttached();
+  await phone.page.getByRole("button", { name: "Submit update" }).click();
+});
+
+defineScene("update-restored", AT_SCHOOL, async (phone) => {
+  await openUpdate(phone);
+  await takePhoto(phone, "tubewell");
+  await phone.page.getByRole("button", { name: "Back" }).click();
+  await openUpdate(phone);
+});
+
+defineScene("update-loading", AT_SCHOOL, async (phone) => {
+  phone.faults.hold("GET /tasks/{id}");
+  await phone.openScreen("FieldUpdate", { taskId: "demo-task-valves" });
+});
+
+defineScene("update-not-found", AT_SCHOOL, async (phone) => {
+  await phone.openScreen("FieldUpdate", { taskId: "unknown-task" });
+  await expect(phone.page.getByRole("button", { name: "Go back" })).toBeVisible();
+});
+
 defineScene("update-asset", AT_SCHOOL, async (phone) => {
   await phone.openScreen("FieldUpdate", { assetId: "demo-asset-tubewell" });
   await takePhoto(phone, "tubewell");
@@ -67,6 +96,15 @@ defineScene("survey-evidence", AT_SCHOOL, async (phone) => {
   await phone.page.getByRole("button", { name: "Record my position" }).click();
   await phone.page.getByRole("button", { name: "Record again" }).scrollIntoViewIfNeeded();
 });
+
+defineScene(
+  "survey-permissions-denied",
+  { ...FIELD_STAFF, camera: "blocked", location: "denied" },
+  async (phone) => {
+    await openSurvey(phone);
+    await phone.page.getByText("Location is off for Nojor").scrollIntoViewIfNeeded();
+  },
+);
 
 defineScene("update-no-photo", AT_SCHOOL, async (phone) => {
   await openUpdate(phone);

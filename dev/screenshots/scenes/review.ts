@@ -77,6 +77,14 @@ defineScene("update-submitting", SUPERVISOR, async (phone) => {
   await phone.page.getByRole("dialog").getByRole("button", { name: "Approve" }).click();
 });
 
+defineScene("update-approve-offline", SUPERVISOR, async (phone) => {
+  await openUpdate(phone, "tank");
+  await phone.waitUntilIdle();
+  await phone.setOnline(false);
+  await pressButton(phone, "Approve");
+  await phone.page.getByRole("dialog").getByRole("button", { name: "Approve" }).click();
+});
+
 defineScene("update-return-without-comment", SUPERVISOR, async (phone) => {
   await openUpdate(phone, "off-site");
   await pressButton(phone, "Return");
@@ -102,3 +110,8 @@ defineScene("update-denied", { account: "south.supervisor" }, async (phone) => {
 defineScene("survey", SUPERVISOR, (phone) =>
   phone.openScreen("SurveyResponseReview", { responseId: "demo-response-latrine" }),
 );
+
+defineScene("survey-answers", SUPERVISOR, async (phone) => {
+  await phone.openScreen("SurveyResponseReview", { responseId: "demo-response-latrine" });
+  await phone.page.getByRole("heading", { name: "Details" }).scrollIntoViewIfNeeded();
+});

@@ -40,6 +40,8 @@ defineScene(
   ({ page }) => expect(page.getByRole("button", { name: "Retry" })).toBeVisible(),
 );
 
+defineScene("supervisor", SUPERVISOR, (phone) => phone.waitUntilIdle());
+
 defineScene("all-overdue", SUPERVISOR, async (phone) => {
   await phone.openScreen("Tasks", { scope: "all", filter: "overdue" });
   await expect(phone.page.getByText("Test the sluice valves")).toBeVisible();
@@ -48,6 +50,20 @@ defineScene("all-overdue", SUPERVISOR, async (phone) => {
 defineScene("detail-returned", FIELD_STAFF, (phone) => openTask(phone, "demo-task-wall"));
 
 defineScene("detail-report", FIELD_STAFF, (phone) => openTask(phone, "demo-report-pothole-task"));
+
+defineScene("detail-unsent", FIELD_STAFF, async (phone) => {
+  await phone.setOnline(false);
+  await submitUpdate(phone, "demo-task-hand-pump");
+  await openTask(phone, "demo-task-hand-pump");
+});
+
+defineScene("detail-approved", FIELD_STAFF, (phone) => openTask(phone, "demo-task-pump"));
+
+defineScene("reassign", SUPERVISOR, async (phone) => {
+  await openTask(phone, "demo-task-tank");
+  await phone.page.getByRole("button", { name: "Reassign" }).click();
+  await phone.page.getByRole("button", { name: /^Assign to/ }).click();
+});
 
 defineScene("detail-manage", SUPERVISOR, async (phone) => {
   await openTask(phone, "demo-task-tank");
@@ -60,11 +76,21 @@ defineScene("change-due-date", SUPERVISOR, async (phone) => {
   await expect(phone.page.getByRole("dialog")).toBeVisible();
 });
 
-defineScene("create", SUPERVISOR, async (phone) => {
+async function startTask(phone: Phone) {
   await phone.openScreen("TaskCreate");
   await phone.page.getByRole("textbox", { name: "What needs doing?" }).fill("Borehole 4 to 120 m");
   await chooseOption(phone, "Project", "Safe water");
   await chooseOption(phone, "Site", "Kitchen market");
+}
+
+defineScene("create", SUPERVISOR, startTask);
+
+defineScene("create-submitting", SUPERVISOR, async (phone) => {
+  phone.faults.hold("POST /tasks");
+  await startTask(phone);
+  await chooseOption(phone, "Assign to", "Field engineer");
+  await phone.page.getByRole("checkbox", { name: "In 7 days" }).click();
+  await phone.page.getByRole("button", { name: "Assign task" }).click();
 });
 
 defineScene("create-errors", SUPERVISOR, async (phone) => {
