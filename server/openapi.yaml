@@ -1796,6 +1796,41 @@ paths:
               schema:
                 $ref: '#/components/schemas/Report'
           description: ''
+  /reports/{id}/similar:
+    get:
+      operationId: reports_similar_list
+      description: Open reports of the same category within 100 m. One request can
+        merge a whole page.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      - name: page
+        in: query
+        required: false
+        schema:
+          type: integer
+          minimum: 1
+          maximum: 500
+      tags:
+      - reports
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportSummaryPage'
+          description: ''
   /reports/{id}/status:
     post:
       operationId: reports_status_create

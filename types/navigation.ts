@@ -72,6 +72,7 @@ export interface StackParams {
   ReportDetail: { reportId: string };
 
   MergeReports: { reportId: string; otherReportIds?: string[] };
+  SimilarReports: { reportId: string };
   SurveyResponseReview: { responseId: string; queue?: SubmissionQueueFilters };
   UpdateReview: { updateId: string; queue?: SubmissionQueueFilters };
 

@@ -1,11 +1,21 @@
 import { OPEN_REPORT_STATUSES } from "@/constants/statuses";
 import type { Schemas } from "@/types/api";
-import type { QueuedSubmission, ReportStatus, SubmissionQueueFilters } from "@/types/review";
+import type { ReviewFlag } from "@/types/fieldwork";
+import type {
+  QueuedSubmission,
+  ReportStatus,
+  SubmissionQueueFilters,
+  SubmissionType,
+} from "@/types/review";
 
 type QueueEntry = Pick<QueuedSubmission, "id" | "syncedAt">;
 
 export function isOpenStatus(status: ReportStatus): boolean {
   return OPEN_REPORT_STATUSES.some((openStatus) => openStatus === status);
+}
+
+export function isAssignedStatus(status: ReportStatus): boolean {
+  return status === "assigned" || status === "in_progress";
 }
 
 /** The first one received after `current`, or else the oldest. `queue` is oldest first. */
@@ -26,4 +36,15 @@ export function getPendingCount(
   if (!counts || reviewStatus !== "pending" || project || (type && isFlagged)) return undefined;
   if (type) return type === "field_update" ? counts.fieldUpdate : counts.surveyResponse;
   return isFlagged ? counts.flagged : counts.pending;
+}
+
+const LOCATION_FLAGS: ReviewFlag[] = ["off_site", "low_accuracy", "mock_location"];
+
+/** The two likeliest reasons to return a submission, as keys of `strings.review.presetComments`. */
+export function listPresetComments(type: SubmissionType, flags: readonly ReviewFlag[]) {
+  const hasLocationFlag = flags.some((flag) => LOCATION_FLAGS.includes(flag));
+  return [
+    hasLocationFlag ? "location" : "photo",
+    type === "field_update" ? "progress" : "answers",
+  ] as const;
 }

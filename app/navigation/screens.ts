@@ -28,6 +28,7 @@ import { NewReportScreen } from "@/app/screens/reports/NewReportScreen";
 import { ReportDetailScreen } from "@/app/screens/reports/ReportDetailScreen";
 import { MergeReportsScreen } from "@/app/screens/review/MergeReportsScreen";
 import { ReviewScreen } from "@/app/screens/review/ReviewScreen";
+import { SimilarReportsScreen } from "@/app/screens/review/SimilarReportsScreen";
 import { SurveyResponseReviewScreen } from "@/app/screens/review/SurveyResponseReviewScreen";
 import { UpdateReviewScreen } from "@/app/screens/review/UpdateReviewScreen";
 import { TaskCreateScreen } from "@/app/screens/tasks/TaskCreateScreen";
@@ -59,6 +60,7 @@ export const STACK_SCREENS: { [Name in keyof StackParams]: ComponentType<ScreenP
   FieldUpdate: FieldUpdateScreen,
   History: HistoryScreen,
   MergeReports: MergeReportsScreen,
+  SimilarReports: SimilarReportsScreen,
   NewBill: NewBillScreen,
   NewReport: NewReportScreen,
   Notifications: NotificationsScreen,

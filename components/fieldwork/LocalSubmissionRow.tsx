@@ -38,7 +38,7 @@ export function LocalSubmissionRow({ item }: { item: SubmissionItem }) {
           size={SUBMISSION_THUMBNAIL_SIZE}
         />
       }
-      trailing={<StatusChip status={STATUSES_BY_STATE[item.state]} />}
+      footer={<StatusChip status={STATUSES_BY_STATE[item.state]} />}
       onPress={() => openTab("Outbox")}
     />
   );

@@ -17,39 +17,48 @@ const CIRCLE_FILL_ALPHA_HEX = "29";
 
 interface TargetMapProps {
   target: Coordinates & { radiusM: number };
-  /** Where a photo was taken. */
-  capture?: Coordinates;
+  /** A second point to compare with the target. */
+  position?: Coordinates;
+  /** "camera" for where a photo was taken, "walk" for where the user is. */
+  positionIcon?: "camera" | "walk";
 }
 
-function fitTargetRegion({ target, capture = target }: TargetMapProps): MapRegion {
+function fitTargetRegion({ target, position = target }: TargetMapProps): MapRegion {
   const radius = target.radiusM / METERS_PER_DEGREE;
   const corners = [-radius, radius].map((offset) => ({
     lat: target.lat + offset,
     lng: target.lng + offset,
   }));
-  const pinHeight = (Math.abs(capture.lat - target.lat) + radius) * PIN_HEIGHT_RATIO;
-  const pinTop = { lat: capture.lat + pinHeight, lng: capture.lng };
-  return fitRegion([...corners, capture, pinTop], REGION_PADDING_RATIO);
+  const pinHeight = (Math.abs(position.lat - target.lat) + radius) * PIN_HEIGHT_RATIO;
+  const pinTop = { lat: position.lat + pinHeight, lng: position.lng };
+  return fitRegion([...corners, position, pinTop], REGION_PADDING_RATIO);
 }
 
-/** A still map of the work location with its radius, and optionally the capture point. */
-export function TargetMap({ target, capture }: TargetMapProps) {
+/** A still map of the work location with its radius, and optionally a second point. */
+export function TargetMap({ target, position, positionIcon = "camera" }: TargetMapProps) {
   const { MapView } = useAdapters();
   const { submissions } = useStrings();
   const { isDark, tones } = useTheme();
-  const region = fitTargetRegion({ target, capture });
-  const distanceM = capture ? calculateDistanceM(capture, target) : Infinity;
-  const captureTone = distanceM > target.radiusM ? "red" : "blue";
+  const region = fitTargetRegion({ target, position });
+  const distanceM = position ? calculateDistanceM(position, target) : Infinity;
+  const positionTone = positionIcon === "camera" && distanceM > target.radiusM ? "red" : "blue";
+
+  // Any nearer, the second pin would half cover the target's, and the circle marks the site.
+  const hasTargetPin = distanceM > target.radiusM / 2;
 
   const markers: MapMarker[] = [];
-  // Any nearer, the capture's pin would half cover this one, and the circle marks the site.
-  if (distanceM > target.radiusM / 2) {
+  if (hasTargetPin) {
     markers.push({ id: "target", position: target, content: <MapPin icon="flag" tone="green" /> });
   }
-  if (capture) {
-    const content = <MapPin icon="camera" tone={captureTone} />;
-    markers.push({ id: "capture", position: capture, content, zIndex: 1 });
+  if (position) {
+    const content = <MapPin icon={positionIcon} tone={positionTone} />;
+    markers.push({ id: "position", position, content, zIndex: 1 });
   }
+  const color = tones[positionTone].text;
+  const lines =
+    position && hasTargetPin
+      ? [{ id: "offset", points: [target, position], color, isDashed: true }]
+      : [];
 
   return (
     <View style={styles.frame}>
@@ -69,16 +78,7 @@ export function TargetMap({ target, capture }: TargetMapProps) {
             fillColor: tones.green.text + CIRCLE_FILL_ALPHA_HEX,
           },
         ]}
-        lines={
-          capture && [
-            {
-              id: "offset",
-              points: [target, capture],
-              color: tones[captureTone].text,
-              isDashed: true,
-            },
-          ]
-        }
+        lines={lines}
         style={styles.map}
       />
     </View>

@@ -2,15 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { ApproveSheet } from "@/components/review/ApproveSheet";
-import { useSheetAction } from "@/components/triage/use-sheet-action";
+import { ReturnSheet } from "@/components/review/ReturnSheet";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { ReasonSheet } from "@/components/ui/ReasonSheet";
-import { useReturnSubmission, useSubmissionQueue } from "@/hooks/queries/review";
+import { useNextSubmission } from "@/hooks/use-next-submission";
 import { useOpenSubmission } from "@/hooks/use-open-submission";
 import { useStrings } from "@/hooks/use-strings";
 import type { Submission, SubmissionQueueFilters, SubmissionType } from "@/types/review";
-import { findNextSubmission } from "@/utils/review";
 
 export interface SubmissionProps {
   type: SubmissionType;
@@ -23,22 +21,14 @@ export function DecisionActions({ type, submission, queue }: SubmissionProps) {
   const navigation = useNavigation();
   const openSubmission = useOpenSubmission();
   const { review } = useStrings();
-  const nextSubmission = findNextSubmission(useSubmissionQueue(queue).data ?? [], submission);
+  const nextSubmission = useNextSubmission(submission, queue);
   const [openSheet, setOpenSheet] = useState<"approve" | "return" | null>(null);
   const closeSheet = () => setOpenSheet(null);
-  const { submit, sheetProps } = useSheetAction(useReturnSubmission(type, submission.id), {
-    isOpen: openSheet === "return",
-    onClose: closeSheet,
-  });
 
   function openNextSubmission() {
     if (!queue || !navigation.isFocused()) return;
     if (nextSubmission) openSubmission(nextSubmission, { queue, action: "replace" });
     else navigation.goBack();
-  }
-
-  async function returnSubmission(comment: string) {
-    if (await submit(comment, review.returned)) openNextSubmission();
   }
 
   return (
@@ -59,14 +49,12 @@ export function DecisionActions({ type, submission, queue }: SubmissionProps) {
         onClose={closeSheet}
         onApproved={openNextSubmission}
       />
-      <ReasonSheet
-        {...sheetProps}
-        title={review.returnTitle}
-        fieldLabel={review.comment}
-        placeholder={review.commentPlaceholder}
-        requiredMessage={review.commentRequired}
-        confirmLabel={review.return}
-        onConfirm={(comment) => void returnSubmission(comment)}
+      <ReturnSheet
+        type={type}
+        submission={submission}
+        isOpen={openSheet === "return"}
+        onClose={closeSheet}
+        onReturned={openNextSubmission}
       />
     </>
   );

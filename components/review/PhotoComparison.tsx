@@ -14,18 +14,21 @@ const PHOTO_HEIGHT = 170;
 
 function ComparedPhoto({ label, update }: { label: string; update: UpdateSummary }) {
   const { formatDateTime, formatPercent } = useFormatter();
-  const overlay = (
-    <PhotoStamp title={formatDateTime(update.capturedAt)} detail={update.submitterName} />
-  );
+  const overlay = <PhotoStamp title={formatDateTime(update.capturedAt)} />;
   return (
     <View style={styles.column}>
       <PhotoPager
         photos={[{ source: update.photoUrl, placeholder: update.thumbnailUrl, overlay }]}
         height={PHOTO_HEIGHT}
       />
-      <Text variant="captionStrong" color="textMuted">
-        {joinMetadata(label, formatPercent(update.progressPct))}
-      </Text>
+      <View>
+        <Text variant="captionStrong">
+          {joinMetadata(label, formatPercent(update.progressPct))}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {update.submitterName}
+        </Text>
+      </View>
     </View>
   );
 }

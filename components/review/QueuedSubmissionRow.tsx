@@ -16,7 +16,7 @@ interface QueuedSubmissionRowProps {
 
 export function QueuedSubmissionRow({ submission, onPress }: QueuedSubmissionRowProps) {
   const { fieldUpdate, survey } = useStrings();
-  const { formatAge, formatDateTime, formatPercent, selectTranslation } = useFormatter();
+  const { formatAge, formatPercent, selectTranslation } = useFormatter();
   const { taskTitle, templateTitle, packageName, assetName, siteName, progressPct } = submission;
   const surveyTitle = templateTitle && selectTranslation(templateTitle, submission.templateTitleBn);
   const title = taskTitle ?? surveyTitle ?? packageName ?? assetName ?? siteName;
@@ -26,7 +26,7 @@ export function QueuedSubmissionRow({ submission, onPress }: QueuedSubmissionRow
   return (
     <Row
       title={title ?? fieldUpdate.title}
-      subtitle={joinMetadata(surveyTitle && survey.title, locationName)}
+      subtitle={joinMetadata(surveyTitle && survey.title, locationName, submission.submitterName)}
       stripeTone={STATUS_TONES[submission.reviewStatus]}
       leading={<Thumbnail source={submission.thumbnailUrl} fallbackIcon="clipboard-text-outline" />}
       trailing={
@@ -41,10 +41,6 @@ export function QueuedSubmissionRow({ submission, onPress }: QueuedSubmissionRow
       }
       footerText={formatAge(submission.syncedAt)}
       onPress={onPress}
-    >
-      <Text variant="caption" color="textMuted">
-        {joinMetadata(formatDateTime(submission.capturedAt), submission.submitterName)}
-      </Text>
-    </Row>
+    />
   );
 }

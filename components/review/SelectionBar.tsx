@@ -1,24 +1,21 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import { useCallback, useState } from "react";
-import { BackHandler, View } from "react-native";
+import { BackHandler, StyleSheet, View } from "react-native";
 
 import { RejectSheet } from "@/components/triage/RejectSheet";
 import { Button } from "@/components/ui/Button";
+import { Footer } from "@/components/ui/Footer";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { showErrorToast, showToast } from "@/components/ui/Toast";
-import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import { useChangeStatuses } from "@/hooks/queries/triage";
-import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { MAX_SELECTION_COUNT, type ReportSelection } from "@/hooks/use-report-selection";
 import { useStrings } from "@/hooks/use-strings";
-import { createThemedStyles } from "@/hooks/use-theme";
 
 export function SelectionBar({ selection }: { selection: ReportSelection }) {
-  const styles = useStyles();
   const navigation = useNavigation();
   const { reviewQueue, statuses, triage } = useStrings();
-  const bottomInset = useBottomInset();
   const acknowledgement = useChangeStatuses();
   const [isRejecting, setIsRejecting] = useState(false);
   const { selectedReports, stop } = selection;
@@ -58,7 +55,7 @@ export function SelectionBar({ selection }: { selection: ReportSelection }) {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: bottomInset + SPACING.md }]}>
+    <Footer style={styles.bar}>
       <View style={styles.line}>
         <IconButton variant="plain" icon="close" label={reviewQueue.stopSelecting} onPress={stop} />
         <Text aria-live="polite" variant="bodyStrong" style={styles.count}>
@@ -108,21 +105,15 @@ export function SelectionBar({ selection }: { selection: ReportSelection }) {
         onClose={() => setIsRejecting(false)}
         onRejected={stop}
       />
-    </View>
+    </Footer>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  bar: {
-    gap: SPACING.xs,
-    paddingHorizontal: SCREEN_MARGIN,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
+  bar: { gap: SPACING.xs, paddingTop: 0 },
   // The negative margin aligns the glyphs, and not their touch targets, with the screen margin.
   line: { flexDirection: "row", alignItems: "center", marginHorizontal: -SPACING.md },
   count: { flex: 1 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
   button: { flexGrow: 1 },
-}));
+});

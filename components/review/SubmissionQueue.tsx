@@ -47,6 +47,7 @@ export function SubmissionQueue({
         icon: "check-all",
         title: reviewQueue.fieldworkEmptyTitle,
         message: reviewQueue.fieldworkEmptyMessage,
+        action: { label: reviewQueue.showReports, onPress: () => onChangeSection("reports") },
       }}
       onClearFilters={isFiltered ? () => onChangeFilters({}) : undefined}
       offlineMessage={reviewQueue.offlineMessage}

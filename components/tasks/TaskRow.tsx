@@ -22,9 +22,13 @@ interface TaskRowProps {
 
 export function TaskRow({ task, origin, showsAssignee }: TaskRowProps) {
   const navigation = useNavigation();
-  const { statuses, survey, tasks } = useStrings();
+  const { statuses, survey, taskDetail, tasks } = useStrings();
   const { formatDistance } = useFormatter();
   const { target, sendState } = task;
+  const distance =
+    origin && target && isTaskActionable(task)
+      ? taskDetail.formatAway(formatDistance(calculateDistanceM(origin, target)))
+      : undefined;
 
   function renderChip() {
     if (sendState === "failed") return <Chip tone="red" icon="cloud-alert" label={tasks.notSent} />;
@@ -41,15 +45,11 @@ export function TaskRow({ task, origin, showsAssignee }: TaskRowProps) {
         task.surveyTemplateId && survey.title,
         task.reportId && tasks.citizenReport,
         task.packageName ? joinMetadata(task.projectName, task.packageName) : target?.name,
-        origin &&
-          target &&
-          isTaskActionable(task) &&
-          formatDistance(calculateDistanceM(origin, target)),
       )}
       // Submitted work is waiting for review, which is amber everywhere else.
       stripeTone={STATUS_TONES[task.status === "submitted" ? "pending" : task.status]}
       footer={renderChip()}
-      footerText={showsAssignee ? task.assigneeName : undefined}
+      footerText={showsAssignee ? task.assigneeName : distance}
       onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
     >
       {task.status === "returned" && <Quote text={task.returnComment} numberOfLines={2} />}

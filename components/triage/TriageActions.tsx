@@ -17,6 +17,7 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SPACING } from "@/constants/theme";
 import type { Report } from "@/hooks/queries/reports";
 import { useStrings } from "@/hooks/use-strings";
+import { isAssignedStatus } from "@/utils/review";
 
 type SheetName =
   "menu" | "acknowledge" | "assign" | "start" | "fix" | "reject" | "transfer" | "hide";
@@ -27,7 +28,7 @@ export function TriageActions({ report }: { report: Report }) {
   const { triage } = useStrings();
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const { id, status } = report;
-  const isAssigned = status === "assigned" || status === "in_progress";
+  const isAssigned = isAssignedStatus(status);
 
   const getSheetState = (name: SheetName) => ({
     isOpen: openSheet === name,

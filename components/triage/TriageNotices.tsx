@@ -1,5 +1,6 @@
 import { HideButton } from "@/components/triage/HideButton";
 import { HideReasonNotice } from "@/components/triage/HideReasonNotice";
+import { SimilarReportsRow } from "@/components/triage/SimilarReportsRow";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Notice } from "@/components/ui/Notice";
@@ -9,8 +10,9 @@ import { useDismissFlags, useTriageDetail } from "@/hooks/queries/triage";
 import { useFormatCount } from "@/hooks/use-format-count";
 import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
+import { isOpenStatus } from "@/utils/review";
 
-/** What only supervisors see of a report: its flags, why it is hidden, and how it came to the agency. */
+/** What only supervisors see of a report: its moderation, its routing and its likely duplicates. */
 export function TriageNotices({ report }: { report: Report }) {
   const { triage, sharing } = useStrings();
   const { appendCount } = useFormatCount();
@@ -71,6 +73,7 @@ export function TriageNotices({ report }: { report: Report }) {
           message={transferReason}
         />
       ) : null}
+      {canDecide && isOpenStatus(report.status) && <SimilarReportsRow reportId={report.id} />}
     </>
   );
 }

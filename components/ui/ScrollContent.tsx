@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactNode, type Ref } from "react";
-import { View, type ScrollViewProps } from "react-native";
+import { StyleSheet, type ScrollViewProps } from "react-native";
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -7,10 +7,10 @@ import {
 } from "react-native-keyboard-controller";
 
 import { FLOATING_BUTTON_CLEARANCE } from "@/components/ui/FloatingButton";
+import { Footer } from "@/components/ui/Footer";
 import { SCREEN_MARGIN, SPACING } from "@/constants/theme";
 import { useBottomInset } from "@/hooks/use-bottom-inset";
 import { useRefreshControl } from "@/hooks/use-refresh-control";
-import { createThemedStyles } from "@/hooks/use-theme";
 
 export interface ScrollContentProps extends PropsWithChildren, Pick<ScrollViewProps, "onScroll"> {
   /** Fixed under the content, and above the keyboard while it is open. */
@@ -29,7 +29,6 @@ export function ScrollContent({
   onScroll,
   children,
 }: ScrollContentProps) {
-  const styles = useStyles();
   const bottomInset = useBottomInset() + (hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : 0);
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -51,19 +50,18 @@ export function ScrollContent({
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View
+          <Footer
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottomInset)}
-            style={[styles.footer, { paddingBottom: SPACING.md + bottomInset }]}
           >
             {footer}
-          </View>
+          </Footer>
         </KeyboardStickyView>
       )}
     </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   content: {
     flexGrow: 1,
@@ -71,12 +69,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.sm,
   },
-  footer: {
-    gap: SPACING.sm,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: SPACING.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-}));
+});

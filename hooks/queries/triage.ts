@@ -66,6 +66,17 @@ export function useMergeCandidates(id: string) {
   });
 }
 
+/** Only the first page, which holds as many reports as one request can merge. */
+export function useSimilarReports(id: string) {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...reportKeys.all, "similar", id],
+    queryFn: ({ signal }) =>
+      getData(api.GET("/reports/{id}/similar", { params: { path: { id } }, signal })),
+    select: (page) => page.results,
+  });
+}
+
 export function useOtherAgencies(q: string) {
   const api = useApi();
   return usePagedQuery({

@@ -18,6 +18,7 @@ ROW_FACTORIES = {
     "/offline/assets": lambda agency: ComponentFactory(asset__agency=agency),
     "/reports?assetId=pump": lambda agency: ReportFactory(asset_id="pump"),
     "/reports/original/merge-candidates": lambda agency: ReportFactory(agency=agency),
+    "/reports/original/similar": lambda agency: ReportFactory(agency=agency),
 }
 
 

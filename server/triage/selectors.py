@@ -16,6 +16,7 @@ from reports.selectors import SUMMARY_COLUMNS
 from triage.completion_photos import select_completion_updates
 
 MERGE_RADIUS_M = 1000
+SIMILAR_RADIUS_M = 100
 MAX_COMPLETION_PHOTOS = 6
 
 
@@ -77,11 +78,18 @@ def get_triage_report(report_id: str, user: User) -> PublicReport:
     return report
 
 
-def select_merge_candidates(report: PublicReport, user: User) -> QuerySet[PublicReport]:
+def select_merge_candidates(
+    report: PublicReport, user: User, *, radius_m: float = MERGE_RADIUS_M
+) -> QuerySet[PublicReport]:
     reports = select_nearby_reports(
-        lat=report.lat, lng=report.lng, radius_m=MERGE_RADIUS_M, statuses=OPEN_STATUSES
+        lat=report.lat, lng=report.lng, radius_m=radius_m, statuses=OPEN_STATUSES
     )
     return reports.filter(build_triage_filter(user)).exclude(pk=report.pk)
+
+
+def select_similar_reports(report: PublicReport, user: User) -> QuerySet[PublicReport]:
+    candidates = select_merge_candidates(report, user, radius_m=SIMILAR_RADIUS_M)
+    return candidates.filter(category=report.category)
 
 
 def find_latest_entry(report: PublicReport, action: str) -> HistoryEntry | None:

@@ -11,6 +11,7 @@ urlpatterns = [
     path("reports/<slug:id>/dismiss-flags", views.DismissFlagsView.as_view()),
     path("reports/<slug:id>/triage", views.TriageDetailView.as_view()),
     path("reports/<slug:id>/merge-candidates", views.MergeCandidateListView.as_view()),
+    path("reports/<slug:id>/similar", views.SimilarReportListView.as_view()),
     path("triage/reports", views.ReportQueueView.as_view()),
     path("triage/counts", views.ReportCountsView.as_view()),
     path("triage/status", views.BulkStatusChangeView.as_view()),

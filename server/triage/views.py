@@ -5,6 +5,7 @@ from rest_framework.response import Response
 from accounts.api_view import ApiView
 from accounts.permissions import allow_staff, allow_supervisors
 from accounts.serializers import AgencySerializer
+from core.pagination import PagePagination
 from core.queues import QueuePagination
 from fieldwork.services.tasks import TaskRequest
 from reports.serializers import ReportSerializer, ReportSummarySerializer
@@ -137,6 +138,21 @@ class MergeCandidateListView(TriageReadView):
         report = selectors.get_triage_report(id, self.user)
         candidates = selectors.select_merge_candidates(report, self.user)
         return self.build_page_response(ReportSummarySerializer, candidates)
+
+
+class SimilarReportPagination(PagePagination):
+    page_size = serializers.MAX_BULK_REPORTS
+
+
+class SimilarReportListView(TriageReadView):
+    pagination_class = SimilarReportPagination
+
+    @extend_schema(responses=ReportSummarySerializer(many=True))
+    def get(self, request: Request, id: str) -> Response:
+        """Open reports of the same category within 100 m. One request can merge a whole page."""
+        report = selectors.get_triage_report(id, self.user)
+        similar_reports = selectors.select_similar_reports(report, self.user)
+        return self.build_page_response(ReportSummarySerializer, similar_reports)
 
 
 class AgencyListView(TriageReadView):

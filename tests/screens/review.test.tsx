@@ -54,6 +54,42 @@ test("a decision opens the next item", async () => {
   expect(await screen.findByText("Tank note")).toBeOnTheScreen();
 });
 
+test("an item can be skipped without a decision", async () => {
+  await openFirstInQueue("Borehole", "Tank");
+
+  await pressButton("Skip to the next one");
+
+  expect(await screen.findByText("2 of 2")).toBeOnTheScreen();
+});
+
+test("the item after the last loaded one comes from the next page", async () => {
+  const server = createReviewServer();
+  for (let minute = 10; minute <= 30; minute += 1) {
+    const syncedAt = `2027-01-10T04:${minute}:00Z`;
+    server.fieldwork.addUpdate({ syncedAt, note: `Received at 4:${minute}` });
+  }
+  const route = { name: "UpdateReview", params: { updateId: "update-20", queue: {} } } as const;
+  await renderApp({ server, user: SUPERVISOR, route });
+  await screen.findByText("20 of 21");
+  await waitFor(() => expect(server.getRequests("GET /review/submissions")).toHaveLength(2));
+
+  await pressButton("Skip to the next one");
+
+  expect(await screen.findByText("Received at 4:30")).toBeOnTheScreen();
+});
+
+test("a preset comment returns an off-site update in two taps", async () => {
+  const { server } = await openUpdate(SUPERVISOR, { flags: ["off_site"] });
+  await pressButton("Return");
+
+  await pressButton("Do it again at the site, with GPS on.");
+
+  await screen.findByText("Returned for correction");
+  expect(server.getRequests("POST /updates/update-1/return")[0]?.body).toEqual({
+    comment: "Do it again at the site, with GPS on.",
+  });
+});
+
 test("the last decision returns to the empty queue", async () => {
   await openFirstInQueue("Borehole");
 

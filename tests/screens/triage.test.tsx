@@ -162,6 +162,38 @@ describe("Report Detail", () => {
   });
 });
 
+describe("similar reports", () => {
+  async function openSimilarReports(...reports: Partial<Report>[]) {
+    const server = createServer({}, ...reports);
+    const results = [...server.reports.records.values()].slice(1);
+    server.addRoute("GET", "/reports/{id}/similar", () => ({ results, next: null }));
+    await openReport(SUPERVISOR, server);
+    await pressButton(/^2 similar reports within 100 m/);
+    return server;
+  }
+
+  test("the checked ones are merged into the open report", async () => {
+    const server = await openSimilarReports({}, { description: "Another pothole" });
+    fireEvent.press(await screen.findByRole("checkbox", { name: /Another pothole/ }));
+    await pressButton("Merge");
+
+    await pressButton("Merge");
+
+    await screen.findByText("1 report merged");
+    expect(server.getRequests("POST /triage/status")[0]?.body).toEqual({
+      reportIds: ["report-2"],
+      status: "duplicate",
+      duplicateOf: "report-1",
+    });
+  });
+
+  test("an assigned one starts unchecked", async () => {
+    await openSimilarReports({}, { description: "Crew on its way", status: "assigned" });
+
+    expect(await screen.findByRole("checkbox", { name: /Crew on its way/ })).not.toBeChecked();
+  });
+});
+
 describe("nojor:// links", () => {
   test("a link that starts the app opens its report", async () => {
     jest.mocked(Linking.getInitialURL).mockResolvedValueOnce("nojor://reports/report-1");

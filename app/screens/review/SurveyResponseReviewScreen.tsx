@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { ReviewFlagNotices } from "@/components/fieldwork/ReviewFlagNotices";
 import { SurveyAnswers } from "@/components/fieldwork/SurveyAnswers";
 import { TargetMap } from "@/components/fieldwork/TargetMap";
-import { QueuePosition } from "@/components/review/QueuePosition";
+import { QueueNavigation } from "@/components/review/QueueNavigation";
 import { SubmissionLayout } from "@/components/review/SubmissionLayout";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
@@ -22,7 +22,7 @@ function ResponseMap({ response }: { response: Schemas["SurveyResponse"] }) {
   const { lat, lng, targetLat, targetLng, radiusM } = response;
   if (lat === null || lng === null) return null;
   if (targetLat === null || targetLng === null || radiusM === null) return null;
-  return <TargetMap target={{ lat: targetLat, lng: targetLng, radiusM }} capture={{ lat, lng }} />;
+  return <TargetMap target={{ lat: targetLat, lng: targetLng, radiusM }} position={{ lat, lng }} />;
 }
 
 export function SurveyResponseReviewScreen({ route }: ScreenProps<"SurveyResponseReview">) {
@@ -34,7 +34,9 @@ export function SurveyResponseReviewScreen({ route }: ScreenProps<"SurveyRespons
   return (
     <Screen
       title={canDecide ? review.surveyTitle : survey.title}
-      headerTrailing={queue && <QueuePosition submissionId={responseId} queue={queue} />}
+      headerTrailing={
+        queue && query.data && <QueueNavigation submission={query.data} queue={queue} />
+      }
     >
       <QueryView query={query}>
         {(response) => (

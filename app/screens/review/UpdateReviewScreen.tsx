@@ -2,7 +2,7 @@ import { ReviewFlagNotices } from "@/components/fieldwork/ReviewFlagNotices";
 import { UpdatePhoto } from "@/components/fieldwork/StampedPhoto";
 import { TargetMap } from "@/components/fieldwork/TargetMap";
 import { PhotoComparison } from "@/components/review/PhotoComparison";
-import { QueuePosition } from "@/components/review/QueuePosition";
+import { QueueNavigation } from "@/components/review/QueueNavigation";
 import { SubmissionLayout } from "@/components/review/SubmissionLayout";
 import { UpdateProgressCard } from "@/components/review/UpdateProgressCard";
 import { QueryView } from "@/components/ui/QueryView";
@@ -22,7 +22,9 @@ export function UpdateReviewScreen({ route }: ScreenProps<"UpdateReview">) {
   return (
     <Screen
       title={canDecide ? review.updateTitle : fieldUpdate.title}
-      headerTrailing={queue && <QueuePosition submissionId={updateId} queue={queue} />}
+      headerTrailing={
+        queue && query.data && <QueueNavigation submission={query.data} queue={queue} />
+      }
     >
       <QueryView query={query}>
         {(update) => (
@@ -37,7 +39,7 @@ export function UpdateReviewScreen({ route }: ScreenProps<"UpdateReview">) {
             <ReviewFlagNotices submission={update} />
             <TargetMap
               target={{ lat: update.targetLat, lng: update.targetLng, radiusM: update.radiusM }}
-              capture={{ lat: update.photoLat, lng: update.photoLng }}
+              position={{ lat: update.photoLat, lng: update.photoLng }}
             />
             <UpdateProgressCard update={update} />
             {update.previousApprovedUpdate && (

@@ -11,6 +11,9 @@ import { useStrings } from "@/hooks/use-strings";
 import type { Schemas } from "@/types/api";
 import { calculateDistanceM } from "@/utils/distance";
 
+/** Any farther, a map that also showed the user would make the site too small to read. */
+const MAX_MAPPED_DISTANCE_M = 1500;
+
 interface TaskLocationProps {
   target: Schemas["LocationTarget"];
   assetId: string | null;
@@ -22,13 +25,16 @@ export function TaskLocation({ target, assetId }: TaskLocationProps) {
   const { submissions, taskDetail } = useStrings();
   const { formatDistance } = useFormatter();
   const { fix, permission, requestPermission } = useLocation();
+  const distanceM = fix && calculateDistanceM(fix, target);
+  const isNearby = distanceM !== null && distanceM <= MAX_MAPPED_DISTANCE_M;
 
   const openAsset =
     target.kind === "asset" && assetId
       ? () => navigation.navigate("AssetDetail", { assetId })
       : undefined;
 
-  function renderDistance(distanceM: number) {
+  function renderDistance() {
+    if (distanceM === null) return undefined;
     if (distanceM <= target.radiusM) {
       return <Chip tone="green" icon="map-marker-check" label={submissions.onSite} />;
     }
@@ -37,12 +43,12 @@ export function TaskLocation({ target, assetId }: TaskLocationProps) {
 
   return (
     <>
-      <TargetMap target={target} />
+      <TargetMap target={target} position={fix && isNearby ? fix : undefined} positionIcon="walk" />
       <Row
         leading={<IconTile icon="flag" tone="green" size={36} />}
         title={target.name || taskDetail.reportLocation}
         subtitle={taskDetail.formatRadius(formatDistance(target.radiusM))}
-        trailing={fix && renderDistance(calculateDistanceM(fix, target))}
+        footer={renderDistance()}
         hasChevron={openAsset !== undefined}
         onPress={openAsset}
       />

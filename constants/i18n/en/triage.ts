@@ -30,6 +30,10 @@ export const triage = {
   mergeEmptyTitle: "No other open reports nearby",
   mergeEmptyMessage: "A report can be merged only into an open one within 1 km.",
   mergeMessage: "Followers move to the report below, which stays open. This cannot be undone.",
+  similarTitle: "Similar reports",
+  similarHint: "Merge the duplicates into this report",
+  similarIntro: "Duplicates",
+  keptReport: "The report to keep",
   inSelection: "Selected",
   rejectTitle: "Reject with a reason",
   rejectHint: "The agency will not work on this",
@@ -61,6 +65,8 @@ export const triage = {
     count === 1 ? "Reject this report?" : `Reject ${count} reports?`,
   formatMergeTitle: (count: number) => `Merge ${pluralize(count, "report")}?`,
   formatMerged: (count: number) => `${pluralize(count, "report")} merged`,
+  formatSimilarCount: (count: number, radius: string) =>
+    `${pluralize(count, "similar report")} within ${radius}`,
   formatAssigned: (name: string) => `Assigned to ${name}`,
   formatFlagged: (count: number) => `Flagged ${pluralize(count, "time")}`,
 };
@@ -103,6 +109,8 @@ export const reviewQueue = {
   reportsEmptyMessage: "New citizen reports in your area appear here as they arrive.",
   fieldworkEmptyTitle: "All caught up",
   fieldworkEmptyMessage: "Field updates and surveys appear here as they arrive.",
+  showReports: "See citizen reports",
+  showFieldwork: "See field work",
   offlineMessage: "Decisions need a connection.",
   formatSummary: (reportCount: string, submissionCount: string) =>
     `${reportCount} new · ${submissionCount} to approve`,
@@ -122,6 +130,14 @@ export const review = {
   fixMessage: "Marking it fixed publishes this photo, without the stamp or the worker's name.",
   return: "Return",
   returnTitle: "Return for correction",
+  returnMessage: "Tap a comment to send it, or write your own.",
+  presetComments: {
+    location: "Do it again at the site, with GPS on.",
+    photo: "Take a clearer photo.",
+    progress: "Check the progress figure.",
+    answers: "Check your answers.",
+  },
+  skip: "Skip to the next one",
   comment: "Comment",
   commentPlaceholder: "What should be corrected?",
   commentRequired: "Write what should be corrected.",

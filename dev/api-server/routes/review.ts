@@ -32,6 +32,7 @@ function addTriageRoutes(addRoute: AddRoute, { reports }: Stores) {
       query,
     ),
   );
+  addRoute("GET", "/reports/{id}/similar", () => ({ results: [], next: null }));
   addRoute("POST", "/triage/status", ({ body: { reportIds, status } }) =>
     reportIds.forEach((id) => changeReport(id, { status })),
   );

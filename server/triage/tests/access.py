@@ -35,6 +35,7 @@ ROUTE_ACCESS = {
     "GET /reports/{id}/merge-candidates": RouteAccess(
         SUPERVISORS_AND_AUDITORS, build_report_request
     ),
+    "GET /reports/{id}/similar": RouteAccess(SUPERVISORS_AND_AUDITORS, build_report_request),
     "GET /triage/reports": RouteAccess(
         ALL_SUPERVISORS, lambda agency: RouteRequest(private_id=ReportFactory(agency=agency).id)
     ),
