@@ -24,13 +24,14 @@ export const reportKeys = {
 
 /**
  * The phone's location is not part of the query key, so the cached feed still opens offline after
- * the phone has moved. A move refetches the same query instead.
+ * the phone has moved. A move refetches the same query instead. A null `center` loads nothing.
  */
-export function useFeed(center: Coordinates, isChosen: boolean, filters: ReportFilters) {
+export function useFeed(center: Coordinates | null, isChosen: boolean, filters: ReportFilters) {
   const api = useApi();
   const queryClient = useQueryClient();
   const query = usePagedQuery({
-    queryKey: [...reportKeys.feed, isChosen ? center : "location", filters],
+    queryKey: [...reportKeys.feed, center && !isChosen ? "location" : center, filters],
+    enabled: center !== null,
     isPersisted: true,
     fetchPage: (page, signal) =>
       api.GET("/reports", {
@@ -41,8 +42,9 @@ export function useFeed(center: Coordinates, isChosen: boolean, filters: ReportF
 
   const previousCenter = useRef(center);
   useEffect(() => {
-    if (previousCenter.current === center) return;
+    const hasMoved = previousCenter.current !== null && previousCenter.current !== center;
     previousCenter.current = center;
+    if (!hasMoved) return;
     const feeds = { queryKey: reportKeys.feed };
     void queryClient.cancelQueries(feeds).then(() => queryClient.invalidateQueries(feeds));
   }, [center, queryClient]);

@@ -1,5 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { useFeedAreaStore } from "@/stores/feed-area";
+import { device } from "@/tests/support/device";
 import { renderApp } from "@/tests/support/render-app";
 
 test("opens in the preferred language", async () => {
@@ -16,4 +18,18 @@ test("keeps the signed-in role after an offline restart", async () => {
   await app.restart();
 
   expect(app.adapters.crashReporter.role).toBe("manager");
+});
+
+test("Home's header stays mounted when the first GPS fix arrives", async () => {
+  useFeedAreaStore.setState({ lastLocation: null });
+  let deliverFix = () => {};
+  device.positionDelay = new Promise((resolve) => (deliverFix = resolve));
+  await renderApp();
+  const languageSwitch = await screen.findByRole("button", { name: "বাংলা" });
+  expect(screen.queryByRole("checkbox", { name: "All" })).toBeNull();
+
+  await act(async () => deliverFix());
+
+  await screen.findByRole("checkbox", { name: "All" });
+  expect(languageSwitch).toBeOnTheScreen();
 });
