@@ -40,5 +40,8 @@ export async function sendWithFetch({ url, ...init }: HttpRequest): Promise<Http
   response.headers.forEach((value, name) => {
     headers[name] = value;
   });
-  return { status: response.status, headers, body: await response.text() };
+  const body = await response.text();
+  // On Android, expo/fetch resolves to the part of the body that arrived before an abort.
+  if (init.signal.aborted) throw new Error("The request was aborted while its body was read");
+  return { status: response.status, headers, body };
 }

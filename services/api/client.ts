@@ -11,6 +11,11 @@ import { assertSuccess, parseBody } from "./response";
 import { runWithTimeout } from "./timeout";
 
 const REQUEST_TIMEOUT_MS = 20_000;
+/**
+ * Upload progress counts the bytes written to the socket, whose buffer can hold a whole photo. No
+ * event arrives while that buffer drains, and 300 KB takes 48 s at 50 kbit/s.
+ */
+const UPLOAD_RESPONSE_TIMEOUT_MS = 60_000;
 
 const uploadedPhotoSchema = z.object({ url: z.string() });
 
@@ -149,7 +154,7 @@ export function createApiClient({
               fields: { id },
               signal,
               onProgress: (fraction) => {
-                restartTimer();
+                restartTimer(fraction < 1 ? timeoutMs : UPLOAD_RESPONSE_TIMEOUT_MS);
                 onProgress?.(fraction);
               },
             }),

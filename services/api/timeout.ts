@@ -1,20 +1,20 @@
 import { createClientError } from "./api-error";
 
 /**
- * Runs `request` and aborts it after `timeoutMs` without a `restartTimer` call, or when
+ * Runs `request` and aborts it after `timeoutMs`, which `restartTimer` replaces, or when
  * `callerSignal` aborts. A timeout rejects with the code "timeout", other failures with "offline".
  */
 export async function runWithTimeout<Result>(
-  request: (signal: AbortSignal, restartTimer: () => void) => Promise<Result>,
+  request: (signal: AbortSignal, restartTimer: (delayMs: number) => void) => Promise<Result>,
   timeoutMs: number,
   callerSignal?: AbortSignal,
 ): Promise<Result> {
   const controller = new AbortController();
   const abort = () => controller.abort();
   let timer = setTimeout(abort, timeoutMs);
-  const restartTimer = () => {
+  const restartTimer = (delayMs: number) => {
     clearTimeout(timer);
-    timer = setTimeout(abort, timeoutMs);
+    timer = setTimeout(abort, delayMs);
   };
   callerSignal?.addEventListener("abort", abort);
   if (callerSignal?.aborted) abort();
