@@ -10,6 +10,7 @@ import { createQueryCachePersister, QUERY_CACHE_SCHEMA_VERSION } from "@/storage
 import { ApiError } from "./api/api-error";
 import type { OwnerId } from "./api/client";
 import { isOnline } from "./connectivity";
+import { canRefetchAutomatically, truncateList } from "./long-lists";
 
 const STALE_TIME_MS = 30_000;
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60_000;
@@ -36,18 +37,25 @@ export function createQueryClient(): QueryClient {
   const queryCache: QueryCache = new QueryCache({
     onSuccess: () => evictOldestQueries(queryCache),
   });
-  return new QueryClient({
+  const queryClient = new QueryClient({
     queryCache,
     defaultOptions: {
       queries: {
         networkMode: "always",
-        refetchOnReconnect: true,
+        refetchOnMount: canRefetchAutomatically,
+        refetchOnReconnect: canRefetchAutomatically,
+        refetchOnWindowFocus: canRefetchAutomatically,
         retry: shouldRetryQuery,
         staleTime: STALE_TIME_MS,
       },
       mutations: { networkMode: "always" },
     },
   });
+  queryCache.subscribe(({ type, query }) => {
+    const isClosed = type === "observerRemoved" && query.getObserversCount() === 0;
+    if (isClosed) truncateList(queryClient, query.queryKey);
+  });
+  return queryClient;
 }
 
 /** Keeps persisted queries in a file that is restored only for the user who wrote it. */

@@ -3,27 +3,18 @@ import type { DehydratedState } from "@tanstack/react-query";
 import type { PersistedClient, Persister } from "@tanstack/react-query-persist-client";
 
 import type { TextFiles } from "@/platform/text-files";
+import { hasExtraPages, removeExtraPages } from "@/utils/paged-data";
 
 export const QUERY_CACHE_SCHEMA_VERSION = 1;
 
 const FILE_NAME = "query-cache.json";
 const MAX_CACHE_CHARACTERS = 1_000_000;
-const MAX_PAGE_COUNT = 2;
 
 type StoredQuery = DehydratedState["queries"][number];
 
-function isPaged(data: unknown): data is { pages: unknown[]; pageParams: unknown[] } {
-  return typeof data === "object" && data !== null && "pages" in data && "pageParams" in data;
-}
-
 /** Keeps the first pages, and drops the error of a failed refetch, which JSON cannot restore. */
 function trimQuery({ state, ...query }: StoredQuery): StoredQuery {
-  const data = isPaged(state.data)
-    ? {
-        pages: state.data.pages.slice(0, MAX_PAGE_COUNT),
-        pageParams: state.data.pageParams.slice(0, MAX_PAGE_COUNT),
-      }
-    : state.data;
+  const data = hasExtraPages(state.data) ? removeExtraPages(state.data) : state.data;
   return {
     ...query,
     state: { ...state, data, status: "success", error: null, fetchFailureReason: null },

@@ -37,7 +37,12 @@ export function ReportQueue({ filters, onChangeFilters, onChangeSection }: Repor
   return (
     <>
       <PagedList
-        query={{ ...query, refetch: () => Promise.all([query.refetch(), counts.refetch()]) }}
+        query={{
+          ...query,
+          refetch: () => Promise.all([query.refetch(), counts.refetch()]),
+          // A report on a dropped page would leave the selection.
+          truncatePages: selection.isActive ? undefined : query.truncatePages,
+        }}
         items={query.data}
         getKey={(report) => report.id}
         renderItem={(report) => (

@@ -129,6 +129,7 @@ export function PagedList<Item>({
           {footer}
         </View>
       }
+      onStartReached={query?.truncatePages}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       // Anchoring would hide rows inserted at the top, and scroll the header away on a new filter.

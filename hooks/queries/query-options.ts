@@ -1,7 +1,13 @@
-import { useInfiniteQuery, type InfiniteData, type QueryKey } from "@tanstack/react-query";
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryKey,
+} from "@tanstack/react-query";
 import { useCallback } from "react";
 
 import { getData } from "@/services/api/response";
+import { truncateList } from "@/services/long-lists";
 
 /** Spread into a query's options to keep its result for offline use, across restarts. */
 export const PERSISTED_QUERY = { meta: { isPersisted: true }, gcTime: Infinity } as const;
@@ -40,7 +46,8 @@ export function usePagedQuery<Row extends { id: string | number }, PageParam = n
   ...options
 }: PagedQueryOptions<Page<Row, NoInfer<PageParam>>, PageParam>) {
   type PageData = Page<Row, PageParam>;
-  return useInfiniteQuery({
+  const queryClient = useQueryClient();
+  const query = useInfiniteQuery({
     ...options,
     ...(isPersisted && PERSISTED_QUERY),
     // Null, because undefined does not survive the persisted cache's JSON.
@@ -50,4 +57,5 @@ export function usePagedQuery<Row extends { id: string | number }, PageParam = n
     getNextPageParam: (lastPage: PageData) => lastPage.next,
     select: useCallback((data: InfiniteData<PageData>) => flattenPages(data.pages), []),
   });
+  return { ...query, truncatePages: () => truncateList(queryClient, options.queryKey) };
 }

@@ -10,6 +10,8 @@ export interface QueryState<Data = unknown>
   data: Data | undefined;
   refetch: () => Promise<unknown>;
   fetchNextPage?: (options?: { cancelRefetch: boolean }) => Promise<unknown>;
+  /** Drops the pages of a long list that are far from its top. */
+  truncatePages?: () => void;
 }
 
 export type QueryPhase = "denied" | "notFound" | "ready" | "error" | "loading";
@@ -32,6 +34,7 @@ export function combinePagedQueries(first: QueryState, second: QueryState): Quer
     hasNextPage: unfinishedQueries.length > 0,
     isFetchNextPageError: queries.some((query) => query.isFetchNextPageError),
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
+    truncatePages: () => queries.forEach((query) => query.truncatePages?.()),
     fetchNextPage: (options) =>
       Promise.all(unfinishedQueries.map(async (query) => query.fetchNextPage?.(options))),
   };

@@ -1,5 +1,6 @@
 import { matchQuery, type Query, type QueryClient } from "@tanstack/react-query";
 
+import { canRefetchAutomatically } from "@/services/long-lists";
 import { canShowType, isChangedType, type ChangedType } from "@/services/query-invalidation";
 
 const BATCH_DELAY_MS = 500;
@@ -14,7 +15,7 @@ interface Change {
 
 function isAffected(query: Query, changes: Change[]): boolean {
   const ids = changes.filter(({ type }) => canShowType(query, type)).map(({ id }) => id);
-  if (ids.length === 0) return false;
+  if (ids.length === 0 || !canRefetchAutomatically(query)) return false;
   const isLarge = LARGE_QUERY_KEYS.some((queryKey) => matchQuery({ queryKey }, query));
   if (!isLarge || query.state.data === undefined) return true;
   const json = JSON.stringify(query.state.data);

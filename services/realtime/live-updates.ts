@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 
 import type { AppServices } from "@/services/app-services";
+import { canRefetchAutomatically } from "@/services/long-lists";
 import { sessionStore } from "@/stores/session";
 
 import type { RealtimeEvent } from "./client";
@@ -23,7 +24,10 @@ export function startLiveUpdates(services: AppServices): () => void {
       // It can announce a new task, whose id no cached result holds yet.
       invalidator.addChange("task", null);
     } else if (event.isReconnect) {
-      void queryClient.invalidateQueries({}, { cancelRefetch: false });
+      void queryClient.invalidateQueries(
+        { predicate: canRefetchAutomatically },
+        { cancelRefetch: false },
+      );
     }
     inboxPushService.fetchMessages().catch(reportError);
   }

@@ -1,13 +1,18 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { FlashList } from "@shopify/flash-list";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { Image } from "expo-image";
 
 import { createApiServer } from "@/dev/api-server/server";
 import { useFeedAreaStore } from "@/stores/feed-area";
+import { clearReportFilters } from "@/stores/report-filters";
 import { device } from "@/tests/support/device";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 
 const EMPTY_MESSAGE = "No reports near you yet — be the first";
 
 beforeEach(() => useFeedAreaStore.setState(useFeedAreaStore.getInitialState()));
+beforeEach(clearReportFilters);
 
 function createServerWithReport() {
   const server = createApiServer();
@@ -45,6 +50,45 @@ test("a row shows the category and the distance", async () => {
   await renderApp({ server: createServerWithReport() });
 
   expect(await screen.findByText("Pothole · 120 m")).toBeOnTheScreen();
+});
+
+test("a row shows the thumbnail, the status and the age", async () => {
+  const server = createApiServer();
+  const thumbnailUrl = "http://api.test/media/thumbnail.jpg";
+  server.reports.add({ thumbnailUrl, status: "acknowledged", createdAt: "2020-03-08T12:00:00" });
+
+  await renderApp({ server });
+
+  const row = within(await screen.findByRole("button", { name: /Acknowledged/ }));
+  expect(row.getByText("8 Mar 2020")).toBeOnTheScreen();
+  expect(row.UNSAFE_getByType(Image).props.source.uri).toBe(thumbnailUrl);
+});
+
+test("the status filter is sent to the server", async () => {
+  const { server } = await renderApp({ server: createServerWithReport() });
+
+  await pressButton("Status");
+  fireEvent.press(await screen.findByRole("radio", { name: "Fixed" }));
+
+  await waitFor(() => expect(getLastFeedQuery(server).status).toBe("fixed"));
+});
+
+test("a long feed refetches only its first two pages on the way back to the top", async () => {
+  const server = createApiServer();
+  for (let index = 0; index < 70; index += 1) server.reports.add();
+  await renderApp({ server });
+  await screen.findAllByText(/^Pothole · /);
+  const listRequestedPages = () =>
+    server.getRequests("GET /reports").map(({ query }) => query.get("page") ?? "1");
+  const fireListEvent = (name: string) =>
+    act(async () => fireEvent(screen.UNSAFE_getByType(FlashList), name));
+  await fireListEvent("endReached");
+  await fireListEvent("endReached");
+  await waitFor(() => expect(listRequestedPages().slice(-2)).toEqual(["2", "3"]));
+
+  await fireListEvent("startReached");
+
+  await waitFor(() => expect(listRequestedPages().slice(-3)).toEqual(["3", "1", "2"]));
 });
 
 test("a filter with no match offers to clear the filters", async () => {
