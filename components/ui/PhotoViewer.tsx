@@ -9,6 +9,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { PhotoCounter } from "@/components/ui/PhotoCounter";
 import { ZoomableImage } from "@/components/ui/ZoomableImage";
 import { MEDIA_COLORS, SPACING } from "@/constants/theme";
+import { useOnScreenBlur } from "@/hooks/use-on-screen-blur";
 import { useStrings } from "@/hooks/use-strings";
 import { toImageSource, type PhotoSource } from "@/utils/photo-source";
 
@@ -33,6 +34,7 @@ export function PhotoViewer({ photos, initialIndex = 0, onClose }: PhotoViewerPr
   const isMotionReduced = useReducedMotion();
   const [index, setIndex] = useState(initialIndex);
   const photo = photos[index];
+  useOnScreenBlur(onClose);
 
   function moveIndex(step: number) {
     setIndex((index + step + photos.length) % photos.length);

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { RADII, SCREEN_MARGIN, SPACING, SPRING } from "@/constants/theme";
+import { useOnScreenBlur } from "@/hooks/use-on-screen-blur";
 import { useStrings } from "@/hooks/use-strings";
 import { createThemedStyles } from "@/hooks/use-theme";
 
@@ -67,6 +68,9 @@ function OpenSheet({ onClose, title, isList = false, children }: OpenSheetProps)
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBackPress());
     return () => subscription.remove();
   }, []);
+
+  // A sheet is drawn above every screen, including one that a notification or a link opens.
+  useOnScreenBlur(onClose);
 
   const dialogProps = {
     role: "dialog",

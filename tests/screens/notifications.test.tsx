@@ -6,6 +6,7 @@ import { getAppServices } from "@/services/app-services";
 import { runBackgroundJobs } from "@/services/background-jobs";
 import { createTestAdapters, type TestAdapters } from "@/tests/support/create-test-adapters";
 import { renderWithTask, STAFF } from "@/tests/support/fieldwork";
+import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import { buildReportContent } from "@/tests/support/sync-harness";
 
@@ -165,6 +166,22 @@ describe("push", () => {
     await renderApp(phone);
 
     expect(await screen.findByRole("button", { name: /Follow/ })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["sheet", "Flag this report"],
+    ["photo", "Photo 1 of 1"],
+  ])("a tapped alert closes an open %s", async (_overlay, buttonName) => {
+    const phone = createPhone();
+    phone.report.photoUrls = ["http://api.test/media/photo-1.jpg"];
+    await renderApp({ ...phone, route: reportRoute });
+    await pressButton(buttonName);
+    await screen.findByRole("button", { name: "Close" });
+
+    await act(async () => phone.adapters.localNotifications.tap("nojor://reports/report-2"));
+
+    await screen.findByText("Not found");
+    expect(screen.queryByRole("button", { name: "Close", includeHiddenElements: true })).toBeNull();
   });
 
   test.each([
