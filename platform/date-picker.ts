@@ -8,6 +8,8 @@ export interface DatePickerProps {
   locale: string;
   isDark: boolean;
   accentColor: string;
+  /** Names the button under the iOS calendar. */
+  confirmLabel: string;
   onSelect: (date: Date) => void;
   onDismiss: () => void;
 }

@@ -6,6 +6,7 @@ import { PickerField } from "@/components/ui/PickerField";
 import { useAdapters } from "@/context/AppProvider";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLanguage } from "@/hooks/use-language";
+import { useStrings } from "@/hooks/use-strings";
 import { useTheme } from "@/hooks/use-theme";
 import { toIsoDate } from "@/utils/format";
 
@@ -27,6 +28,7 @@ export function DateField({
   const { DatePicker } = useAdapters();
   const { colors, isDark } = useTheme();
   const { formatFullDate } = useFormatter();
+  const { common } = useStrings();
   const language = useLanguage();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -45,6 +47,7 @@ export function DateField({
           locale={language}
           isDark={isDark}
           accentColor={colors.brandText}
+          confirmLabel={common.done}
           onDismiss={() => setIsOpen(false)}
           onSelect={(date) => {
             setIsOpen(false);

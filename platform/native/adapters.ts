@@ -7,11 +7,12 @@ import { webSockets } from "@/platform/sockets";
 import { nativeBackgroundTask } from "./background-task";
 import { getNativeConfig } from "./config";
 import { createNativeCrashReporter } from "./crash-reporter";
+import { AndroidDatePicker } from "./date-picker/AndroidDatePicker";
+import { IosDatePicker } from "./date-picker/IosDatePicker";
 import { nativePhotoFiles, nativeTextFiles } from "./files";
 import { createNativeLocalNotifications } from "./local-notifications";
 import { GridMapView } from "./map/GridMapView";
 import { NativeMapView } from "./map/NativeMapView";
-import { NativeDatePicker } from "./NativeDatePicker";
 import { NativeScannerView } from "./NativeScannerView";
 import { createNativeNetwork } from "./network";
 import { nativeSecureStore } from "./secure-store";
@@ -22,7 +23,7 @@ const { apiUrl, hasGoogleMapsKey } = getNativeConfig();
 export const nativeAdapters: PlatformAdapters = {
   // iOS uses Apple Maps, which needs no key.
   MapView: Platform.OS === "android" && !hasGoogleMapsKey ? GridMapView : NativeMapView,
-  DatePicker: NativeDatePicker,
+  DatePicker: Platform.OS === "ios" ? IosDatePicker : AndroidDatePicker,
   scanner: {
     View: NativeScannerView,
     permission: createPermission(

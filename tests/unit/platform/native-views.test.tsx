@@ -6,9 +6,10 @@ import { Text, View } from "react-native";
 import MapView, { Circle, Marker, Polyline } from "react-native-maps";
 
 import type { MapMarker, MapViewHandle } from "@/platform/map-view";
+import { AndroidDatePicker } from "@/platform/native/date-picker/AndroidDatePicker";
+import { IosDatePicker } from "@/platform/native/date-picker/IosDatePicker";
 import { GridMapView } from "@/platform/native/map/GridMapView";
 import { NativeMapView } from "@/platform/native/map/NativeMapView";
-import { NativeDatePicker } from "@/platform/native/NativeDatePicker";
 import { NativeScannerView } from "@/platform/native/NativeScannerView";
 
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
@@ -186,21 +187,60 @@ describe("NativeScannerView", () => {
   });
 });
 
-test("NativeDatePicker keeps one native callback and calls the latest onSelect", () => {
+describe("date pickers", () => {
+  const getPicker = () => screen.UNSAFE_getByType(DateTimePicker);
   const props = {
     value: new Date(2027, 0, 10),
     locale: "en",
     isDark: false,
     accentColor: "orange",
+    confirmLabel: "Done",
+    onSelect: jest.fn(),
     onDismiss: jest.fn(),
   };
-  const onSelect = jest.fn();
-  render(<NativeDatePicker {...props} onSelect={jest.fn()} />);
-  const { onValueChange } = screen.UNSAFE_getByType(DateTimePicker).props;
 
-  screen.rerender(<NativeDatePicker {...props} onSelect={onSelect} />);
-  onValueChange({}, new Date(2027, 0, 14));
+  beforeEach(() => props.onSelect.mockClear());
 
-  expect(screen.UNSAFE_getByType(DateTimePicker).props.onValueChange).toBe(onValueChange);
-  expect(onSelect).toHaveBeenCalledWith(new Date(2027, 0, 14));
+  test("a new render changes no prop that would reset Android's dialog", () => {
+    render(<AndroidDatePicker {...props} />);
+    const initialProps = getPicker().props;
+
+    screen.rerender(
+      <AndroidDatePicker
+        {...props}
+        value={new Date(2027, 0, 11)}
+        onSelect={jest.fn()}
+        onDismiss={jest.fn()}
+      />,
+    );
+
+    expect(getPicker().props).toEqual(initialProps);
+  });
+
+  test("Android's dialog calls the latest onSelect", () => {
+    render(<AndroidDatePicker {...props} onSelect={jest.fn()} />);
+    screen.rerender(<AndroidDatePicker {...props} />);
+
+    fireEvent(getPicker(), "valueChange", {}, new Date(2027, 0, 14));
+
+    expect(props.onSelect.mock.calls).toEqual([[new Date(2027, 0, 14)]]);
+  });
+
+  test("the iOS calendar can select the date that it opens on", () => {
+    render(<IosDatePicker {...props} />);
+
+    fireEvent.press(screen.getByRole("button"));
+
+    expect(props.onSelect.mock.calls).toEqual([[new Date(2027, 0, 10)]]);
+  });
+
+  test("the iOS calendar selects only the last of several changes", () => {
+    render(<IosDatePicker {...props} />);
+
+    fireEvent(getPicker(), "valueChange", {}, new Date(2026, 5, 10));
+    fireEvent(getPicker(), "valueChange", {}, new Date(2026, 5, 14));
+    fireEvent.press(screen.getByRole("button"));
+
+    expect(props.onSelect.mock.calls).toEqual([[new Date(2026, 5, 14)]]);
+  });
 });

@@ -1,11 +1,16 @@
 import DateTimePicker from "@react-native-community/datetimepicker";
-import { useCallback, useEffect, useRef } from "react";
-import { Platform } from "react-native";
+import { useCallback, useEffect, useRef, useState } from "react";
 
 import type { DatePickerProps } from "@/platform/date-picker";
 
-export function NativeDatePicker({ isDark, onSelect, onDismiss, ...props }: DatePickerProps) {
-  // Android reopens the dialog, and resets its selection, whenever a callback's identity changes.
+export function AndroidDatePicker({
+  value,
+  minimumDate,
+  maximumDate,
+  onSelect,
+  onDismiss,
+}: DatePickerProps) {
+  // The dialog reopens, and resets its selection, whenever a callback's identity changes.
   const callbacks = useRef({ onSelect, onDismiss });
   useEffect(() => {
     callbacks.current = { onSelect, onDismiss };
@@ -15,13 +20,15 @@ export function NativeDatePicker({ isDark, onSelect, onDismiss, ...props }: Date
     [],
   );
   const handleDismiss = useCallback(() => callbacks.current.onDismiss(), []);
+  // It also does when `value` changes, and the current time changes with every render.
+  const [initialValue] = useState(value);
 
   return (
     <DateTimePicker
-      {...props}
       mode="date"
-      display={Platform.OS === "ios" ? "inline" : "default"}
-      themeVariant={isDark ? "dark" : "light"}
+      value={initialValue}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
       onValueChange={handleValueChange}
       onDismiss={handleDismiss}
     />
