@@ -9,7 +9,7 @@ const MIN_MOVEMENT_M = 30;
 
 /** `center` is null until there is a chosen area or a permitted location. */
 export function useFeedCenter() {
-  const location = useLocation();
+  const location = useLocation({ promptsOnMount: true });
   const { lastLocation, chosenCenter } = useFeedAreaStore();
   const { fix, permission } = location;
 

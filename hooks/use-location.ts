@@ -7,7 +7,11 @@ import {
   type LocationFix,
 } from "@/services/location";
 
+import { useOnResume } from "./use-on-resume";
 import { usePermission } from "./use-permission";
+
+/** A tab stays mounted for days, while the phone travels. */
+const MAX_FIX_AGE_ON_RESUME_MS = 5 * 60_000;
 
 interface LocationState {
   fix: LocationFix | null;
@@ -15,8 +19,11 @@ interface LocationState {
   status: "locating" | "fresh" | "unavailable";
 }
 
-/** Once permission is granted, gives the last known position at once and a fresh fix after it. */
-export function useLocation() {
+/**
+ * Once permission is granted, gives the last known position at once and a fresh fix after it.
+ * With `promptsOnMount`, Android offers to turn location on, as it does for every `refresh`.
+ */
+export function useLocation({ promptsOnMount = false } = {}) {
   const { state: permission, request: requestPermission } = usePermission(locationPermission);
   const [{ fix, status }, setState] = useState<LocationState>({ fix: null, status: "locating" });
   const isGranted = permission === "granted";
@@ -33,8 +40,18 @@ export function useLocation() {
     void getLastKnownFix().then((lastFix) =>
       setState((state) => ({ ...state, fix: state.fix ?? lastFix })),
     );
-    void getFreshFix().then(applyFreshFix);
-  }, [isGranted, applyFreshFix]);
+    void getFreshFix({ canPrompt: promptsOnMount }).then(applyFreshFix);
+  }, [isGranted, promptsOnMount, applyFreshFix]);
+
+  const refreshSilently = useCallback(
+    () => void getFreshFix({ canPrompt: false }).then(applyFreshFix),
+    [applyFreshFix],
+  );
+
+  useOnResume(() => {
+    const isOutdated = !fix || Date.now() - fix.timestamp > MAX_FIX_AGE_ON_RESUME_MS;
+    if (isGranted && isOutdated && status !== "locating") refreshSilently();
+  });
 
   const refresh = useCallback(async () => {
     setState((state) => ({ ...state, status: "locating" }));
@@ -48,5 +65,6 @@ export function useLocation() {
     isFresh: isGranted && status === "fresh",
     isLocating: isGranted && status === "locating",
     refresh,
+    refreshSilently,
   };
 }

@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useState } from "react";
-import { AppState } from "react-native";
 
 import { useServices } from "@/context/AppProvider";
 import type { Permission, PermissionState } from "@/platform/permission";
+
+import { useOnResume } from "./use-on-resume";
 
 /** `state` is null until it is first read, and is read again on each return from Settings. */
 export function usePermission(permission: Permission) {
@@ -14,13 +15,8 @@ export function usePermission(permission: Permission) {
     [permission, reportError],
   );
 
-  useEffect(() => {
-    refresh();
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") refresh();
-    });
-    return () => subscription.remove();
-  }, [refresh]);
+  useEffect(refresh, [refresh]);
+  useOnResume(refresh);
 
   const request = useCallback(async () => {
     const nextState = await permission.request();

@@ -6,7 +6,9 @@ const REFRESH_INTERVAL_MS = 25_000;
 
 /** Asks for location, and while `isTracking` keeps the GPS warm so that a stamp arrives quickly. */
 export function useTrackedLocation(isTracking: boolean) {
-  const { permission, requestPermission, fix, refresh } = useLocation();
+  const { permission, requestPermission, fix, refreshSilently } = useLocation({
+    promptsOnMount: true,
+  });
   const shouldRefresh = isTracking && permission === "granted";
 
   // Android also reports "denied" once an "Only this time" grant has expired.
@@ -20,9 +22,9 @@ export function useTrackedLocation(isTracking: boolean) {
 
   useEffect(() => {
     if (!shouldRefresh) return;
-    const timer = setInterval(() => void refresh(), REFRESH_INTERVAL_MS);
+    const timer = setInterval(refreshSilently, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [shouldRefresh, refresh]);
+  }, [shouldRefresh, refreshSilently]);
 
   return { fix, isDenied: permission === "denied" || permission === "blocked" };
 }

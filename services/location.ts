@@ -44,12 +44,12 @@ export function isFixFresh({ timestamp }: LocationFix): boolean {
  * A fix can carry satellite time, so every fix looks old on a phone whose clock runs ahead. A
  * second, uncached fix with a later time proves that the receiver is live.
  */
-async function requestLiveFix(): Promise<LocationFix | null> {
+async function requestLiveFix(canPrompt: boolean): Promise<LocationFix | null> {
   const options = {
     accuracy: Location.Accuracy.High,
     // On an Android phone with GPS but without Google's network location, the dialog would open
     // on every request, and declining it would reject the request.
-    mayShowUserSettingsDialog: !(await Location.hasServicesEnabledAsync()),
+    mayShowUserSettingsDialog: canPrompt && !(await Location.hasServicesEnabledAsync()),
   };
   const fix = toLocationFix(await Location.getCurrentPositionAsync(options));
   if (isFixFresh(fix)) return fix;
@@ -58,11 +58,14 @@ async function requestLiveFix(): Promise<LocationFix | null> {
   return { ...toLocationFix(nextLocation), timestamp: Date.now() };
 }
 
-/** Resolves to a fix at most 60 s old, or to null after 20 s or when location is off or denied. */
-export async function getFreshFix(): Promise<LocationFix | null> {
+/**
+ * Resolves to a fix at most 60 s old, or to null after 20 s or when location is off or denied.
+ * With `canPrompt`, Android offers to turn location on.
+ */
+export async function getFreshFix({ canPrompt = true } = {}): Promise<LocationFix | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const fix = await Promise.race([
-    requestLiveFix().catch(() => null),
+    requestLiveFix(canPrompt).catch(() => null),
     new Promise<null>((resolve) => {
       timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
     }),

@@ -1,12 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
 import { createApiServer } from "@/dev/api-server/server";
 import { getAppServices } from "@/services/app-services";
 import { runBackgroundJobs } from "@/services/background-jobs";
 import { INITIAL_ATTEMPT_STATE } from "@/services/outbox/item";
 import { createOutboxStorage } from "@/storage/outbox-items";
+import { resumeApp } from "@/tests/support/app-state";
 import { createTestAdapters } from "@/tests/support/create-test-adapters";
 import { renderApp } from "@/tests/support/render-app";
 import { buildReportContent } from "@/tests/support/sync-harness";
@@ -158,13 +158,9 @@ describe("triggers", () => {
   });
 
   test("resuming sends an item ahead of its backoff", async () => {
-    const addListener = jest.mocked(AppState.addEventListener).mockClear();
     await renderAfterFailure(503);
 
-    await act(async () => {
-      const listeners = addListener.mock.calls.filter(([event]) => event === "change");
-      listeners.forEach(([, listener]) => listener("active"));
-    });
+    await resumeApp();
 
     expect(await screen.findByText("Done")).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
-import { AppState } from "react-native";
 
 import { addAssetRoutes, buildAsset } from "@/dev/api-server/routes/assets";
 import { createApiServer } from "@/dev/api-server/server";
+import { resumeApp } from "@/tests/support/app-state";
 import type { TestAdapters } from "@/tests/support/create-test-adapters";
 import { device } from "@/tests/support/device";
 import { pressButton } from "@/tests/support/press-button";
@@ -68,10 +68,29 @@ test("starts the camera on return from Settings", async () => {
   await screen.findByText("The camera is off for Nojor");
 
   device.cameraPermission.setState("granted");
-  const [, notifyChange] = jest.mocked(AppState.addEventListener).mock.calls.at(-1) ?? [];
-  await act(async () => notifyChange?.("active"));
+  await resumeApp();
 
   expect(await screen.findByText("Point the camera at the QR code")).toBeOnTheScreen();
+});
+
+test("stops the camera when its permission is revoked in Settings", async () => {
+  const { adapters } = await openScan();
+  await waitFor(() => expect(adapters.scanner.isActive()).toBe(true));
+
+  device.cameraPermission.setState("blocked");
+  await resumeApp();
+
+  expect(await screen.findByText("The camera is off for Nojor")).toBeOnTheScreen();
+  expect(adapters.scanner.isActive()).toBe(false);
+});
+
+test("never opens scanned content as a URL", async () => {
+  const app = await openScan();
+
+  await scanCode(app, "https://example.org/a/b");
+
+  await screen.findByText("Code not registered");
+  expect(app.adapters.system.openedUrls).toEqual([]);
 });
 
 test("explains the camera before asking for it", async () => {

@@ -1,17 +1,18 @@
 import { NavigationRouteContext } from "@react-navigation/native";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import type { ReactNode } from "react";
-import { AppState } from "react-native";
 import { z } from "zod/v3";
 
 import { AppProvider, useApi } from "@/context/AppProvider";
 import { createApiServer } from "@/dev/api-server/server";
+import { SOUTH_LOCATION } from "@/dev/demo-locations";
 import { usePagedQuery } from "@/hooks/queries/query-options";
 import { useDraft } from "@/hooks/use-draft";
 import { useLocation } from "@/hooks/use-location";
 import { useOutboxItems, useUploadPercent } from "@/hooks/use-outbox";
 import { usePhotoCapture } from "@/hooks/use-photo-capture";
 import { getAppServices, type AppServices } from "@/services/app-services";
+import { resumeApp } from "@/tests/support/app-state";
 import { createTestAdapters } from "@/tests/support/create-test-adapters";
 import { device, imagePickerModule, locationModule, setDeviceOnline } from "@/tests/support/device";
 import { buildReportContent } from "@/tests/support/sync-harness";
@@ -64,15 +65,49 @@ describe("useLocation", () => {
     await waitFor(() => expect(result.current.permission).toBe("blocked"));
 
     device.locationPermission.setState("granted");
-    await act(async () =>
-      jest
-        .mocked(AppState.addEventListener)
-        .mock.calls.forEach(([, listener]) => listener("active")),
-    );
+    await resumeApp();
 
     await waitFor(() =>
       expect(result.current).toMatchObject({ fix: { lat: 23.7925 }, isFresh: true }),
     );
+  });
+
+  test("has no fix after the permission is revoked in Settings", async () => {
+    const result = await renderAppHook(useLocation);
+    await waitFor(() => expect(result.current.isFresh).toBe(true));
+
+    device.locationPermission.setState("blocked");
+    await resumeApp();
+
+    expect(result.current).toMatchObject({ permission: "blocked", fix: null });
+  });
+
+  test("locates after location is turned on in Settings", async () => {
+    device.position = null;
+    const result = await renderAppHook(useLocation);
+    await waitFor(() =>
+      expect(result.current).toMatchObject({ permission: "granted", isLocating: false }),
+    );
+
+    device.position = SOUTH_LOCATION;
+    await resumeApp();
+
+    await waitFor(() => expect(result.current.fix).toMatchObject(SOUTH_LOCATION));
+  });
+
+  test.each([
+    [4, 23.7925],
+    [6, 23.733],
+  ])("a resume %d minutes after the last fix gives the latitude %d", async (minuteCount, lat) => {
+    const result = await renderAppHook(useLocation);
+    await waitFor(() => expect(result.current.isFresh).toBe(true));
+    device.position = SOUTH_LOCATION;
+    const getNow = jest.spyOn(Date, "now").mockReturnValue(Date.now() + minuteCount * 60_000);
+
+    await resumeApp();
+
+    getNow.mockRestore();
+    expect(result.current.fix?.lat).toBe(lat);
   });
 });
 
@@ -141,12 +176,10 @@ test("one item's upload progress re-renders neither the list nor another row", a
 describe("usePagedQuery", () => {
   function useReports() {
     const api = useApi();
-    // A query renders again only for the properties that are read during a render.
-    const { data, error, fetchNextPage } = usePagedQuery({
+    return usePagedQuery({
       queryKey: ["reports"],
       fetchPage: (page, signal) => api.GET("/reports", { params: { query: { page } }, signal }),
     });
-    return { data, error, fetchNextPage };
   }
 
   test("appends the next page", async () => {

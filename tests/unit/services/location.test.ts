@@ -65,6 +65,14 @@ test.each([
   },
 );
 
+test("a request that cannot prompt opens no dialog while location is off", async () => {
+  jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(false);
+
+  await getFreshFix({ canPrompt: false });
+
+  expect(getCurrentPosition.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+});
+
 test("the wait for a fix ends after 20 s", async () => {
   getCurrentPosition.mockReturnValue(new Promise(() => {}));
 
