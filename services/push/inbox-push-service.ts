@@ -1,3 +1,5 @@
+import { focusManager } from "@tanstack/react-query";
+
 import type { LocalNotifications } from "@/platform/local-notifications";
 import type { PushListener, PushMessage, PushService } from "@/platform/push-service";
 import { ApiError } from "@/services/api/api-error";
@@ -67,12 +69,18 @@ export function createInboxPushService(dependencies: InboxPushDependencies): Inb
     await writeDeliveredIds(nextIds.slice(0, MAX_DELIVERED_IDS));
   }
 
+  // On Android each request starts a system activity, and a report can finish in the background.
+  async function obtainPermission() {
+    const state = await localNotifications.permission.getState();
+    const canPrompt = (state === "undetermined" || state === "denied") && focusManager.isFocused();
+    return canPrompt ? localNotifications.permission.request() : state;
+  }
+
   return {
     async register() {
       // Android shows its permission prompt only once a channel exists.
       await localNotifications.configureChannel(getStrings().notifications.channelName);
-      if ((await localNotifications.permission.request()) !== "granted") return null;
-      return readOrCreatePushToken(createId);
+      return (await obtainPermission()) === "granted" ? readOrCreatePushToken(createId) : null;
     },
 
     onMessage(listener) {
