@@ -2,6 +2,7 @@ import type { z } from "zod/v3";
 
 import { createDraftStorage, listDraftFormKeys } from "@/storage/drafts";
 import type { KeyValueStore } from "@/storage/key-value-store";
+import { createPendingCaptureStorage } from "@/storage/pending-capture";
 
 import type { OwnerId } from "./api/client";
 import type { OutboxContent } from "./outbox/item";
@@ -20,6 +21,8 @@ export interface DraftOptions<Values> {
 export interface Draft<Values> {
   id: string;
   restoredValues: Values | null;
+  /** The system ended the app while this draft's form was waiting for the camera or the gallery. */
+  wasInterrupted: boolean;
   /** Also deletes the photos that `values` no longer holds. Rejects when storage is full. */
   save(values: Values): Promise<void>;
   /** Moves the draft to the outbox and resolves to the item's id. On rejection the draft is kept. */
@@ -44,7 +47,11 @@ export function createDrafts({ keyValueStore, outbox, createId, reportError }: D
   ): Promise<Draft<Values>> {
     const key = editedItemId ? getEditKey(editedItemId) : formKey;
     const storage = createDraftStorage(keyValueStore, ownerId, key);
-    const [storedDraft] = await Promise.all([storage.read(), outbox.load()]);
+    const [storedDraft, pendingCapture] = await Promise.all([
+      storage.read(),
+      createPendingCaptureStorage(keyValueStore).read(),
+      outbox.load(),
+    ]);
 
     // The process can die between queueing the item and deleting its draft.
     const wasSubmitted =
@@ -76,6 +83,7 @@ export function createDrafts({ keyValueStore, outbox, createId, reportError }: D
     return {
       id,
       restoredValues: restoredDraft && (schema.safeParse(restoredDraft.values).data ?? null),
+      wasInterrupted: pendingCapture?.target.startsWith(id) ?? false,
       discard,
 
       async save(values) {

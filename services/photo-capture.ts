@@ -1,14 +1,10 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
 import { createPermission } from "@/platform/permission";
 import type { PhotoFiles } from "@/platform/photo-files";
-import {
-  deletePendingCapture,
-  readPendingCapture,
-  writePendingCapture,
-  type PendingCapture,
-} from "@/storage/pending-capture";
+import { createPendingCaptureStorage, type PendingCapture } from "@/storage/pending-capture";
 import { createId } from "@/utils/id";
 import { getPhotoPath } from "@/utils/photo-path";
 
@@ -84,6 +80,8 @@ function launchPicker(source: PhotoSource, limit: number) {
 }
 
 export function createPhotoCapture(photoFiles: PhotoFiles) {
+  const storage = createPendingCaptureStorage(AsyncStorage);
+
   // Sequential, because a decoded 48-megapixel photo takes about 190 MB.
   async function storePhotos(assets: { uri: string }[], stamp: Omit<CapturedPhoto, "path">) {
     const photos: CapturedPhoto[] = [];
@@ -115,24 +113,24 @@ export function createPhotoCapture(photoFiles: PhotoFiles) {
       limit: number,
     ): Promise<CapturedPhoto[]> {
       const openedAt = new Date().toISOString();
-      await writePendingCapture({ ...field, openedAt }).catch(rejectWith("storage_full"));
-      return pickPhotos(source, limit).finally(deletePendingCapture);
+      await storage.write({ ...field, openedAt }).catch(rejectWith("storage_full"));
+      return pickPhotos(source, limit).finally(storage.delete);
     },
 
     /** Resolves, once, to the screen of the form whose capture the process's death interrupted. */
     async takeInterruptedRoute(): Promise<PendingCapture["route"]> {
-      const pendingCapture = await readPendingCapture();
+      const pendingCapture = await storage.read();
       if (!pendingCapture?.route) return null;
-      await writePendingCapture({ ...pendingCapture, route: null });
+      await storage.write({ ...pendingCapture, route: null });
       return pendingCapture.route;
     },
 
     /** Returns the photos that `target` was waiting for when Android destroyed the activity. */
     async recover(target: string): Promise<CapturedPhoto[]> {
-      const pendingCapture = await readPendingCapture();
+      const pendingCapture = await storage.read();
       if (pendingCapture?.target !== target) return [];
       const result = await ImagePicker.getPendingResultAsync();
-      await deletePendingCapture();
+      await storage.delete();
       const assets = result && "assets" in result ? result.assets : null;
       return storePhotos(assets ?? [], { capturedAt: pendingCapture.openedAt, isRecovered: true });
     },

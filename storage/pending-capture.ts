@@ -1,7 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod/v3";
 
 import { parseJson } from "@/utils/parse-json";
+
+import type { KeyValueStore } from "./key-value-store";
 
 const STORAGE_KEY = "pendingCapture";
 const SCHEMA_VERSION = 1;
@@ -17,18 +18,17 @@ const recordSchema = z.object({ schemaVersion: z.literal(SCHEMA_VERSION), captur
 /** The form field that opened the camera or gallery, for recovery after process death. */
 export type PendingCapture = z.infer<typeof captureSchema>;
 
-export async function readPendingCapture(): Promise<PendingCapture | null> {
-  const record = parseJson(await AsyncStorage.getItem(STORAGE_KEY));
-  return recordSchema.safeParse(record).data?.capture ?? null;
-}
-
-export function writePendingCapture(capture: PendingCapture) {
-  return AsyncStorage.setItem(
-    STORAGE_KEY,
-    JSON.stringify({ schemaVersion: SCHEMA_VERSION, capture }),
-  );
-}
-
-export function deletePendingCapture() {
-  return AsyncStorage.removeItem(STORAGE_KEY);
+export function createPendingCaptureStorage(keyValueStore: KeyValueStore) {
+  return {
+    async read(): Promise<PendingCapture | null> {
+      const record = parseJson(await keyValueStore.getItem(STORAGE_KEY));
+      return recordSchema.safeParse(record).data?.capture ?? null;
+    },
+    write: (capture: PendingCapture) =>
+      keyValueStore.setItem(
+        STORAGE_KEY,
+        JSON.stringify({ schemaVersion: SCHEMA_VERSION, capture }),
+      ),
+    delete: () => keyValueStore.removeItem(STORAGE_KEY),
+  };
 }

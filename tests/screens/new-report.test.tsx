@@ -4,7 +4,7 @@ import { getCurrentPositionAsync } from "expo-location";
 
 import { createApiServer, type ApiServer } from "@/dev/api-server/server";
 import { updatePreferences } from "@/stores/preferences";
-import { device, locationModule } from "@/tests/support/device";
+import { device, imagePickerModule, locationModule } from "@/tests/support/device";
 import { renderApp } from "@/tests/support/render-app";
 
 const DESCRIPTION = "Deep pothole at the school gate";
@@ -137,6 +137,18 @@ test("a draft is restored after a restart, with its pin, wherever the phone is n
   ]);
 });
 
+test("the category survives process death while the first photo is taken", async () => {
+  const app = await renderApp({ route: NEW_REPORT });
+  fireEvent.press(await screen.findByRole("radio", { name: "Streetlight" }));
+  imagePickerModule.launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
+  fireEvent.press(screen.getByRole("button", { name: "Camera" }));
+  await waitFor(() => expect(imagePickerModule.launchCameraAsync).toHaveBeenCalled());
+
+  await app.restart();
+
+  expect(await screen.findByRole("radio", { name: "Streetlight" })).toBeChecked();
+});
+
 test("a report takes at most three photos", async () => {
   device.pickedPhotoCount = 5;
   await renderApp({ route: NEW_REPORT });
@@ -178,6 +190,31 @@ test("an open report of the same category nearby can be followed instead", async
   fireEvent.press(await screen.findByRole("button", { name: "Follow" }));
 
   await waitFor(() => expect(server.reports.records.get(id)?.isFollowing).toBe(true));
+});
+
+test("similar reports are the open ones of the category within 100 m of the pin", async () => {
+  const { server } = await renderApp({ route: NEW_REPORT });
+
+  fireEvent.press(await screen.findByRole("radio", { name: "Pothole" }));
+
+  await waitFor(() =>
+    expect(server.getRequests("GET /reports").map(({ query }) => query.toString())).toContain(
+      "lat=23.7925&lng=90.4078&radius=100&category=pothole" +
+        "&status=submitted&status=acknowledged&status=assigned&status=in_progress",
+    ),
+  );
+});
+
+test("a similar report does not block sending", async () => {
+  const server = createApiServer();
+  server.reports.add({ category: "pothole" });
+  await renderApp({ server, route: NEW_REPORT });
+  await fillForm();
+  await screen.findByText("1 similar report here");
+
+  await pressSend();
+
+  expect(await waitForSentReport(server)).toHaveLength(2);
 });
 
 test("nearby reports of the same category are counted beside Send", async () => {

@@ -41,8 +41,8 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
   const { newReport } = strings;
   const { scrollRef, recordOffset, scrollToFirst } = useFieldScroll();
   // An empty draft holds only a pin from an earlier visit, which may be somewhere else.
-  const restoredValues =
-    draft.restoredValues && hasUserContent(draft.restoredValues) ? draft.restoredValues : null;
+  const hasContent = draft.restoredValues !== null && hasUserContent(draft.restoredValues);
+  const restoredValues = hasContent || draft.wasInterrupted ? draft.restoredValues : null;
 
   const { control, formState, getValues, handleSubmit, setValue, subscribe } = useValidatedForm(
     createReportSchema(strings),
