@@ -1,4 +1,5 @@
 import { useController, type Control } from "react-hook-form";
+import { Platform } from "react-native";
 
 import { ChoiceList } from "@/components/fieldwork/ChoiceList";
 import { GpsQuestion } from "@/components/fieldwork/survey/GpsQuestion";
@@ -12,6 +13,9 @@ import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
 import type { SurveyField } from "@/types/fieldwork";
 import type { SurveyValues } from "@/utils/survey-form";
+
+// The "numeric" keypad of iOS has no minus sign, and Android has no "numbers-and-punctuation".
+const SIGNED_NUMBER_KEYBOARD = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 
 interface FormQuestionProps extends Pick<QuestionProps, "target" | "onLocatingChange"> {
   field: SurveyField;
@@ -49,7 +53,7 @@ export function Question({
     case "number": {
       // The decimal keypad has no minus sign.
       const canBeNegative = field.minValue === null || field.minValue < 0;
-      const keyboardType = canBeNegative ? "numbers-and-punctuation" : "decimal-pad";
+      const keyboardType = canBeNegative ? SIGNED_NUMBER_KEYBOARD : "decimal-pad";
       return <TextField keyboardType={keyboardType} {...textProps} />;
     }
     case "choice": {
