@@ -11,7 +11,7 @@ import { deleteOrphanPhotos } from "./orphan-photos";
 import type { OutboxKindName } from "./outbox/kinds";
 import { invalidateTypes, type ChangedType } from "./query-invalidation";
 import { startLiveUpdates } from "./realtime/live-updates";
-import { clearUserMedia } from "./user-media";
+import { clearUserData } from "./user-data";
 
 /** A submission also advances its task, and the report of that task. */
 const CHANGED_TYPES_BY_KIND: Record<OutboxKindName, ChangedType[]> = {
@@ -71,7 +71,7 @@ function getAccessKey(user: User | null): string {
 }
 
 function watchUser(services: AppServices) {
-  const { adapters, session, outbox, offlineDataset, queryPersistence, reportError } = services;
+  const { adapters, session, outbox, queryPersistence, reportError } = services;
   const reportRole = () =>
     adapters.crashReporter.setRole(sessionStore.getState().user?.role ?? "anonymous");
   let stopPersistence = queryPersistence.subscribe(session.getUserId());
@@ -80,9 +80,8 @@ function watchUser(services: AppServices) {
   const unsubscribe = sessionStore.subscribe(({ user }, previousState) => {
     if (getAccessKey(user) === getAccessKey(previousState.user)) return;
     stopPersistence();
-    queryPersistence.clear().catch(reportError);
-    if (previousState.user) offlineDataset.clear().catch(reportError);
-    if (previousState.user) clearUserMedia(adapters).catch(reportError);
+    if (previousState.user) clearUserData(services).catch(reportError);
+    else queryPersistence.clear().catch(reportError);
     stopPersistence = queryPersistence.subscribe(session.getUserId());
     reportRole();
     void outbox.sync({ ignoresBackoff: true });

@@ -1,9 +1,10 @@
 import type { SecureStore } from "@/platform/secure-store";
 import {
-  deleteCredentials,
-  readCredentials,
-  writeCredentials,
+  deleteSession,
+  readSession,
+  writeSession,
   type Credentials,
+  type StoredSession,
   type Tokens,
 } from "@/storage/credentials";
 import { readOrCreateDeviceId } from "@/storage/device-id";
@@ -20,17 +21,17 @@ interface SessionDependencies {
 export function createSession({ secureStore, store, createId }: SessionDependencies) {
   let credentials: Credentials | null = null;
 
-  function setCredentials(next: Credentials | null, isExpired = false) {
-    credentials = next;
-    store.setState({ user: next?.user ?? null, isExpired });
+  function applySession(next: StoredSession) {
+    credentials = next.credentials ?? null;
+    store.setState({ user: credentials?.user ?? null, expiredLogin: next.expiredLogin });
   }
 
   /** Reads the stored session, with no network. A failed read is repeated by the next call. */
-  const hydrate = memoizeAsync(async () => setCredentials(await readCredentials(secureStore)));
+  const hydrate = memoizeAsync(async () => applySession(await readSession(secureStore)));
 
-  async function updateCredentials(next: Credentials) {
-    setCredentials(next);
-    await writeCredentials(secureStore, next);
+  async function updateSession(next: StoredSession) {
+    applySession(next);
+    await writeSession(secureStore, next);
   }
 
   return {
@@ -48,34 +49,40 @@ export function createSession({ secureStore, store, createId }: SessionDependenc
     /** Takes the response of `POST /auth/login` or `POST /auth/verify`. */
     async start({ access, refresh, user }: Credentials) {
       await hydrate();
-      await writeCredentials(secureStore, { access, refresh, user });
-      setCredentials({ access, refresh, user });
+      const next = { credentials: { access, refresh, user } };
+      await writeSession(secureStore, next);
+      applySession(next);
     },
 
     async end() {
-      await deleteCredentials(secureStore);
-      setCredentials(null);
+      await deleteSession(secureStore);
+      applySession({});
     },
 
     /** Ignored unless `user` is the signed-in user. */
     async updateUser(user: User) {
-      if (credentials?.user.id === user.id) await updateCredentials({ ...credentials, user });
+      if (credentials?.user.id !== user.id) return;
+      await updateSession({ credentials: { ...credentials, user } });
     },
 
     /** Ignored when the session that held `usedRefresh` has ended or been replaced. */
     async replaceTokens(usedRefresh: string, tokens: Tokens) {
       if (credentials?.refresh !== usedRefresh) return;
-      await updateCredentials({ ...credentials, ...tokens });
+      await updateSession({ credentials: { ...credentials, ...tokens } });
     },
 
     /** Ends the session that holds `refusedRefresh`, if it is still the current one. */
     async expire(refusedRefresh: string) {
       if (credentials?.refresh !== refusedRefresh) return;
-      setCredentials(null, true);
-      await deleteCredentials(secureStore);
+      const { username, email } = credentials.user;
+      await updateSession({
+        expiredLogin: username ? { username } : { email: email ?? undefined },
+      });
     },
 
-    dismissExpiry: () => store.setState({ isExpired: false }),
+    async dismissExpiry() {
+      if (store.getState().expiredLogin) await updateSession({});
+    },
   };
 }
 

@@ -15,23 +15,29 @@ export interface Credentials extends Tokens {
   user: User;
 }
 
-const recordSchema = z.object({
-  schemaVersion: z.literal(SCHEMA_VERSION),
-  credentials: tokensSchema.extend({ user: z.custom<User>(Boolean) }),
+const storedSessionSchema = z.object({
+  credentials: tokensSchema.extend({ user: z.custom<User>(Boolean) }).optional(),
+  /** Replaces `credentials` after a refused refresh, which the background task often meets first. */
+  expiredLogin: z
+    .object({ username: z.string().optional(), email: z.string().optional() })
+    .optional(),
 });
 
-export async function readCredentials(secureStore: SecureStore): Promise<Credentials | null> {
-  const record = recordSchema.safeParse(parseJson(await secureStore.get(STORAGE_KEY)));
-  return record.data?.credentials ?? null;
+const recordSchema = storedSessionSchema.extend({ schemaVersion: z.literal(SCHEMA_VERSION) });
+
+export type StoredSession = z.infer<typeof storedSessionSchema>;
+
+export async function readSession(secureStore: SecureStore): Promise<StoredSession> {
+  return recordSchema.safeParse(parseJson(await secureStore.get(STORAGE_KEY))).data ?? {};
 }
 
-export function writeCredentials(secureStore: SecureStore, credentials: Credentials) {
+export function writeSession(secureStore: SecureStore, session: StoredSession) {
   return secureStore.set(
     STORAGE_KEY,
-    JSON.stringify({ schemaVersion: SCHEMA_VERSION, credentials }),
+    JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...session }),
   );
 }
 
-export function deleteCredentials(secureStore: SecureStore) {
+export function deleteSession(secureStore: SecureStore) {
   return secureStore.delete(STORAGE_KEY);
 }

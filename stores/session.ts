@@ -1,15 +1,16 @@
 import { createStore, useStore } from "zustand";
 
+import type { StoredSession } from "@/storage/credentials";
 import type { User } from "@/types/api";
 
-export interface SessionState {
+interface SessionState {
   user: User | null;
-  /** True from a refused token refresh until the next sign-in or dismissal. */
-  isExpired: boolean;
+  /** Set from a refused token refresh until the next sign-in or dismissal. */
+  expiredLogin?: StoredSession["expiredLogin"];
 }
 
 export function createSessionStore() {
-  return createStore<SessionState>(() => ({ user: null, isExpired: false }));
+  return createStore<SessionState>(() => ({ user: null }));
 }
 
 export type SessionStore = ReturnType<typeof createSessionStore>;
@@ -21,6 +22,6 @@ export function useCurrentUser(): User | null {
   return useStore(sessionStore, (state) => state.user);
 }
 
-export function useIsSessionExpired(): boolean {
-  return useStore(sessionStore, (state) => state.isExpired);
+export function useExpiredLogin() {
+  return useStore(sessionStore, (state) => state.expiredLogin);
 }

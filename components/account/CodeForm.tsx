@@ -25,9 +25,8 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps) {
   });
 
   const submitForm = handleSubmit(({ code }) => {
-    if (verification.isPending) return;
     resend.reset();
-    verification.mutate({ email, code }, { onSuccess: onSignedIn });
+    return verification.mutateAsync({ email, code }, { onSuccess: onSignedIn });
   });
 
   function resendCode() {
@@ -40,8 +39,7 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps) {
     <CredentialsForm
       submitLabel={signIn.title}
       onSubmit={submitForm}
-      isSubmitting={verification.isPending}
-      error={verification.error ?? resend.error}
+      mutation={{ ...verification, error: verification.error ?? resend.error }}
     >
       <Notice
         tone="blue"

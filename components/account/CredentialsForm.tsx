@@ -6,22 +6,26 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 
 interface CredentialsFormProps extends PropsWithChildren {
   submitLabel: string;
-  onSubmit: () => void;
-  isSubmitting: boolean;
-  error: unknown;
+  onSubmit: () => Promise<unknown>;
+  mutation: { isPending: boolean; error: unknown };
 }
 
 /** The notice is in the footer, where an open keyboard cannot hide it. */
-export function CredentialsForm({ children, error, ...submit }: CredentialsFormProps) {
+export function CredentialsForm({
+  submitLabel,
+  onSubmit,
+  mutation,
+  children,
+}: CredentialsFormProps) {
   return (
     <ScrollContent
       footer={
         <>
-          <CredentialsNotice error={error} />
+          <CredentialsNotice error={mutation.error} />
           <Button
-            label={submit.submitLabel}
-            isLoading={submit.isSubmitting}
-            onPress={submit.onSubmit}
+            label={submitLabel}
+            isLoading={mutation.isPending}
+            onPress={() => void onSubmit()}
           />
         </>
       }

@@ -24,17 +24,11 @@ export function EmailForm({ header, initialEmail, onCodeRequested }: EmailFormPr
   const { control, handleSubmit } = useValidatedForm(createEmailSchema(strings), {
     defaultValues: { email: initialEmail },
   });
-  const submitForm = handleSubmit(({ email }) => {
-    // The keyboard's key stays enabled, and a second request would replace the first code.
-    if (!mutation.isPending) mutation.mutate(email, { onSuccess: () => onCodeRequested(email) });
-  });
+  const submitForm = handleSubmit(({ email }) =>
+    mutation.mutateAsync(email, { onSuccess: () => onCodeRequested(email) }),
+  );
   return (
-    <CredentialsForm
-      submitLabel={signIn.sendCode}
-      onSubmit={submitForm}
-      isSubmitting={mutation.isPending}
-      error={mutation.error}
-    >
+    <CredentialsForm submitLabel={signIn.sendCode} onSubmit={submitForm} mutation={mutation}>
       {header}
       <FormTextField
         control={control}

@@ -23,14 +23,9 @@ export function PasswordSignInForm({ header, initialUsername = "" }: PasswordSig
     createPasswordSignInSchema(strings),
     { defaultValues: { username: initialUsername, password: "" } },
   );
-  const submitForm = handleSubmit((values) => mutation.mutate(values));
+  const submitForm = handleSubmit((values) => mutation.mutateAsync(values));
   return (
-    <CredentialsForm
-      submitLabel={signIn.title}
-      onSubmit={submitForm}
-      isSubmitting={mutation.isPending}
-      error={mutation.error}
-    >
+    <CredentialsForm submitLabel={signIn.title} onSubmit={submitForm} mutation={mutation}>
       {header}
       <FormTextField
         control={control}

@@ -1,30 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { useEffect } from "react";
 
 import { useProfileRefresh } from "@/hooks/queries/account";
-import { useCurrentUser, useIsSessionExpired } from "@/stores/session";
+import { useExpiredLogin } from "@/stores/session";
 
-/** Keeps the signed-in user current, and opens Sign In when their session expires. */
+/** Keeps the signed-in user current, and opens Sign In when their session has expired. */
 export function SessionWatcher() {
   const navigation = useNavigation();
-  const user = useCurrentUser();
-  const isExpired = useIsSessionExpired();
-  const lastUserRef = useRef(user);
+  const expiredLogin = useExpiredLogin();
   useProfileRefresh();
 
   useEffect(() => {
-    lastUserRef.current = user ?? lastUserRef.current;
-  }, [user]);
-
-  useEffect(() => {
-    if (!isExpired) return;
-    const { username, email } = lastUserRef.current ?? {};
+    if (!expiredLogin) return;
     // The role change resets the stack in this same commit, and would discard a screen pushed now.
-    const timer = setTimeout(() =>
-      navigation.navigate("SignIn", username ? { username } : { email }),
-    );
+    const timer = setTimeout(() => navigation.navigate("SignIn", expiredLogin));
     return () => clearTimeout(timer);
-  }, [isExpired, navigation]);
+  }, [expiredLogin, navigation]);
 
   return null;
 }

@@ -86,9 +86,7 @@ export function useChangePassword() {
 
 /** Nobody could ever see or send the drafts and outbox items of a deleted account. */
 async function discardUnsentWork({ outbox, drafts }: AppServices, userId: string) {
-  for (const { id, ownerId } of Object.values(outbox.store.getState().items)) {
-    if (ownerId === userId) await outbox.discard(id);
-  }
+  await outbox.discardAll(userId);
   await drafts.discardAll(userId);
 }
 
@@ -99,8 +97,9 @@ export function useDeleteAccount(onSuccess: () => void) {
     onSuccess,
     mutationFn: () =>
       realtime.runDisconnected(async () => {
-        await apiClient.api.DELETE("/me");
+        // Read first: a request that the deletion interrupts expires the session.
         const userId = session.getUserId();
+        await apiClient.api.DELETE("/me");
         if (userId !== null) await discardUnsentWork(services, userId).catch(reportError);
         await session.end();
       }),

@@ -101,6 +101,12 @@ export function createOutbox(dependencies: OutboxDependencies) {
       const item = findAccessibleItem(id);
       if (item && item.state !== "uploading") await repository.remove(item);
     },
+
+    /** Deletes every item of a deleted account, the one that is being sent included. */
+    async discardAll(ownerId: string) {
+      const items = Object.values(repository.store.getState().items);
+      await Promise.all(items.filter((item) => item.ownerId === ownerId).map(repository.remove));
+    },
   };
 }
 

@@ -55,13 +55,15 @@ export function createSynchronizer(
     });
   }
 
-  async function attemptItem(item: OutboxItem): Promise<OutboxItem> {
+  /** Resolves to the item in its new state, or to null when it was discarded meanwhile. */
+  async function attemptItem(item: OutboxItem): Promise<OutboxItem | null> {
     const wasEarly = !isDue(item);
     await repository.update(item.id, { state: "uploading" });
     try {
       await sendItem(item, repository, transport);
       return await markDone(item.id);
     } catch (error) {
+      if (!repository.getItem(item.id)) return null;
       if (!(error instanceof ApiError)) reportError(error);
       const wasInterrupted = !isOnline() || !isAccessibleTo(item, getUserId());
       const failure = { item, error, now: clock.getNow(), wasEarly, wasInterrupted };
@@ -98,7 +100,7 @@ export function createSynchronizer(
     for (let item = findNextItem(); item; item = findNextItem()) {
       earlyAttemptIds.delete(item.id);
       const result = await attemptItem(item);
-      if (result.state !== "queued") settledItems.push(result);
+      if (result && result.state !== "queued") settledItems.push(result);
     }
     earlyAttemptIds.clear();
 

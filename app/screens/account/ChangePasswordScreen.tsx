@@ -27,7 +27,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
   );
 
   const submitForm = handleSubmit(({ currentPassword, newPassword }) =>
-    mutation.mutate(
+    mutation.mutateAsync(
       { currentPassword, newPassword },
       {
         onSuccess() {
@@ -48,8 +48,7 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<"ChangePassword
       <CredentialsForm
         submitLabel={account.savePassword}
         onSubmit={submitForm}
-        isSubmitting={mutation.isPending}
-        error={findRefusedField(mutation.error) ? null : mutation.error}
+        mutation={{ ...mutation, error: findRefusedField(mutation.error) ? null : mutation.error }}
       >
         <PasswordField control={control} name="currentPassword" label={account.currentPassword} />
         <PasswordField

@@ -10,21 +10,22 @@ import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useServices } from "@/context/AppProvider";
 import { hasDeviceRecords, type DeviceRecords } from "@/hooks/queries/account";
 import { useStrings } from "@/hooks/use-strings";
-import { useIsSessionExpired } from "@/stores/session";
+import { useExpiredLogin } from "@/stores/session";
 import type { ScreenProps } from "@/types/navigation";
 
 type Step = "email" | "code" | "password";
 
 export function SignInScreen({ navigation, route: { params } }: ScreenProps<"SignIn">) {
   const { signIn } = useStrings();
-  const { session } = useServices();
-  const isSessionExpired = useIsSessionExpired();
+  const { session, reportError } = useServices();
+  const isSessionExpired = useExpiredLogin() !== undefined;
   const [step, setStep] = useState<Step>(params?.username ? "password" : "email");
   const [email, setEmail] = useState(params?.email ?? "");
 
   useEffect(
-    () => navigation.addListener("beforeRemove", session.dismissExpiry),
-    [navigation, session],
+    () =>
+      navigation.addListener("beforeRemove", () => void session.dismissExpiry().catch(reportError)),
+    [navigation, session, reportError],
   );
 
   function handleCodeRequested(requestedEmail: string) {

@@ -59,3 +59,45 @@ test("updateUser ignores a user who is not signed in", async () => {
 
   expect(session.getUserId()).toBe("user-1");
 });
+
+describe("an expired session", () => {
+  async function createExpiredHarness() {
+    const harness = createSyncHarness();
+    await harness.session.start(harness.server.addUser({ username: "north.field" }));
+    await harness.session.expire("refresh-1");
+
+    async function readStateAfterRestart() {
+      const restarted = harness.launch();
+      await restarted.session.hydrate();
+      return restarted.sessionStore.getState();
+    }
+
+    return { ...harness, readStateAfterRestart };
+  }
+
+  test("keeps its username across a restart", async () => {
+    const { readStateAfterRestart } = await createExpiredHarness();
+
+    expect(await readStateAfterRestart()).toEqual({
+      user: null,
+      expiredLogin: { username: "north.field" },
+    });
+  });
+
+  test("is forgotten once it is dismissed", async () => {
+    const { session, readStateAfterRestart } = await createExpiredHarness();
+
+    await session.dismissExpiry();
+
+    expect(await readStateAfterRestart()).toEqual({ user: null });
+  });
+
+  test("a dismissal after the next sign-in keeps the new session", async () => {
+    const { server, session, readStateAfterRestart } = await createExpiredHarness();
+    await session.start(server.addUser());
+
+    await session.dismissExpiry();
+
+    expect((await readStateAfterRestart()).user?.id).toBe("user-2");
+  });
+});

@@ -97,6 +97,23 @@ describe("removal", () => {
     expect(getItem()?.state).toBe("uploading");
   });
 
+  test("discardAll deletes an item that is being sent, and the sync continues", async () => {
+    const { server, session, outbox, queueReport, reportError } = createSyncHarness();
+    await session.start(server.addUser());
+    const until = new Promise((resolve) => setTimeout(resolve, 2000));
+    server.injectFault("POST /media", { type: "delay", until }, 1);
+    await queueReport({ ownerId: "user-1" });
+    await queueReport({ id: "report-b", localPhotoPaths: ["photo-2.jpg"] });
+    await jest.advanceTimersByTimeAsync(1000);
+
+    await outbox.discardAll("user-1");
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(await AsyncStorage.getAllKeys()).toEqual(["outbox/report-b"]);
+    expect([...server.reports.records.keys()]).toEqual(["report-b"]);
+    expect(reportError).not.toHaveBeenCalled();
+  });
+
   test("a done item and its photos are removed after 24 hours", async () => {
     const { outbox, photoPaths, submitReport, getItem } = createSyncHarness();
     await submitReport();
