@@ -5,7 +5,7 @@ import { isPin, type MapPoint, type Pin } from "@/utils/map-pins";
 import { WORLD_SIZE, type Bounds } from "@/utils/map-viewport";
 
 /** Every phone's map reaches this zoom, at which a cluster spans about 30 m. */
-export const MAX_CLUSTER_ZOOM = 18;
+const MAX_CLUSTER_ZOOM = 18;
 const CLUSTER_RADIUS = 52;
 const MIN_ZOOM_STEP = 2;
 

@@ -63,6 +63,17 @@ test("opens a site's project for staff", async () => {
   await waitFor(() => expect(server.getRequests("GET /projects/water")).toHaveLength(1));
 });
 
+test("opens a project from its pin", async () => {
+  const project = { id: "water", name: "Safe water", status: "active", progressPct: 40 } as const;
+  const server = createServer({ projects: [{ ...project, ...NORTH_LOCATION }] });
+  await renderApp({ server, route: MAP_ROUTE, user: { role: "field" } });
+
+  await pressButton("Safe water · Project · Active");
+  await pressButton(/Open ›/);
+
+  await waitFor(() => expect(server.getRequests("GET /projects/water")).toHaveLength(1));
+});
+
 test("offers a citizen only the public layers", async () => {
   await renderApp({ server: createServer(), route: MAP_ROUTE });
 

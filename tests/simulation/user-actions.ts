@@ -15,7 +15,7 @@ const MAX_DRAIN_SECONDS = 120;
 /** Null is the anonymous citizen. */
 export type Login = Credentials | null;
 
-export function switchUser(phone: Phone, login: Login) {
+function switchUser(phone: Phone, login: Login) {
   return phone.useApp(({ session }) => (login ? session.start(login) : session.end()));
 }
 

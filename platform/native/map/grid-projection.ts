@@ -32,8 +32,6 @@ export function createProjection(region: MapRegion, { width, height }: Size) {
   };
 }
 
-export type Projection = ReturnType<typeof createProjection>;
-
 const MIN_DELTA = 0.0005;
 const MAX_DELTA = 20;
 const MAX_LAT = 80;

@@ -1,5 +1,10 @@
 import { en } from "@/constants/i18n/en";
-import { buildPrefilledValues, createReportSchema, getDraftKey } from "@/utils/report-form";
+import {
+  buildPrefilledValues,
+  buildReportPayload,
+  createReportSchema,
+  getDraftKey,
+} from "@/utils/report-form";
 
 const ASSET = { id: "asset-1", name: "School tubewell", lat: 23.8, lng: 90.4 };
 
@@ -25,4 +30,20 @@ test("a scanned asset places the pin", () => {
 
 test("a report about an asset has its own draft", () => {
   expect([getDraftKey({}), getDraftKey({ asset: ASSET })]).toEqual(["report", "report/asset-1"]);
+});
+
+test.each([
+  [
+    { asset: ASSET, component: { id: "handle", name: "Handle" } },
+    { assetId: "asset-1", componentId: "handle" },
+  ],
+  [{ assetCode: "7K2M-9QXD-4T" }, { assetCode: "7K2M-9QXD-4T" }],
+])("the prefill %j is sent as %j", (prefill, expectedFields) => {
+  const values = {
+    ...buildPrefilledValues(prefill),
+    category: "water_supply" as const,
+    pin: { lat: 23.8, lng: 90.4 },
+  };
+
+  expect(buildReportPayload(values)).toMatchObject(expectedFields);
 });
