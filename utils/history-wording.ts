@@ -29,7 +29,6 @@ function findRecordName(id: string, { entry, strings, formatter }: WordingContex
   const record = entry.names.find((candidate) => candidate.id === id);
   if (!record) return undefined;
   if (record.entityType === "public_report") return findWording(strings.categories, record.name);
-  if (record.entityType === "payment_record") return formatter.formatDigits(record.name);
   return joinMetadata(
     formatter.selectTranslation(record.name, record.nameBn),
     record.progressPct !== null && formatter.formatPercent(record.progressPct),
@@ -43,14 +42,22 @@ function getActorName(context: WordingContext): string {
   return isCitizen ? strings.history.citizen : strings.history.system;
 }
 
+/** Reads the snapshot, because a draft can be deleted. Its number is unique only in its contract. */
+function getBillName(context: WordingContext): string {
+  const { billNo, contractId } = context.entry.after ?? context.entry.before ?? {};
+  return joinMetadata(
+    context.formatter.formatDigits(String(billNo)),
+    findRecordName(String(contractId), context),
+  );
+}
+
 function getSentence(context: WordingContext): string {
-  const { entry, strings, formatter } = context;
+  const { entry, strings } = context;
   const { history } = strings;
-  // A draft bill is the only named record that can be deleted.
-  const billNo = (entry.after ?? entry.before)?.billNo;
   const name =
-    findRecordName(entry.entityId, context) ??
-    (typeof billNo === "string" ? formatter.formatDigits(billNo) : history.removedRecord);
+    entry.entityType === "payment_record"
+      ? getBillName(context)
+      : (findRecordName(entry.entityId, context) ?? history.removedRecord);
   const type = findWording(history.entityTypes, entry.entityType) ?? history.record;
   const formatAction = findWording(history.actions, entry.action) ?? history.actions.updated;
   return formatAction(getActorName(context), history.formatSubject(type, name));

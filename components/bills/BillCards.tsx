@@ -2,14 +2,12 @@ import { StyleSheet } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { KeyValueLine } from "@/components/ui/KeyValueLine";
-import { Notice } from "@/components/ui/Notice";
 import { Quote } from "@/components/ui/Quote";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
 import type { Bill } from "@/types/billing";
-import { describeBillRefusal, isReasonRequired } from "@/utils/bill-refusal";
 import { joinMetadata } from "@/utils/text";
 
 export function BillAmountCard({ bill }: { bill: Bill }) {
@@ -27,26 +25,6 @@ export function BillAmountCard({ bill }: { bill: Bill }) {
         {bills.formatClaim(formatPercent(bill.progressPct))}
       </Text>
     </Card>
-  );
-}
-
-export function BillNotice({ bill }: { bill: Bill }) {
-  const strings = useStrings();
-  const { bills, billRefusals } = strings;
-  const message = describeBillRefusal(bill, strings, useFormatter());
-  if (bill.isFlagged) {
-    return <Notice tone="red" icon="flag" title={bills.flagged} message={bills.flaggedMessage} />;
-  }
-  if (message === null) return null;
-  return isReasonRequired(bill) ? (
-    <Notice
-      tone="amber"
-      icon="scale-unbalanced"
-      title={billRefusals.reasonTitle}
-      message={message}
-    />
-  ) : (
-    <Notice tone="red" icon="cancel" title={billRefusals.title} message={message} />
   );
 }
 

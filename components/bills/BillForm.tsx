@@ -1,8 +1,10 @@
 import { useWatch } from "react-hook-form";
 import type { z } from "zod/v3";
 
+import { BillLimitLine } from "@/components/bills/BillLimitLine";
 import { ContractField } from "@/components/bills/ContractField";
 import { EvidencePicker } from "@/components/bills/EvidencePicker";
+import { useEvidenceUpdates } from "@/components/bills/use-evidence-updates";
 import { BilledAmountsCard } from "@/components/projects/BilledAmounts";
 import { Button } from "@/components/ui/Button";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
@@ -31,6 +33,8 @@ import {
   createBillSchema,
   type BillFormValues,
 } from "@/utils/bill-form";
+import { findHighestProgress } from "@/utils/bill-limit";
+import { parseNumber } from "@/utils/numbers";
 import { joinMetadata } from "@/utils/text";
 
 interface BillFormProps {
@@ -58,6 +62,7 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
     });
   const [contractId, updateIds] = useWatch({ control, name: ["contractId", "updateIds"] });
   const contract = useContract(contractId).data;
+  const evidence = useEvidenceUpdates(contractId, bill?.updates ?? []);
   useDraftAutosave(draft, subscribe);
   const changeOptions = { shouldValidate: formState.isSubmitted };
   const isDuplicate = hasErrorCode(saving.error, "duplicate_bill_no");
@@ -67,12 +72,20 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
     setValue("contractId", newContractId, changeOptions);
   }
 
-  function toggleUpdate({ id, progressPct }: UpdateSummary) {
-    const otherIds = updateIds.filter((updateId) => updateId !== id);
-    const isAdded = otherIds.length === updateIds.length;
-    setValue("updateIds", isAdded ? [...otherIds, id] : otherIds, changeOptions);
-    if (isAdded && getValues("progressPct") === "") {
-      setValue("progressPct", formatDigits(progressPct), changeOptions);
+  function listUpdates(ids: string[]): UpdateSummary[] {
+    return evidence.updates?.filter(({ id }) => ids.includes(id)) ?? [];
+  }
+
+  /** The claim follows the evidence until the manager types another figure. */
+  function toggleUpdate({ id }: UpdateSummary) {
+    const newIds = updateIds.includes(id)
+      ? updateIds.filter((updateId) => updateId !== id)
+      : [...updateIds, id];
+    const claim = getValues("progressPct");
+    const newHighestPct = findHighestProgress(listUpdates(newIds));
+    setValue("updateIds", newIds, changeOptions);
+    if (claim === "" || parseNumber(claim) === findHighestProgress(listUpdates(updateIds))) {
+      setValue("progressPct", formatDigits(newHighestPct ?? ""), changeOptions);
     }
   }
 
@@ -89,8 +102,15 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
     });
   }
 
+  // A restored draft can link an update whose page is not loaded, and which would change the limit.
+  const selectedUpdates = listUpdates(updateIds);
+  const isEvidenceLoaded = selectedUpdates.length === updateIds.length;
+
   const footer = (
     <>
+      {isOnline && contract && isEvidenceLoaded && (
+        <BillLimitLine contract={contract} updates={selectedUpdates} />
+      )}
       {!isOnline && <Notice icon="cloud-off-outline" title={bills.offlineMessage} />}
       {isOnline && !isDuplicate && <ErrorNotice error={saving.error} />}
       <Button
@@ -132,6 +152,7 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
         control={control}
         name="progressPct"
         label={billForm.claimedProgress}
+        placeholder={billForm.claimedProgressPlaceholder}
         inputMode="numeric"
       />
       <Field
@@ -140,12 +161,7 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
         error={formState.errors.updateIds?.message}
       >
         {contractId ? (
-          <EvidencePicker
-            contractId={contractId}
-            linkedUpdates={bill?.updates ?? []}
-            selectedIds={updateIds}
-            onToggle={toggleUpdate}
-          />
+          <EvidencePicker evidence={evidence} selectedIds={updateIds} onToggle={toggleUpdate} />
         ) : (
           <Notice icon="information-outline" title={billForm.chooseContractFirst} />
         )}

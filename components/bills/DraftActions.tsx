@@ -4,10 +4,9 @@ import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
-import { MenuRow } from "@/components/ui/MenuRow";
 import { ReasonSheet } from "@/components/ui/ReasonSheet";
 import { showErrorToast, showToast } from "@/components/ui/Toast";
-import { useDeleteBill, useVerifyBill } from "@/hooks/queries/bills";
+import { useVerifyBill } from "@/hooks/queries/bills";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
 import { hasErrorStatus } from "@/services/api/api-error";
@@ -71,40 +70,6 @@ export function DraftActions({ bill }: { bill: Bill }) {
       ) : (
         <ConfirmSheet {...sheetProps} message={message} />
       )}
-    </>
-  );
-}
-
-export function DeleteDraftRow({ bill }: { bill: Bill }) {
-  const navigation = useNavigation();
-  const { bills, common } = useStrings();
-  const deletion = useDeleteBill(bill.id);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function leaveScreen() {
-    showToast("success", bills.deletedToast);
-    navigation.goBack();
-  }
-
-  return (
-    <>
-      <MenuRow
-        icon="delete"
-        tone="red"
-        title={bills.deleteDraft}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isDestructive
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={bills.deleteTitle}
-        message={bills.deleteMessage}
-        confirmLabel={common.delete}
-        isSubmitting={deletion.isPending}
-        error={deletion.error}
-        onConfirm={() => deletion.mutate(undefined, { onSuccess: leaveScreen })}
-      />
     </>
   );
 }

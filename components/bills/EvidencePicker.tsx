@@ -1,3 +1,4 @@
+import type { EvidenceUpdates } from "@/components/bills/use-evidence-updates";
 import { UpdateRow } from "@/components/fieldwork/SubmissionRows";
 import { Icon } from "@/components/ui/Icon";
 import { ListPreview } from "@/components/ui/ListPreview";
@@ -5,33 +6,22 @@ import { QueryFallback } from "@/components/ui/QueryView";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { StateView } from "@/components/ui/StateView";
 import { Thumbnail } from "@/components/ui/Thumbnail";
-import { useUpdates } from "@/hooks/queries/submissions";
 import { useStrings } from "@/hooks/use-strings";
 import { useTheme } from "@/hooks/use-theme";
 import type { UpdateSummary } from "@/types/fieldwork";
 import { joinMetadata } from "@/utils/text";
 
 interface EvidencePickerProps {
-  contractId: string;
-  /** Already on the bill. They are always listed, so that each can be removed. */
-  linkedUpdates: UpdateSummary[];
+  evidence: EvidenceUpdates;
   selectedIds: string[];
   onToggle: (update: UpdateSummary) => void;
 }
 
-export function EvidencePicker({
-  contractId,
-  linkedUpdates,
-  selectedIds,
-  onToggle,
-}: EvidencePickerProps) {
+export function EvidencePicker({ evidence, selectedIds, onToggle }: EvidencePickerProps) {
+  const { query, linkedIds, updates } = evidence;
   const { billForm, bills } = useStrings();
   const { colors } = useTheme();
-  const query = useUpdates({ contractId });
-  if (!query.data) return <QueryFallback query={query} skeleton={<RowsSkeleton rowCount={2} />} />;
-
-  const isLinked = ({ id }: UpdateSummary) => linkedUpdates.some((update) => update.id === id);
-  const updates = [...linkedUpdates, ...query.data.filter((update) => !isLinked(update))];
+  if (!updates) return <QueryFallback query={query} skeleton={<RowsSkeleton rowCount={2} />} />;
   if (updates.length === 0) {
     return (
       <StateView icon="camera" title={billForm.noUpdates} message={billForm.noUpdatesMessage} />
@@ -46,7 +36,7 @@ export function EvidencePicker({
         role="checkbox"
         aria-checked={isSelected}
         stripeTone={isSelected ? "amber" : undefined}
-        leading={<Thumbnail source={update.thumbnailUrl} size={88} />}
+        leading={<Thumbnail source={update.thumbnailUrl} size={72} />}
         trailing={
           <Icon
             name={isSelected ? "checkbox-marked" : "checkbox-blank-outline"}
@@ -65,7 +55,7 @@ export function EvidencePicker({
       items={updates}
       getKey={(update) => update.id}
       renderItem={renderUpdate}
-      isPinned={(update) => isLinked(update) || selectedIds.includes(update.id)}
+      isPinned={({ id }) => linkedIds.includes(id) || selectedIds.includes(id)}
     />
   );
 }

@@ -62,7 +62,7 @@ export function PayAction({ bill }: { bill: Bill }) {
   return (
     <>
       <Button icon="cash-check" label={bills.markPaid} onPress={() => setIsOpen(true)} />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={bills.formatBill(bill.billNo)}>
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={bills.markPaidTitle}>
         <PaymentForm bill={bill} />
       </Sheet>
     </>

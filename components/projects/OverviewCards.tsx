@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
-import { QueryFallback } from "@/components/ui/QueryView";
+import { Notice } from "@/components/ui/Notice";
 import { Skeleton, SkeletonGroup } from "@/components/ui/Skeleton";
 import { StackedBar } from "@/components/ui/StackedBar";
 import { Text } from "@/components/ui/Text";
@@ -10,6 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { STATUS_TONES } from "@/constants/statuses";
 import { MIN_TOUCH_SIZE, SPACING, type Tone } from "@/constants/theme";
 import { useOverview } from "@/hooks/queries/projects";
+import { getQueryPhase } from "@/hooks/queries/query-state";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useOpenTab } from "@/hooks/use-open-tab";
 import { useStrings } from "@/hooks/use-strings";
@@ -134,9 +135,18 @@ function OverviewSkeleton() {
 }
 
 export function OverviewCards() {
+  const { common, overview } = useStrings();
   const query = useOverview();
   if (query.data) return <OverviewFigures figures={query.data} />;
-  return <QueryFallback query={query} skeleton={<OverviewSkeleton />} />;
+  if (getQueryPhase(query) === "loading") return <OverviewSkeleton />;
+  return (
+    <Notice
+      tone="amber"
+      icon="sync-alert"
+      title={overview.unavailable}
+      action={{ label: common.retry, onPress: () => void query.refetch() }}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -151,15 +161,12 @@ const styles = StyleSheet.create({
   statuses: { flexDirection: "row", flexWrap: "wrap" },
   status: {
     minHeight: MIN_TOUCH_SIZE,
-    width: "50%",
-    paddingVertical: SPACING.xs,
+    minWidth: "50%",
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    alignContent: "center",
     columnGap: SPACING.sm,
   },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
-  tile: { minWidth: "30%", flexGrow: 1 },
+  tile: { minWidth: "28%", flexGrow: 1 },
   tileCard: { flexGrow: 1, gap: 0, padding: SPACING.md },
 });

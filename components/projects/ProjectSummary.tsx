@@ -1,11 +1,9 @@
-import { View } from "react-native";
-
 import { CHART_HEIGHT, ProgressChart } from "@/components/projects/ProgressChart";
+import { RecordHeading } from "@/components/projects/RecordHeading";
 import { ErrorNotice } from "@/components/ui/ErrorNotice";
 import { Notice } from "@/components/ui/Notice";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { StatisticCard } from "@/components/ui/StatisticCard";
-import { Text } from "@/components/ui/Text";
 import { useProjectTotals } from "@/hooks/queries/projects";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
@@ -25,19 +23,13 @@ export function ProjectSummary({ project }: { project: Project }) {
 
   return (
     <>
-      <View>
-        <Text role="heading" variant="title">
-          {project.name}
-        </Text>
-        <Text variant="caption" color="textMuted">
-          {joinMetadata(project.programmeName, projects.formatSiteCount(project.sites.length))}
-        </Text>
-        {project.externalRef ? (
-          <Text variant="caption" color="textMuted">
-            {projects.formatReference(project.externalRef)}
-          </Text>
-        ) : null}
-      </View>
+      <RecordHeading
+        title={project.name}
+        details={[
+          joinMetadata(project.programmeName, projects.formatSiteCount(project.sites.length)),
+          ...(project.externalRef ? [projects.formatReference(project.externalRef)] : []),
+        ]}
+      />
       {project.isArchived && <Notice icon="archive-outline" title={projects.archived} />}
       <StatisticCard value={formatPercent(project.progressPct)} label={projects.approvedProgress}>
         {renderChart()}

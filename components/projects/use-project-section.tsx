@@ -8,11 +8,12 @@ import { UpdateRow } from "@/components/fieldwork/SubmissionRows";
 import { HistoryRow } from "@/components/history/HistoryRow";
 import { BilledAmountsCard } from "@/components/projects/BilledAmounts";
 import { ContractRow, TenderRow } from "@/components/projects/ContractRows";
-import { PackageRow } from "@/components/projects/ProgressRows";
+import { PackageRow } from "@/components/projects/PackageRows";
 import { SiteRow } from "@/components/projects/SiteRow";
 import { SitesMap } from "@/components/projects/SitesMap";
 import { Button } from "@/components/ui/Button";
 import type { PagedListProps } from "@/components/ui/PagedList";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { ENTITY_ICONS } from "@/constants/history";
 import type { Strings } from "@/constants/i18n";
 import type { IconName } from "@/constants/icons";
@@ -33,7 +34,7 @@ interface SectionRow {
 
 type SectionList = Pick<
   PagedListProps<SectionRow>,
-  "query" | "items" | "header" | "footer" | "empty"
+  "query" | "items" | "header" | "footer" | "empty" | "skeleton"
 >;
 
 function toRows<Item extends { id: string | number }>(
@@ -101,12 +102,14 @@ export function useProjectSection(project: Project, name: ProjectSectionName): S
     case "contracts":
       return {
         query: contracts,
+        skeleton: <RowsSkeleton leadingSize={0} />,
         items: toRows(contracts.data, (contract) => <ContractRow contract={contract} />),
         empty: buildBackOfficeState(ENTITY_ICONS.contract, projects.noContracts),
       };
     case "payments":
       return {
         query: bills,
+        skeleton: <RowsSkeleton leadingSize={0} />,
         items: toRows(bills.data, (bill) => <BillRow bill={bill} />),
         empty: noBillsState,
       };
@@ -119,6 +122,7 @@ export function useProjectSection(project: Project, name: ProjectSectionName): S
     case "history":
       return {
         query: historyEntries,
+        skeleton: <RowsSkeleton leadingSize={36} />,
         items: toRows(historyEntries.data, (entry) => <HistoryRow entry={entry} hasDate />),
         header: (
           <Button

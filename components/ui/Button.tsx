@@ -45,6 +45,8 @@ export function Button({
   style,
 }: ButtonProps) {
   const { fill, border, text } = getButtonColors(useTheme(), isDisabled ? "disabled" : variant);
+  // The content keeps its size under the spinner, so that a row of buttons does not wrap.
+  const contentColor = isLoading ? "transparent" : text;
   return (
     <Touchable
       aria-label={label}
@@ -58,14 +60,14 @@ export function Button({
         style,
       ]}
     >
-      {isLoading && <ActivityIndicator color={text} aria-hidden />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={text} />}
+      {icon && <Icon name={icon} size={20} color={contentColor} />}
       <Text
         variant={isCompact ? "labelStrong" : "bodyStrong"}
-        style={[styles.label, { color: text }]}
+        style={[styles.label, { color: contentColor }]}
       >
         {label}
       </Text>
+      {isLoading && <ActivityIndicator color={text} aria-hidden style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }

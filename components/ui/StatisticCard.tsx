@@ -6,8 +6,6 @@ import { Text } from "@/components/ui/Text";
 import { SPACING } from "@/constants/theme";
 
 interface StatisticCardProps extends PropsWithChildren {
-  /** A line above the figure. */
-  overline?: string;
   /** The formatted figure. */
   value: string;
   /** Beside the figure, or under it when space is short. */
@@ -18,14 +16,9 @@ interface StatisticCardProps extends PropsWithChildren {
 const MAX_DISPLAY_VALUE_LENGTH = 9;
 
 /** A large figure over `children`, usually a stacked bar or a chart. */
-export function StatisticCard({ overline, value, label, children }: StatisticCardProps) {
+export function StatisticCard({ value, label, children }: StatisticCardProps) {
   return (
     <Card>
-      {overline !== undefined && (
-        <Text variant="caption" color="textMuted">
-          {overline}
-        </Text>
-      )}
       <View style={styles.figure}>
         <Text
           variant={value.length > MAX_DISPLAY_VALUE_LENGTH ? "title" : "display"}

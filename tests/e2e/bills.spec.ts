@@ -128,9 +128,9 @@ test("a project goes from a task to a paid bill, and History shows each step", a
     "Programme manager approved field update “Steel deck · 10%”",
     "Programme manager changed the progress of project “Kamalapur footbridge”",
     "Progress: 0% → 10%",
-    `Programme manager added bill “${billNo}”`,
-    `Programme manager verified bill “${billNo}”`,
-    `Programme manager marked bill “${billNo}” as paid`,
+    `Programme manager added bill “${billNo} · S-27/2026”`,
+    `Programme manager verified bill “${billNo} · S-27/2026”`,
+    `Programme manager marked bill “${billNo} · S-27/2026” as paid`,
     "Status: Verified → Paid",
   ]) {
     await expect(getVisibleText(manager, sentence)).toBeVisible();

@@ -35,6 +35,23 @@ async function openNewBill() {
   return { app, server, billing, route };
 }
 
+/** Opens an empty form on a contract that has one approved update at each percentage. */
+async function openFormWithUpdates(percentages: number[]) {
+  const server = createApiServer();
+  const fieldwork = addFieldworkRoutes(server.addRoute);
+  addBillingRoutes(server.addRoute);
+  for (const progressPct of percentages) {
+    fieldwork.addUpdate({ id: `update-${progressPct}`, progressPct, reviewStatus: "approved" });
+  }
+  const route = { name: "NewBill", params: { contractId: "contract-1" } } as const;
+  await renderApp({ server, user: MANAGER, route });
+}
+
+async function toggleUpdate(progressPct: number) {
+  const name = new RegExp(`Boreholes · ${progressPct}%`);
+  fireEvent.press(await screen.findByRole("checkbox", { name }));
+}
+
 describe("Bill Detail", () => {
   test("shows the limit calculation line by line", async () => {
     await openBill();
@@ -155,18 +172,37 @@ describe("the bill form", () => {
     });
   });
 
+  test("shows the limit of the chosen evidence", async () => {
+    await openFormWithUpdates([40]);
+
+    await toggleUpdate(40);
+
+    expect(await screen.findByText("৳2,00,000")).toBeOnTheScreen();
+  });
+
+  test("the claim follows the highest chosen update", async () => {
+    await openFormWithUpdates([50, 40]);
+
+    await toggleUpdate(40);
+    await toggleUpdate(50);
+
+    expect(screen.getByLabelText("Claimed progress (%)")).toHaveDisplayValue("50");
+  });
+
+  test("choosing an update keeps a typed claim", async () => {
+    await openFormWithUpdates([50]);
+    fireEvent.changeText(await screen.findByLabelText("Claimed progress (%)"), "45");
+
+    await toggleUpdate(50);
+
+    expect(screen.getByLabelText("Claimed progress (%)")).toHaveDisplayValue("45");
+  });
+
   test("an older update is chosen under See all, and then stays in the form", async () => {
-    const server = createApiServer();
-    const fieldwork = addFieldworkRoutes(server.addRoute);
-    addBillingRoutes(server.addRoute);
-    for (const progressPct of [50, 40, 30, 20, 10]) {
-      fieldwork.addUpdate({ id: `update-${progressPct}`, progressPct });
-    }
-    const route = { name: "NewBill", params: { contractId: "contract-1" } } as const;
-    await renderApp({ server, user: MANAGER, route });
+    await openFormWithUpdates([50, 40, 30, 20, 10]);
 
     await pressButton("See all");
-    fireEvent.press(await screen.findByRole("checkbox", { name: /Boreholes · 10%/ }));
+    await toggleUpdate(10);
     await pressButton("Close");
 
     expect(screen.getByRole("checkbox", { name: /Boreholes · 10%/ })).toBeChecked();

@@ -23,7 +23,7 @@ const OVERVIEW: Schemas["Overview"] = {
 
 function createServer(overview = OVERVIEW) {
   const server = createApiServer();
-  addFieldworkRoutes(server.addRoute);
+  addFieldworkRoutes(server.addRoute).addUpdate({ progressPct: 55 });
   const billing = addBillingRoutes(server.addRoute);
   billing.addProject({ externalRef: "NCW-19" });
   billing.history.push(buildHistoryEntry());
@@ -127,6 +127,24 @@ describe("Project Detail", () => {
     expect(server.getRequests("GET /history")).toEqual([]);
   });
 
+  test("a package opens its field updates", async () => {
+    const server = await openProject();
+
+    fireEvent.press(screen.getByRole("button", { name: /^Boreholes/ }));
+
+    expect(await screen.findByText("Boreholes · 55%")).toBeOnTheScreen();
+    expect(server.getRequests("GET /updates")[0]?.query.get("packageId")).toBe("package-1");
+  });
+
+  test("a new bill starts on the project's only contract", async () => {
+    await openProject();
+
+    fireEvent.press(screen.getByRole("checkbox", { name: "Payments" }));
+    fireEvent.press(await screen.findByRole("button", { name: "New bill" }));
+
+    expect(await screen.findByRole("button", { name: /^Contract: W-19/ })).toBeOnTheScreen();
+  });
+
   test("offers an auditor no new bill", async () => {
     await openProject({ role: "manager", isReadOnly: true });
 
@@ -141,7 +159,7 @@ describe("History", () => {
   async function openHistory() {
     const server = createServer();
     await renderApp({ server, user: MANAGER, route: { name: "History" } });
-    await screen.findByText("Project director verified bill “3”");
+    await screen.findByText("Project director verified bill “3 · W-19/2026”");
     return (name: string) => server.getRequests("GET /history").at(-1)?.query.get(name);
   }
 

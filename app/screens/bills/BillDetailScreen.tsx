@@ -1,13 +1,11 @@
-import {
-  BillAmountCard,
-  BillApprovalsCard,
-  BillCalculation,
-  BillNotice,
-} from "@/components/bills/BillCards";
-import { DeleteDraftRow, DraftActions } from "@/components/bills/DraftActions";
+import { BillAmountCard, BillApprovalsCard, BillCalculation } from "@/components/bills/BillCards";
+import { BillNotice } from "@/components/bills/BillNotice";
+import { DeleteDraftRow } from "@/components/bills/DeleteDraftRow";
+import { DraftActions } from "@/components/bills/DraftActions";
 import { PayAction } from "@/components/bills/PayAction";
 import { UpdateRow } from "@/components/fieldwork/SubmissionRows";
 import { HistoryLinkRow } from "@/components/history/HistoryLinkRow";
+import { RecordSkeleton } from "@/components/projects/RecordSkeleton";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { QueryView } from "@/components/ui/QueryView";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -45,7 +43,7 @@ export function BillDetailScreen({ navigation, route }: ScreenProps<"BillDetail"
       title={shownBill ? bills.formatBill(shownBill.billNo) : bills.bill}
       headerTrailing={shownBill && <StatusChip status={shownBill.status} />}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RecordSkeleton hasHeading={false} />}>
         {(bill) => (
           <ScrollContent onRefresh={query.refetch} footer={canWrite && renderActions(bill)}>
             <StaleDataNotice

@@ -3,10 +3,10 @@ import { NewBillButton } from "@/components/bills/NewBillButton";
 import { useNoBillsState } from "@/components/bills/use-no-bills-state";
 import { HistoryLinkRow } from "@/components/history/HistoryLinkRow";
 import { BilledAmountsBar } from "@/components/projects/BilledAmounts";
-import { ContractPackages } from "@/components/projects/ProgressRows";
+import { ContractPackages } from "@/components/projects/PackageRows";
 import { ProjectLinkRow } from "@/components/projects/ProjectLinkRow";
-import { Card } from "@/components/ui/Card";
-import { KeyValueLine } from "@/components/ui/KeyValueLine";
+import { RecordHeading } from "@/components/projects/RecordHeading";
+import { RecordSkeleton } from "@/components/projects/RecordSkeleton";
 import { Notice } from "@/components/ui/Notice";
 import { PagedList } from "@/components/ui/PagedList";
 import { QueryView } from "@/components/ui/QueryView";
@@ -24,24 +24,26 @@ import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
 import type { Contract } from "@/types/billing";
 import type { ScreenProps } from "@/types/navigation";
+import { joinMetadata } from "@/utils/text";
 
 function ContractSummary({ contract }: { contract: Contract }) {
   const { contracts } = useStrings();
   const { formatFullDate, formatTaka } = useFormatter();
   return (
     <>
+      <RecordHeading
+        title={contract.number}
+        details={[
+          joinMetadata(
+            contract.contractor,
+            contracts.formatSignedOn(formatFullDate(contract.signedDate)),
+          ),
+        ]}
+      />
       {contract.isArchived && <Notice icon="archive-outline" title={contracts.archived} />}
-      <StatisticCard
-        overline={contracts.formatContract(contract.number)}
-        value={formatTaka(contract.value)}
-        label={contracts.value}
-      >
+      <StatisticCard value={formatTaka(contract.value)} label={contracts.value}>
         <BilledAmountsBar {...contract} contractValue={contract.value} />
       </StatisticCard>
-      <Card>
-        <KeyValueLine label={contracts.contractor} value={contract.contractor} />
-        <KeyValueLine label={contracts.signed} value={formatFullDate(contract.signedDate)} />
-      </Card>
     </>
   );
 }
@@ -56,7 +58,7 @@ export function ContractDetailScreen({ route }: ScreenProps<"ContractDetail">) {
   const noBillsState = useNoBillsState();
   return (
     <Screen title={contracts.contract}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RecordSkeleton />}>
         {(contract) => (
           <>
             <PagedList

@@ -2,15 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { OverviewCards } from "@/components/projects/OverviewCards";
-import { ProjectRow } from "@/components/projects/ProgressRows";
+import { ProjectRow } from "@/components/projects/ProjectRow";
 import { HeaderCard } from "@/components/ui/HeaderCard";
 import { IconButton } from "@/components/ui/IconButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { SearchField } from "@/components/ui/SearchField";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
+import { StaleDataNotice } from "@/components/ui/StaleDataNotice";
 import { ENTITY_ICONS } from "@/constants/history";
 import { useProgrammes, useProjects } from "@/hooks/queries/projects";
+import { getQueryPhase } from "@/hooks/queries/query-state";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useRefetchQueries } from "@/hooks/use-refetch-queries";
@@ -51,6 +53,8 @@ export function ProgrammesScreen() {
   const query = useProjects(q ? { q } : {});
   const programmes = useProgrammes().data;
   const refetch = useRefetchQueries(["projects", "programmes", "overview"]);
+  // The overview would push the list's error and its Retry button off the screen.
+  const hasOverview = isSupervisor && !searchText && getQueryPhase(query) !== "error";
 
   function getSection({ programmeId, programmeName }: Schemas["ProjectSummary"]) {
     const startDate = programmes?.find(({ id }) => id === programmeId)?.startDate;
@@ -69,7 +73,8 @@ export function ProgrammesScreen() {
         header={
           <>
             <ProgrammesHeader />
-            {isSupervisor && !searchText && <OverviewCards />}
+            <StaleDataNotice query={query} />
+            {hasOverview && <OverviewCards />}
             <SearchField label={projects.search} value={searchText} onChangeText={setSearchText} />
           </>
         }
@@ -78,6 +83,7 @@ export function ProgrammesScreen() {
           title: projects.emptyTitle,
           message: projects.emptyMessage,
         }}
+        hasStaleDataNotice={false}
         skeleton={<RowsSkeleton leadingSize={0} />}
         onClearFilters={q ? () => setSearchText("") : undefined}
       />

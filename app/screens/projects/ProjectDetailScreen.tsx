@@ -6,6 +6,7 @@ import {
   useProjectSection,
   type ProjectSectionName,
 } from "@/components/projects/use-project-section";
+import { RecordSkeleton } from "@/components/projects/RecordSkeleton";
 import { ChipBar } from "@/components/ui/ChipBar";
 import { FilterChip } from "@/components/ui/FilterChip";
 import { PagedList } from "@/components/ui/PagedList";
@@ -18,7 +19,7 @@ import { getQueryPhase, type QueryState } from "@/hooks/queries/query-state";
 import { useRefetchQueries } from "@/hooks/use-refetch-queries";
 import { useStaffAccess } from "@/hooks/use-staff-access";
 import { useStrings } from "@/hooks/use-strings";
-import type { Project } from "@/types/billing";
+import type { BillScope, Project } from "@/types/billing";
 import type { ScreenProps } from "@/types/navigation";
 
 const SECTIONS = [
@@ -32,6 +33,12 @@ const SECTIONS = [
 ] as const;
 
 const QUERY_ROOTS = ["projects", "updates", "contracts", "payments", "tenders", "history"];
+
+/** Preselects the contract when the project's packages have only one. */
+function getBillScope({ id, packages }: Project): BillScope {
+  const contractIds = [...new Set(packages.flatMap(({ contractId }) => contractId ?? []))];
+  return { projectId: id, contractId: contractIds.length === 1 ? contractIds[0] : undefined };
+}
 
 function ProjectContent({ project, query }: { project: Project; query: QueryState }) {
   const { projects } = useStrings();
@@ -69,7 +76,7 @@ function ProjectContent({ project, query }: { project: Project; query: QueryStat
         hasStaleDataNotice={false}
         hasFloatingButton={hasNewBillButton}
       />
-      {hasNewBillButton && <NewBillButton scope={{ projectId: project.id }} />}
+      {hasNewBillButton && <NewBillButton scope={getBillScope(project)} />}
     </>
   );
 }
@@ -80,7 +87,7 @@ export function ProjectDetailScreen({ route }: ScreenProps<"ProjectDetail">) {
   const status = getQueryPhase(query) === "ready" ? query.data?.status : undefined;
   return (
     <Screen title={projects.project} headerTrailing={status && <StatusChip status={status} />}>
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<RecordSkeleton />}>
         {(project) => <ProjectContent project={project} query={query} />}
       </QueryView>
     </Screen>

@@ -30,6 +30,7 @@ export const bills: typeof en.bills = {
   verifyTitle: "বিলটি যাচাই করবেন?",
   verifiedToast: "বিল যাচাই হয়েছে",
   markPaid: "পরিশোধ লিখে রাখুন",
+  markPaidTitle: "পরিশোধের তথ্য",
   markPaidMessage: "অন্যভাবে করা পরিশোধের তথ্য এখানে রাখা হয়। এটি আর বদলানো যাবে না।",
   paidToast: "পরিশোধ লেখা হয়েছে",
   deleteDraft: "খসড়া মুছুন",
@@ -63,6 +64,7 @@ export const billForm: typeof en.billForm = {
   amount: "টাকার পরিমাণ",
   amountHint: "কর্তনের আগে",
   claimedProgress: "দাবি করা অগ্রগতি (%)",
+  claimedProgressPlaceholder: "প্রমাণ বাছলে বসে যাবে",
   save: "খসড়া রাখুন",
   chooseContract: "একটি চুক্তি বেছে নিন।",
   chooseContractFirst: "মাঠের আপডেট দেখতে একটি চুক্তি বেছে নিন।",
@@ -72,6 +74,7 @@ export const billForm: typeof en.billForm = {
   amountNotPositive: "টাকার পরিমাণ শূন্যের বেশি হতে হবে।",
   amountTooLarge: "অঙ্কটি অনেক বড়।",
   progressInvalid: "০ থেকে ১০০-এর মধ্যে একটি পূর্ণ সংখ্যা লিখুন।",
+  formatLimitAt: (percent) => `অনুমোদিত ${percent}-এ সীমা`,
   formatSelectedCount: (count) => `${toBanglaDigits(count)}টি বাছাই করা`,
   formatTooManyUpdates: (maxCount) => `সর্বোচ্চ ${toBanglaDigits(maxCount)}টি আপডেট বেছে নিন।`,
 };

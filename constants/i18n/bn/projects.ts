@@ -6,6 +6,7 @@ export const overview: typeof en.overview = {
   daysToFix: "দিনে সমাধান",
   pendingReviews: "যাচাই বাকি",
   overdueTasks: "কাজে দেরি",
+  unavailable: "সংস্থার হিসাব লোড করা যায়নি",
   formatMedianNote: (reportCount, dayCount) =>
     toBanglaDigits(
       `গত ${dayCount} দিনে সমাধান হওয়া শেষ ${reportCount}টি রিপোর্টের অর্ধেকে এই সময় বা তার কম লেগেছে।`,
@@ -37,6 +38,8 @@ export const projects: typeof en.projects = {
   addInBackOffice: "ম্যানেজার ব্যাক অফিস থেকে এগুলো যোগ করেন।",
   noPhotos: "এখনো কোনো অনুমোদিত ছবি নেই",
   noPhotosMessage: "সুপারভাইজার অনুমোদন করলে মাঠের ছবি এখানে দেখা যাবে।",
+  noUpdates: "এখনো মাঠের কোনো আপডেট নেই",
+  noUpdatesMessage: "মাঠকর্মীরা এই প্যাকেজের কাজ থেকে আপডেট পাঠান।",
   nothingApproved: "এখনো কিছু অনুমোদিত হয়নি",
   sitesMap: "প্রকল্পের সাইটগুলোর ম্যাপ",
   formatSince: (month) => `${month} থেকে`,
@@ -52,14 +55,16 @@ export const projects: typeof en.projects = {
 
 export const contracts: typeof en.contracts = {
   contract: "চুক্তি",
-  contractor: "ঠিকাদার",
   value: "চুক্তিমূল্য",
-  signed: "স্বাক্ষরের তারিখ",
   archived: "এই চুক্তি আর্কাইভ করা হয়েছে",
   tender: "দরপত্র",
   opens: "শুরুর তারিখ",
   closes: "শেষ তারিখ",
+  closesToday: "আজ শেষ দিন",
+  closed: "শেষ তারিখ পেরিয়ে গেছে",
   awardedContract: "কার্যাদেশের চুক্তি",
+  formatClosesIn: (dayCount) => `আর ${toBanglaDigits(dayCount)} দিন বাকি`,
+  formatSignedOn: (date) => `স্বাক্ষর ${date}`,
   formatContract: (number) => `চুক্তি ${number}`,
   formatTender: (reference) => `দরপত্র ${reference}`,
 };

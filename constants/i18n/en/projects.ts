@@ -5,6 +5,7 @@ export const overview = {
   daysToFix: "days to fix",
   pendingReviews: "to review",
   overdueTasks: "tasks overdue",
+  unavailable: "Could not load the agency's figures",
   formatMedianNote: (reportCount: number, dayCount: number) =>
     `Days to fix is the median of the last ${pluralize(reportCount, "report")} fixed in ${dayCount} days.`,
   formatNoFixesNote: (dayCount: number) => `No report was fixed in the last ${dayCount} days.`,
@@ -34,6 +35,8 @@ export const projects = {
   addInBackOffice: "A manager adds these in the back office.",
   noPhotos: "No approved photos yet",
   noPhotosMessage: "A field photo appears here once a supervisor approves it.",
+  noUpdates: "No field updates yet",
+  noUpdatesMessage: "Field staff send them from the tasks of this package.",
   nothingApproved: "Nothing approved yet",
   sitesMap: "Map of the project's sites",
   formatSince: (month: string) => `Since ${month}`,
@@ -50,14 +53,16 @@ export const projects = {
 
 export const contracts = {
   contract: "Contract",
-  contractor: "Contractor",
   value: "Contract value",
-  signed: "Signed",
   archived: "This contract is archived",
   tender: "Tender",
   opens: "Opening date",
   closes: "Closing date",
+  closesToday: "Closes today",
+  closed: "The closing date has passed",
   awardedContract: "Awarded contract",
+  formatClosesIn: (dayCount: number) => `Closes in ${pluralize(dayCount, "day")}`,
+  formatSignedOn: (date: string) => `Signed ${date}`,
   formatContract: (number: string) => `Contract ${number}`,
   formatTender: (reference: string) => `Tender ${reference}`,
 };

@@ -96,14 +96,15 @@ export function buildHistoryEntry(overrides: Partial<HistoryEntry> = {}): Histor
     projectId: "project-1",
     actorId: "manager",
     action: "verified",
-    before: { status: "draft" },
-    after: { status: "verified" },
+    before: { billNo: "3", contractId: "contract-1", status: "draft" },
+    after: { billNo: "3", contractId: "contract-1", status: "verified" },
     changedFields: ["status"],
     reason: "",
     at: AT,
     names: [
       buildRecordName("user", "manager", "Project director"),
       buildRecordName("payment_record", "bill-1", "3"),
+      buildRecordName("contract", "contract-1", "W-19/2026"),
     ],
     ...overrides,
   };

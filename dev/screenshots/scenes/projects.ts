@@ -47,6 +47,14 @@ defineScene(
   openProgrammes,
 );
 defineScene(
+  "programmes-overview-error",
+  withFaults((faults) => faults.fail("GET /overview")),
+  async (phone) => {
+    await openProgrammes(phone);
+    await phone.page.getByRole("button", { name: "Retry" }).waitFor();
+  },
+);
+defineScene(
   "programmes-empty",
   { account: "north.field", faults: (faults) => faults.respondEmpty("GET /projects") },
   openProgrammes,
@@ -64,6 +72,14 @@ for (const section of [
   defineScene(`project-${section.toLowerCase()}`, MANAGER, openProject("water", section));
 }
 defineScene("project-not-started", MANAGER, openProject("toilets", "Photos"));
+defineScene("project-package", MANAGER, async (phone) => {
+  await openProject("water")(phone);
+  await pressButton(phone, "Overhead tank");
+});
+defineScene("project-package-empty", MANAGER, async (phone) => {
+  await openProject("toilets")(phone);
+  await pressButton(phone, "Toilet blocks");
+});
 defineScene("project-site", MANAGER, async (phone) => {
   await openProject("water", "Sites")(phone);
   await pressButton(phone, "Kitchen market");
@@ -110,6 +126,7 @@ defineScene("payments-no-match", MANAGER, async (phone) => {
   phone.faults.respondEmpty("GET /payments");
   await phone.page.getByRole("checkbox", { name: "Verified" }).click();
 });
+defineScene("payments-denied", { account: "north.field" }, openPayments);
 defineScene("payments-contractor", CONTRACTOR, openPayments);
 defineScene("bill-refused", MANAGER, openBill("boreholes-3"));
 defineScene("bill-verify", MANAGER, openBill("supply-3", "Verify bill"));
@@ -127,11 +144,21 @@ defineScene("bill-pay", MANAGER, openBill("supply-2", "Mark as paid"));
 defineScene("bill-paid-flagged", AUDITOR, openBill("drains-1"));
 defineScene("bill-edit", MANAGER, openBill("boreholes-3", "Edit"));
 defineScene("bill-all-updates", MANAGER, async (phone) => {
-  await openBill("supply-3", "Edit")(phone);
+  await phone.openScreen("NewBill", { contractId: "demo-contract-supply" });
   await pressButton(phone, "See all");
+  await phone.page.getByRole("dialog").getByRole("checkbox", { name: "· 70%" }).click();
 });
 defineScene("bill-new", MANAGER, (phone) =>
   phone.openScreen("NewBill", { contractId: "demo-contract-supply" }),
+);
+defineScene(
+  "bill-save-error",
+  withFaults((faults) => faults.fail("PATCH /payments/{id}")),
+  async (phone) => {
+    await openBill("supply-3", "Edit")(phone);
+    await pressButton(phone, "Save draft");
+    await phone.page.getByRole("alert").waitFor();
+  },
 );
 defineScene("bill-form-offline", MANAGER, async (phone) => {
   await openBill("supply-3", "Edit")(phone);
@@ -144,6 +171,7 @@ defineScene("bill-form-errors", MANAGER, async (phone) => {
 });
 
 defineScene("history", MANAGER, openHistory);
+defineScene("history-denied", CONTRACTOR, openHistory);
 defineScene("history-dates", MANAGER, async (phone) => {
   await openHistory(phone);
   await pressButton(phone, "Dates");

@@ -56,6 +56,9 @@ def iterate_references(entry: HistoryEntry) -> Iterator[Reference]:
     yield entry.entity_type, entry.entity_id
     if entry.actor_id:
         yield "user", entry.actor_id
+    if entry.entity_type == "payment_record":
+        # A bill's number is unique only within its contract.
+        yield "contract", (entry.after or entry.before or {})["contractId"]
     for field in REFERENCE_FIELDS.keys() & list_changed_fields(entry):
         for snapshot in (entry.before or {}, entry.after or {}):
             value = snapshot.get(field) or []

@@ -67,6 +67,15 @@ def test_bill_entry_names_its_updates(agency, manager, list_history):
     assert get_names(entry)[update.id] == update.package.name
 
 
+def test_bill_entry_names_its_unchanged_contract(agency, list_history):
+    contract = ContractFactory(project__agency=agency, number="W-19/2026")
+    record_change(BillFactory(contract=contract), bill_no="7")
+
+    [entry] = list_history()
+
+    assert get_names(entry)[contract.id] == "W-19/2026"
+
+
 def test_report_is_named_by_its_category_and_not_its_text(agency, list_history):
     report = record_change(ReportFactory(agency=agency))
 

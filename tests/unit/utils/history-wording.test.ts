@@ -11,14 +11,14 @@ function describeEntry(overrides: Partial<HistoryEntry>, language: Language = "e
 
 test("a change has a sentence and its before and after values", () => {
   expect(describeEntry({})).toEqual({
-    sentence: "Project director verified bill “3”",
+    sentence: "Project director verified bill “3 · W-19/2026”",
     changes: [{ label: "Status", before: "Draft", after: "Verified" }],
   });
 });
 
 test("a change is worded in Bangla, with Bangla digits", () => {
   expect(describeEntry({}, "bn")).toEqual({
-    sentence: "Project director বিল “৩” যাচাই করেছেন",
+    sentence: "Project director বিল “৩ · W-19/2026” যাচাই করেছেন",
     changes: [{ label: "অবস্থা", before: "খসড়া", after: "যাচাই হয়েছে" }],
   });
 });
