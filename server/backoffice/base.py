@@ -189,6 +189,13 @@ class ScopedInline(ScopedFieldsMixin, admin.options.InlineModelAdmin[Any, Any]):
     template = "admin/edit_inline/tabular.html"
     extra = 0
 
+    def formfield_for_dbfield(self, db_field: Any, request: Any, **kwargs: Any) -> Any:
+        """A table's column headings are not labels of its inputs."""
+        form_field = super().formfield_for_dbfield(db_field, request, **kwargs)
+        if form_field is not None:
+            form_field.widget.attrs["aria-label"] = form_field.label
+        return form_field
+
     def has_view_permission(self, request: HttpRequest, obj: Any = None) -> bool:
         return can_view_agency_data(request)
 

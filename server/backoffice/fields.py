@@ -1,13 +1,14 @@
 """Form fields that the back office's forms and the import share."""
 
 import re
+from decimal import Decimal
 from typing import Any
 
 from django import forms
 from django.core.exceptions import ValidationError
 
 from accounts.models import User
-from core.text import convert_digits_to_ascii, normalize_text
+from core.text import convert_digits_to_ascii, format_amount, normalize_text
 
 # Thousands (1,234,567) or lakh and crore (12,34,567).
 GROUPED_NUMBER_PATTERN = re.compile(r"-?([1-9]\d{0,2}(,\d{3})+|[1-9]\d?(,\d\d)+,\d{3})(\.\d*)?")
@@ -59,7 +60,10 @@ class NumberTextMixin(forms.Field):
 
 
 class DecimalField(NumberTextMixin, forms.DecimalField):
-    pass
+    """An amount in taka. A stored one is shown in lakh and crore."""
+
+    def prepare_value(self, value: Any) -> Any:
+        return format_amount(value).removesuffix(".00") if isinstance(value, Decimal) else value
 
 
 class FloatField(NumberTextMixin, forms.FloatField):

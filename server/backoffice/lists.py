@@ -8,6 +8,7 @@ from django.contrib import admin
 from django.core.paginator import Paginator
 from django.db.models import QuerySet
 from django.http import HttpRequest
+from django.utils.html import format_html
 
 MAX_COUNTED_ROWS = 10_000
 
@@ -28,6 +29,10 @@ class CappedPaginator(Paginator[Any]):
 
 class ScopedRelatedFilter(admin.RelatedFieldListFilter):
     """Offers the records that the user can open. Django's own filter offers every agency's."""
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.empty_value_display = format_html("No {}", self.lookup_title)
 
     def field_choices(
         self, field: Any, request: HttpRequest, model_admin: admin.ModelAdmin[Any]

@@ -22,7 +22,15 @@ def get_staff_role(user: User) -> StaffRole:
     return StaffRole.AUDITOR if user.is_read_only else StaffRole(user.role)
 
 
+def get_role_values(staff_role: str) -> dict[str, str | bool]:
+    """The values of the `User` columns that make up `staff_role`."""
+    return {
+        "role": BASE_ROLES.get(staff_role, staff_role),
+        "is_contractor": staff_role == StaffRole.CONTRACTOR,
+        "is_read_only": staff_role == StaffRole.AUDITOR,
+    }
+
+
 def set_staff_role(user: User, staff_role: str) -> None:
-    user.role = BASE_ROLES.get(staff_role, staff_role)
-    user.is_contractor = staff_role == StaffRole.CONTRACTOR
-    user.is_read_only = staff_role == StaffRole.AUDITOR
+    for name, value in get_role_values(staff_role).items():
+        setattr(user, name, value)

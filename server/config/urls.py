@@ -20,5 +20,6 @@ urlpatterns = [
 ]
 
 handler400 = "core.error_responses.handle_bad_request"
-handler404 = "core.error_responses.handle_not_found"
-handler500 = "core.error_responses.handle_server_error"
+handler403 = "backoffice.error_pages.handle_access_denied"
+handler404 = "backoffice.error_pages.handle_not_found"
+handler500 = "backoffice.error_pages.handle_server_error"

@@ -2,7 +2,8 @@ from typing import Any, ClassVar, TypeVar
 
 from django import forms
 from django.contrib import admin
-from django.http import HttpRequest
+from django.http import HttpRequest, HttpResponse
+from django.urls import reverse
 
 from accounts.models import User
 from accounts.scoping import scope_queryset
@@ -27,6 +28,17 @@ class ProgrammeAdmin(ScopedAdmin[Programme]):
     ordering = ("name",)
 
 
+def describe_related_list(model: Any, project: Project) -> dict[str, Any]:
+    """Links to `project`'s records of `model`, and to a new one with the project filled in."""
+    url_prefix = f"admin:projects_{model._meta.model_name}"
+    return {
+        "name": model._meta.verbose_name_plural,
+        "count": model.objects.filter(project=project, is_archived=False).count(),
+        "list_url": reverse(f"{url_prefix}_changelist", query={"project__id__exact": project.pk}),
+        "add_url": reverse(f"{url_prefix}_add", query={"project": project.pk}),
+    }
+
+
 @admin.register(Project)
 class ProjectAdmin(ScopedAdmin[Project]):
     description = "Progress is the mean of a project's packages."
@@ -45,6 +57,16 @@ class ProjectAdmin(ScopedAdmin[Project]):
     list_filter = ("status", "programme")
     search_fields = ("name", "external_ref")
     ordering = ("name",)
+    change_form_template = "projects/project_form.html"
+
+    def render_change_form(
+        self, request: HttpRequest, context: dict[str, Any], *args: Any, **kwargs: Any
+    ) -> HttpResponse:
+        if project := context["original"]:
+            context["related_lists"] = [
+                describe_related_list(model, project) for model in (Contract, Package, Site, Tender)
+            ]
+        return super().render_change_form(request, context, *args, **kwargs)
 
     def save_model(self, request: HttpRequest, obj: Project, form: Any, change: bool) -> None:
         super().save_model(request, obj, form, change)
@@ -99,8 +121,11 @@ class ContractAdmin(ProjectPartAdmin[Contract]):
     ordering = ("number",)
 
     def get_fields(self, request: HttpRequest, obj: Contract | None = None) -> Any:
-        reason_fields = ["reason"] if obj and self.has_change_permission(request) else []
-        first_fields = ["number", "project", "contractor", "value", *reason_fields]
+        if self.has_change_permission(request):
+            value_fields = ["value", "reason"] if obj else ["value"]
+        else:
+            value_fields = ["format_value"]
+        first_fields = ["number", "project", "contractor", *value_fields]
         return [*first_fields, "signed_date", "contractor_users", "is_archived"]
 
     def formfield_for_dbfield(self, db_field: Any, request: Any, **kwargs: Any) -> Any:

@@ -14,7 +14,7 @@ from backoffice.base import ScopedAdmin
 from backoffice.display import render_chip
 from backoffice.fields import UsernameField
 from backoffice.forms import RecordForm
-from backoffice.staff_roles import StaffRole, get_staff_role, set_staff_role
+from backoffice.staff_roles import StaffRole, get_role_values, get_staff_role, set_staff_role
 
 PASSWORD_WIDGET = forms.PasswordInput(attrs={"autocomplete": "new-password"})
 CONTACT_FIELDS = ("username", "name", "phone", "email")
@@ -68,13 +68,25 @@ class OwnAccountForm(RecordForm):
     username = UsernameField()
 
 
+class StaffRoleFilter(admin.SimpleListFilter):
+    title = "role"
+    parameter_name = "staff_role"
+
+    def lookups(self, request: HttpRequest, model_admin: Any) -> Any:
+        return StaffRole.choices
+
+    def queryset(self, request: HttpRequest, queryset: QuerySet[User]) -> QuerySet[User]:
+        staff_role = self.value()
+        return queryset.filter(**get_role_values(staff_role)) if staff_role else queryset
+
+
 class StaffAdmin(ScopedAdmin[User]):
     description = "Field staff, contractors, supervisors, managers and auditors."
     menu_position = 1
     import_kind = "staff"
     form = StaffForm
     list_display = ("name", "username", "format_role", "phone", "render_access")
-    list_filter = ("role", "is_active")
+    list_filter = (StaffRoleFilter, "is_active")
     search_fields = ("name", "username", "phone")
     ordering = ("name",)
 

@@ -35,3 +35,7 @@ def test_integer_refuses_a_full_stop_that_could_group_thousands():
 
 def test_taka_is_grouped_in_lakh_and_crore():
     assert format_taka(Decimal("12000000.50")) == "৳1,20,00,000.50"
+
+
+def test_stored_amount_is_shown_in_lakh_and_crore():
+    assert DecimalField().prepare_value(Decimal("8450000.00")) == "84,50,000"

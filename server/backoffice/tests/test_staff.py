@@ -131,3 +131,7 @@ def test_own_password_change_is_recorded_and_keeps_the_login(manager):
 
     assert list_actions(manager) == ["password_changed"]
     assert browser.get("/admin/").status_code == 200
+
+
+def test_role_filter_tells_auditors_from_managers(manager, auditor):
+    assert list_records(manager, User, staff_role="auditor") == [auditor]

@@ -4,7 +4,13 @@ from django.contrib import admin
 from django.utils.html import format_html, format_html_join
 
 from backoffice.base import ReadOnlyAdmin
-from backoffice.display import build_chip_column, render_chip, render_pairs, render_progress
+from backoffice.display import (
+    build_chip_column,
+    format_time,
+    render_chip,
+    render_pairs,
+    render_progress,
+)
 from fieldwork.models import (
     TASK_LIST_ORDER,
     FieldUpdate,
@@ -89,7 +95,13 @@ class FieldUpdateAdmin(SubmissionAdmin[FieldUpdate]):
 
     @admin.display(description="photo")
     def render_photo(self, update: FieldUpdate) -> str:
-        return render_photo(update.photo_id, is_signed=True)
+        return format_html(
+            '<figure class="stamped">{}<figcaption><b>{} · {}</b>{}</figcaption></figure>',
+            render_photo(update.photo_id, is_signed=True),
+            format_time(update.captured_at),
+            update.submitter,
+            f"{update.photo_lat:.5f}, {update.photo_lng:.5f}",
+        )
 
     @admin.display(description="progress")
     def format_progress(self, update: FieldUpdate) -> str:
@@ -97,10 +109,7 @@ class FieldUpdateAdmin(SubmissionAdmin[FieldUpdate]):
 
     @admin.display(description="position")
     def format_position(self, update: FieldUpdate) -> str:
-        return (
-            f"{update.photo_lat:.5f}, {update.photo_lng:.5f}: {update.distance_m:.0f} m from its "
-            f"target, where the limit is {update.radius_m} m"
-        )
+        return f"{update.distance_m:.0f} m from its target, where the limit is {update.radius_m} m"
 
 
 def render_answer(field: SurveyField, answer: Any) -> str:

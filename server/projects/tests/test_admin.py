@@ -180,3 +180,15 @@ def test_tender_cannot_close_before_it_opens(manager, project):
     assert get_form_errors(response) == {
         "__all__": ["The close date cannot be before the open date."]
     }
+
+
+def test_project_page_links_to_its_own_sites(manager, project):
+    site = SiteFactory(project=project)
+    SiteFactory(project__agency=manager.agency)
+    browser = log_in(manager)
+    related_lists = browser.get(get_admin_url(project, "change")).context["related_lists"]
+    [sites] = [related for related in related_lists if related["name"] == "sites"]
+
+    response = browser.get(sites["list_url"])
+
+    assert list(response.context["cl"].result_list) == [site]

@@ -17,12 +17,16 @@ code { font: inherit; font-family: ui-monospace, "Noto Sans Mono", monospace; fo
 
 @media screen {
   body { background: #efe9d3; }
-  header { position: sticky; top: 0; display: flex; align-items: center; gap: 8px; padding: 10px 24px; background: #f6aa54; color: #1a1408; font-size: 0.875rem; }
-  header p { flex: 1; }
+  header { position: sticky; top: 0; display: flex; flex-wrap: wrap; align-items: center; gap: 8px; padding: 10px 24px; background: #f6aa54; color: #1a1408; font-size: 0.875rem; }
+  header p { flex: 1 1 240px; }
   header strong { display: block; font-size: 1.25rem; font-weight: 800; }
   button { height: 44px; padding: 0 20px; border: 1px solid #1a1408; border-radius: 12px; background: none; color: inherit; font: inherit; font-weight: 700; cursor: pointer; }
   .primary { background: #1a1408; color: #f9f4e4; }
+  main { overflow-x: auto; }
   section { height: 297mm; margin: 24px auto; border-radius: 4px; }
+}
+@media screen and (prefers-color-scheme: dark) {
+  body { background: #1a1a16; }
 }
 @media print {
   header { display: none; }

@@ -34,13 +34,12 @@ ul.rows p { margin: 0; color: var(--text-muted); }
 .chip { display: inline-block; padding: 2px 10px; border-radius: 99px; background: var(--fill); color: var(--tone); font-size: 0.75rem; font-weight: 700; white-space: nowrap; }
 .notice { margin: 0 0 12px; padding: 12px 16px; border-radius: 16px; background: var(--fill); overflow-wrap: anywhere; }
 .notice strong { display: block; color: var(--tone); }
-.statistics { display: flex; gap: 12px; margin-bottom: 12px; }
-.statistics .card { flex: 1; color: var(--text-muted); }
+.statistics { display: flex; flex-wrap: wrap; gap: 12px; margin-bottom: 12px; }
+.statistics .card { flex: 1; min-width: 80px; color: var(--text-muted); }
 .statistics strong { display: block; color: var(--text); font-size: 2.125rem; font-weight: 800; line-height: 1.2; }
 
 .progress { white-space: nowrap; }
-.field-format_actor, .field-format_action { white-space: nowrap; }
-progress { width: 80px; height: 8px; overflow: hidden; border: 0; border-radius: 99px; background: var(--border); vertical-align: middle; appearance: none; }
+progress { width: 64px; height: 8px; overflow: hidden; border: 0; border-radius: 99px; background: var(--border); vertical-align: middle; appearance: none; }
 progress::-webkit-progress-bar { background: var(--border); }
 progress::-webkit-progress-value { background: var(--brand); }
 progress::-moz-progress-bar { background: var(--brand); }
@@ -49,7 +48,12 @@ progress::-moz-progress-bar { background: var(--brand); }
 .pairs dt, .pairs dd { font-size: 0.875rem; }
 .pairs dt { margin: 0; color: var(--text-muted); font-weight: 400; }
 .pairs dd { margin: 0; padding: 0; }
-.photo { width: 240px; margin: 0 8px 8px 0; border-radius: 12px; vertical-align: top; }
+#content .results .pairs { display: block; min-width: 160px; }
+.results .pairs dt { font-size: 0.75rem; }
+.photo { width: min(240px, 100%); margin: 0 8px 8px 0; border-radius: 12px; vertical-align: top; }
+.stamped { position: relative; width: min(400px, 100%); margin: 0 0 8px; overflow: hidden; border-radius: 12px; }
+.stamped .photo { width: 100%; margin: 0; }
+.stamped figcaption { position: absolute; inset: auto 0 0; display: grid; padding: 6px 12px; background: rgb(0 0 0 / 66%); color: #fff; font-size: 0.75rem; }
 .thumbnail { display: block; width: 48px; height: 48px; border-radius: 12px; object-fit: cover; }
 .boundary { display: block; width: 200px; height: 200px; overflow: visible; fill: var(--brand-tint); stroke: var(--brand-text); stroke-width: 1.5; }
 

@@ -5,7 +5,7 @@ body { background: var(--background); line-height: 1.5; }
 .brand { display: flex; align-items: center; gap: 8px; line-height: 1.3; }
 .brand img { width: 44px; height: 44px; }
 .brand strong { display: block; font-size: 1.25rem; font-weight: 800; }
-#user-tools { display: flex; align-items: center; gap: 16px; padding: 0; font-size: 0.875rem; letter-spacing: 0; text-transform: none; }
+#user-tools { display: flex; flex-wrap: wrap; align-items: center; gap: 0 16px; padding: 0; font-size: 0.875rem; letter-spacing: 0; text-transform: none; }
 #user-tools a, #logout-form button { border: 0; font-size: inherit; font-weight: 400; letter-spacing: 0; text-transform: none; }
 #user-tools a:hover, #logout-form button:hover { margin: 0; border: 0; text-decoration: underline; }
 .theme-toggle svg { color: var(--brand); }
@@ -44,6 +44,8 @@ ul.messagelist li { margin: 16px 24px 0; padding: 12px 16px 12px 44px; border-ra
 #changelist .results { border-radius: 16px; background: var(--surface); }
 thead th { padding: 10px 12px; font-size: 0.75rem; font-weight: 700; text-transform: none; }
 table thead th .text span, table thead th .text a { padding: 10px 12px; }
+#changelist table thead th, #changelist tbody .nowrap:not([class*="_date"]) { white-space: normal; }
+#changelist tbody :is(.field-qr_code, .field-external_ref, .field-number, .field-contract) { white-space: nowrap; }
 table thead th.sorted { background: var(--surface); }
 tbody td, tbody th { padding: 10px 12px; font-size: 0.875rem; line-height: 1.5; vertical-align: middle; }
 tbody tr:last-child > * { border-bottom: 0; }
@@ -54,7 +56,9 @@ tbody tr:last-child > * { border-bottom: 0; }
 .paginator .this-page, .paginator a:hover { background: var(--brand); color: var(--on-brand); }
 #changelist-filter { flex-basis: 200px; margin: 0; padding-bottom: 8px; border-radius: 16px; }
 #changelist-filter h2 { padding: 12px 16px 4px; background: none; color: var(--text); font-size: 1rem; font-weight: 800; letter-spacing: 0; text-transform: none; }
-#changelist-filter details summary { font-weight: 700; }
+#changelist-filter details summary { display: flex; justify-content: space-between; font-weight: 700; cursor: pointer; }
+#changelist-filter details > summary::before { content: "›"; order: 1; rotate: 90deg; }
+#changelist-filter details[open] > summary::before { content: "›"; rotate: -90deg; }
 #changelist-filter ul { max-height: 480px; margin: 4px 0; padding: 0 8px 8px; overflow-y: auto; }
 #changelist-filter li, #changelist-filter li.selected { margin: 0; padding: 2px 8px; border: 0; border-radius: 12px; }
 #changelist-filter li.selected { background: var(--brand-tint); font-weight: 700; }
@@ -91,6 +95,13 @@ input[type="text"], input[type="password"], input[type="email"], input[type="dat
 .submit-row { margin: 0; padding: 0; border: 0; background: none; }
 .errornote { border: 0; border-radius: 12px; background: var(--message-error-bg); font-size: 0.875rem; }
 ul.errorlist { background: none; }
+.form-row.errors { display: flex; flex-direction: column-reverse; gap: 4px; border: 0; }
+.form-row [aria-invalid="true"] { border-color: var(--error-fg) !important; }
+/* Django shows a read-only boolean as a red or green icon, which reads as an error or a success. */
+.readonly > img:is([alt="True"], [alt="False"]) { display: none; }
+.readonly:has(> img[alt="True"])::after { content: "Yes"; }
+.readonly:has(> img[alt="False"])::after { content: "No"; }
+.readonly:empty::after { content: "—"; }
 
 /* Log in */
 .login { background: var(--background); }
@@ -108,4 +119,12 @@ ul.errorlist { background: none; }
   #header, #content { padding: 12px 16px; }
   #changelist { flex-direction: column; align-items: stretch; }
   #changelist-filter { flex-basis: auto; }
+  #toolbar #searchbar, .object-tools li + li { margin-left: 0; }
+  .change-form .module, #content-main > form fieldset.module { min-width: 0; }
+  .aligned .form-row { padding: 8px 4px; }
+  .aligned .form-row > div { width: auto; max-width: 100%; }
+  .aligned label { padding: 0 0 4px; font-size: 0.875rem; }
+  .aligned label + div.readonly { padding: 0; }
+  .form-multiline div.help { margin-left: 0 !important; }
+  .select2-container { min-width: 0; width: 100% !important; }
 }

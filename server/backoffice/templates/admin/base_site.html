@@ -1,7 +1,7 @@
 {% extends "admin/base.html" %}
 {% load static %}
 
-{% block title %}{{ title|default:"Access denied" }} · Nojor{% endblock %}
+{% block title %}{{ title }} · Nojor{% endblock %}
 
 {% block responsive %}
   {{ block.super }}
@@ -9,6 +9,7 @@
   <link rel="stylesheet" href="{% static 'backoffice/layout.css' %}">
   <link rel="stylesheet" href="{% static 'backoffice/components.css' %}">
   <script src="{% static 'backoffice/upload-limit.js' %}" defer></script>
+  <script src="{% static 'backoffice/autocomplete-labels.js' %}" defer></script>
   <link rel="icon" href="{% static 'backoffice/icon.svg' %}">
 {% endblock %}
 

@@ -16,7 +16,8 @@
     <span class="chip {{ bill.status }}">{{ bill.status|translate_code }}</span>
   </div>
   <dl>
-    <div class="line"><dt>{{ words.project }}</dt><dd>{{ bill.project.name }}{% if bill.project.external_ref %} ({{ bill.project.external_ref }}){% endif %}</dd></div>
+    <div class="line"><dt>{{ words.project }}</dt><dd>{{ bill.project.name }}</dd></div>
+    {% if bill.project.external_ref %}<div class="line"><dt>{{ words.external_ref }}</dt><dd>{{ bill.project.external_ref }}</dd></div>{% endif %}
     <div class="line"><dt>{{ words.contract }}</dt><dd>{{ bill.contract.number }}</dd></div>
     <div class="line"><dt>{{ words.contractor }}</dt><dd>{{ bill.contract.contractor }}</dd></div>
     <div class="line"><dt>{{ words.claimed_progress }}</dt><dd>{{ bill.progress_pct|format_percent }}</dd></div>
@@ -43,7 +44,8 @@
 {% if bill.verified_at %}
 <h2>{{ words.approvals }}</h2>
 <dl class="card">
-  <div class="line"><dt>{{ words.verified_by }}</dt><dd>{{ bill.verified_by.name }} · {{ bill.verified_at|format_timestamp }}</dd></div>
+  <div class="line"><dt>{{ words.verified_by }}</dt><dd>{{ bill.verified_by.name }}</dd></div>
+  <div class="line"><dt>{{ words.verified_on }}</dt><dd>{{ bill.verified_at|format_timestamp }}</dd></div>
   {% if bill.paid_date %}
   <div class="line"><dt>{{ words.paid_on }}</dt><dd>{{ bill.paid_date|format_date }}</dd></div>
   <div class="line"><dt>{{ words.reference }}</dt><dd>{{ bill.payment_reference }}</dd></div>
@@ -51,7 +53,7 @@
 </dl>
 {% endif %}
 
-<h2>{{ words.evidence }}</h2>
+<h2 id="updates">{{ words.evidence }}</h2>
 <div class="updates">
   {% for update in updates %}
   {% include "billing/evidence_update.html" %}

@@ -26,7 +26,7 @@
   main { max-width: 780px; margin: 0 auto; padding: 20px; }
   header, .line { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 0 12px; }
   h1 { margin: 0; font-size: 1.5rem; font-weight: 800; }
-  h2 { margin: 20px 0 8px; padding-left: 8px; border-left: 3px solid #f6aa54; font-size: 1rem; font-weight: 800; break-after: avoid; }
+  h2 { margin: 20px 0 0; scroll-margin-top: 20px; padding-left: 8px; border-left: 3px solid #f6aa54; font-size: 1rem; font-weight: 800; break-after: avoid; }
   p, dl, dd, figure { margin: 0; }
   dd { margin-left: auto; font-weight: 700; text-align: right; }
   button { min-height: 48px; margin-top: 8px; padding: 0 16px; border: 0; border-radius: 12px; background: #f6aa54; color: #1a1408; font: inherit; font-weight: 700; }
@@ -34,7 +34,7 @@
   .card { margin-top: 12px; padding: 16px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); break-inside: avoid; }
   .line { padding: 3px 0; }
   .total { margin-top: 4px; padding-top: 8px; border-top: 1px solid var(--border); font-size: 1rem; font-weight: 700; }
-  .amount { font-size: 2.125rem; font-weight: 800; }
+  .amount { font-size: min(2.125rem, 8.5vw); font-weight: 800; }
   .muted { color: var(--muted); font-size: 0.75rem; }
   .chip { display: inline-block; padding: 2px 8px; border-radius: 16px; font-size: 0.75rem; font-weight: 700; }
   .notice { margin-top: 12px; padding: 12px 16px; border-radius: 16px; font-weight: 700; }

@@ -2,7 +2,7 @@
 
 {% block content %}
 <div class="card empty">
-  <strong>Your account cannot open this page</strong>
+  <strong>{{ title }}</strong>
   <a href="{% url 'admin:index' %}">Return to the back office</a>
 </div>
 {% endblock %}

@@ -1,0 +1,11 @@
+// Select2 replaces a labelled <select> with elements that have no accessible name.
+window.addEventListener("load", () => {
+  for (const select of document.querySelectorAll("select.admin-autocomplete")) {
+    const [label] = select.labels;
+    const combobox = select.parentElement.querySelector("[role=combobox]");
+    const textbox = combobox.querySelector("[role=textbox]");
+    label.id = `${select.id}_label`;
+    textbox.setAttribute("aria-labelledby", label.id);
+    combobox.setAttribute("aria-labelledby", `${label.id} ${textbox.id}`);
+  }
+});
