@@ -17,8 +17,8 @@ function renderSheet(screenshotPaths: string[]): string {
       <img style="border-radius: 28px" srcset="data:image/png;base64,${readFileSync(filePath, "base64")} ${process.env.PIXEL_RATIO ?? 1}x">
     </figure>`,
   );
-  return `<main style="display: flex; gap: 20px; width: max-content; padding: 20px;
-    background: #58564c; color: #fff; font: bold 16px Roboto, sans-serif">${figures.join("")}</main>`;
+  return `<main style="display: flex; flex-wrap: wrap; gap: 20px; width: max-content; max-width: 2400px;
+    padding: 20px; background: #58564c; color: #fff; font: bold 16px Roboto, sans-serif">${figures.join("")}</main>`;
 }
 
 /** Writes contact sheets for the scenes of this run. */

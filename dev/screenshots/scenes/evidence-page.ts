@@ -1,23 +1,21 @@
-import { test } from "@playwright/test";
-
-import { captureVariant } from "@/dev/screenshots/define-scene";
-import { SELECTED_VARIANTS } from "@/dev/screenshots/variants";
+import { definePageScene } from "@/dev/screenshots/define-page-scene";
 import { createApi } from "@/tests/e2e/support/api";
-import { PHONE_SIZES } from "@/tests/e2e/support/phone";
 
-const BILL_IDS = { draft: "demo-bill-boreholes-3", "paid-flagged": "demo-bill-drains-1" };
-
-for (const [name, id] of Object.entries(BILL_IDS)) {
-  test(name, async ({ page }, testInfo) => {
-    const api = await createApi("north.auditor");
-    for (const variant of SELECTED_VARIANTS) {
-      const params = { path: { id }, query: { language: variant.language } };
-      const { data, error } = await api.GET("/payments/{id}/evidence-link", { params });
-      if (error) throw new Error(`No evidence link for bill ${id}: ${error.code}`);
-      const { width, height } = PHONE_SIZES[variant.size];
-      await page.setViewportSize({ width, height });
-      await page.goto(data.url);
-      await captureVariant(page, testInfo, variant);
-    }
-  });
+async function createEvidenceUrl(id: string, language: "en" | "bn"): Promise<string> {
+  const api = await createApi("north.auditor");
+  const params = { path: { id }, query: { language } };
+  const { data, error } = await api.GET("/payments/{id}/evidence-link", { params });
+  if (error) throw new Error(`No evidence link for bill ${id}: ${error.code}`);
+  return data.url;
 }
+
+definePageScene("draft", (language) => createEvidenceUrl("demo-bill-boreholes-3", language));
+definePageScene("paid-flagged", (language) => createEvidenceUrl("demo-bill-drains-1", language));
+definePageScene(
+  "updates",
+  async (language) => `${await createEvidenceUrl("demo-bill-boreholes-3", language)}#updates`,
+);
+definePageScene(
+  "expired",
+  async (language) => `${await createEvidenceUrl("demo-bill-drains-1", language)}-invalid`,
+);
