@@ -52,9 +52,9 @@ export function AccountCard() {
     <>
       <Row
         leading={<IconTile icon={isCitizen ? "account" : "account-hard-hat"} tone="brand" />}
-        title={user.name || user.email}
+        title={user.name || account.signedIn}
         subtitle={
-          user.agencyName ? selectTranslation(user.agencyName, user.agencyNameBn) : account.signedIn
+          user.agencyName ? selectTranslation(user.agencyName, user.agencyNameBn) : user.email
         }
         trailing={!isCitizen && <Chip label={account.roles[getRoleName(user)]} tone="amber" />}
       />

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { ON_BRAND_HIGHLIGHT, RADII, SPACING } from "@/constants/theme";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { useStrings } from "@/hooks/use-strings";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 
@@ -10,6 +11,8 @@ export function SignInHero() {
   const styles = useStyles();
   const { colors } = useTheme();
   const { common } = useStrings();
+  if (useIsShortWindow()) return null;
+
   return (
     <View style={styles.hero}>
       <View style={styles.logo}>

@@ -34,41 +34,37 @@ function LoadingBadge() {
 export function MapStatus({ content, layers, isEmpty, isLoadingCluster }: MapStatusProps) {
   const { query, filters, updatedAt } = content;
   const { common, map, states } = useStrings();
+  const styles = useStyles();
   const isOnline = useIsOnline();
+  const hasLayers = layers.length > 0;
 
-  if (layers.length === 0) return <Notice icon="layers-outline" title={map.noLayers} />;
-  if (!isOnline) {
-    return updatedAt > 0 ? (
-      <OfflineNotice updatedAt={updatedAt} />
-    ) : (
-      <Notice icon="cloud-off-outline" title={states.offlineTitle} message={map.offlineMessage} />
-    );
+  function renderNotice() {
+    if (!hasLayers) return <Notice icon="layers-outline" title={map.noLayers} />;
+    if (!isOnline && updatedAt > 0) return <OfflineNotice updatedAt={updatedAt} />;
+    if (!isOnline) {
+      return (
+        <Notice icon="cloud-off-outline" title={states.offlineTitle} message={map.offlineMessage} />
+      );
+    }
+    if (query.isError) {
+      const retry = { label: common.retry, onPress: () => void query.refetch() };
+      return <Notice tone="red" icon="alert-circle" title={map.loadError} action={retry} />;
+    }
+    if (!isEmpty) return null;
+    if (layers.includes("reports") && hasReportFilters(filters)) {
+      const clearFilters = { label: states.clearFilters, onPress: clearReportFilters };
+      return <Notice icon="filter-off-outline" title={states.noMatchTitle} action={clearFilters} />;
+    }
+    return <Notice icon="map-search-outline" title={map.emptyTitle} message={map.emptyMessage} />;
   }
-  if (query.isPending || isLoadingCluster) return <LoadingBadge />;
-  if (query.isError) {
-    return (
-      <Notice
-        tone="red"
-        icon="alert-circle"
-        title={map.loadError}
-        action={{ label: common.retry, onPress: () => void query.refetch() }}
-      />
-    );
-  }
-  if (!isEmpty) return null;
-  if (layers.includes("reports") && hasReportFilters(filters)) {
-    return (
-      <Notice
-        icon="filter-off-outline"
-        title={states.noMatchTitle}
-        action={{ label: states.clearFilters, onPress: clearReportFilters }}
-      />
-    );
-  }
-  return <Notice icon="map-search-outline" title={map.emptyTitle} message={map.emptyMessage} />;
+
+  if (hasLayers && isOnline && (query.isPending || isLoadingCluster)) return <LoadingBadge />;
+  const notice = renderNotice();
+  return notice && <View style={styles.notice}>{notice}</View>;
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  notice: { borderRadius: RADII.card, boxShadow: shadows.floating },
   badge: {
     alignSelf: "center",
     flexDirection: "row",

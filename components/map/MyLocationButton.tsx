@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { IconButton } from "@/components/ui/IconButton";
-import { Sheet } from "@/components/ui/Sheet";
-import { PermissionDeniedState } from "@/components/ui/states";
 import { showToast } from "@/components/ui/Toast";
+import { useAdapters } from "@/context/AppProvider";
 import type { useLocation } from "@/hooks/use-location";
 import { useStrings } from "@/hooks/use-strings";
 import type { Coordinates } from "@/platform/map-view";
@@ -19,7 +19,8 @@ interface MyLocationButtonProps {
 }
 
 export function MyLocationButton({ location, onLocate }: MyLocationButtonProps) {
-  const { map } = useStrings();
+  const { map, states } = useStrings();
+  const { system } = useAdapters();
   const [isExplaining, setIsExplaining] = useState(false);
   const isGranted = location.permission === "granted";
 
@@ -45,13 +46,14 @@ export function MyLocationButton({ location, onLocate }: MyLocationButtonProps) 
         label={map.myLocation}
         onPress={() => void locatePhone()}
       />
-      <Sheet
+      <ConfirmSheet
         isOpen={isExplaining && !isGranted}
-        title={map.myLocation}
+        title={map.locationDeniedTitle}
+        message={map.locationDeniedMessage}
+        confirmLabel={states.openSettings}
         onClose={() => setIsExplaining(false)}
-      >
-        <PermissionDeniedState icon="crosshairs-off" title={map.locationDeniedTitle} />
-      </Sheet>
+        onConfirm={() => void system.openSettings()}
+      />
     </View>
   );
 }

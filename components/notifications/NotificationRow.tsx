@@ -1,6 +1,7 @@
 import { Chip } from "@/components/ui/Chip";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useLanguage } from "@/hooks/use-language";
 import { useStrings } from "@/hooks/use-strings";
@@ -20,10 +21,16 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
     <Row
       title={title}
       subtitle={body}
-      footerText={formatAge(notification.createdAt)}
       stripeTone={isUnread ? tone : undefined}
       leading={<IconTile icon={icon} tone={tone} />}
-      trailing={isUnread && <Chip label={strings.notifications.unread} tone="amber" />}
+      footer={
+        <>
+          <Text variant="caption" color="textMuted">
+            {formatAge(notification.createdAt)}
+          </Text>
+          {isUnread && <Chip label={strings.notifications.unread} tone="amber" />}
+        </>
+      }
       onPress={onPress}
     />
   );

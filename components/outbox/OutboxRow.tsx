@@ -22,32 +22,39 @@ export const OutboxRow = memo(function OutboxRow({ item }: { item: OutboxItem })
   const { photoFiles } = useAdapters();
   const { title, detail, icon, openAction } = presentOutboxItem(item, useStrings());
   const [photoPath] = item.localPhotoPaths;
-  const isFailed = item.state === "failed";
 
   return (
-    <Row
-      title={title}
-      leading={
-        <Thumbnail
-          source={photoPath && photoFiles.getUri(photoPath)}
-          fallbackIcon={icon}
-          size={THUMBNAIL_SIZE}
-        />
-      }
-      trailing={<StatusChip status={item.state} />}
-      // A screen reader cannot reach buttons inside a pressable row.
-      onPress={openAction && !isFailed ? () => navigation.dispatch(openAction) : undefined}
-    >
-      <View style={styles.details}>
-        <Text variant="caption" numberOfLines={1}>
-          {detail}
-        </Text>
-        <OutboxItemStatus item={item} />
-      </View>
-      {/* The list recycles rows, so the key keeps an open confirmation with its item. */}
-      {isFailed && <FailedItemActions key={item.id} item={item} />}
-    </Row>
+    <>
+      <Row
+        title={title}
+        leading={
+          <Thumbnail
+            source={photoPath && photoFiles.getUri(photoPath)}
+            fallbackIcon={icon}
+            size={THUMBNAIL_SIZE}
+          />
+        }
+        trailing={<StatusChip status={item.state} />}
+        onPress={openAction && (() => navigation.dispatch(openAction))}
+      >
+        <View style={styles.details}>
+          <Text variant="caption" numberOfLines={1}>
+            {detail}
+          </Text>
+          <OutboxItemStatus item={item} />
+        </View>
+      </Row>
+      {item.state === "failed" && (
+        // The list recycles rows, so the key keeps an open confirmation with its item.
+        <View key={item.id} style={styles.actions}>
+          <FailedItemActions item={item} />
+        </View>
+      )}
+    </>
   );
 });
 
-const styles = StyleSheet.create({ details: { gap: SPACING.xs, marginTop: -SPACING.xs } });
+const styles = StyleSheet.create({
+  details: { gap: SPACING.xs, marginTop: -SPACING.xs },
+  actions: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+});

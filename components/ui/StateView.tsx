@@ -1,13 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button, type Action } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import type { IconName } from "@/constants/icons";
 import { SPACING, type Tone } from "@/constants/theme";
-
-/** Under this window height, the full-size state pushes its action behind the tab bar. */
-const MIN_FULL_SIZE_HEIGHT = 700;
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 
 export interface StateViewProps {
   icon: IconName;
@@ -27,7 +25,7 @@ export function StateView({
   action,
   secondaryAction,
 }: StateViewProps) {
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
+  const isCompact = useIsShortWindow();
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
       <IconTile icon={icon} tone={tone} size={isCompact ? 48 : 80} />

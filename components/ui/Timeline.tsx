@@ -52,7 +52,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
                   {note}
                 </Text>
               ) : null}
-              {content}
+              {content ? <View style={styles.content}>{content}</View> : null}
             </View>
           </View>
         );
@@ -69,6 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   hollow: { borderWidth: 2, borderColor: colors.inputBorder },
   connector: { flex: 1, width: 2, marginBottom: -3, backgroundColor: colors.border },
   body: { flex: 1, gap: SPACING.xs },
+  content: { marginTop: SPACING.xs },
   spaced: { paddingBottom: SPACING.lg },
   heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SPACING.sm },
   title: { flexGrow: 1, maxWidth: "100%" },

@@ -51,7 +51,7 @@ test("search finds one asset from either digit script and Unicode form", async (
     await page.getByRole("searchbox").fill(text);
     await expect(page.getByText("DPHE/19/0042")).toBeVisible();
     await page.getByRole("button", { name: "Clear search" }).click();
-    await expect(page.getByText("Find a public facility")).toBeVisible();
+    await expect(page.getByText("Find a public asset")).toBeVisible();
   }
 });
 

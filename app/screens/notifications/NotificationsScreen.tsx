@@ -5,6 +5,7 @@ import { NotificationRow } from "@/components/notifications/NotificationRow";
 import { IconButton } from "@/components/ui/IconButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
+import { RowsSkeleton } from "@/components/ui/Skeleton";
 import { showErrorToast } from "@/components/ui/Toast";
 import { useInbox, useMarkRead, useUnreadCount } from "@/hooks/queries/notifications";
 import { useOpenNotification } from "@/hooks/use-open-notification";
@@ -50,6 +51,7 @@ export function NotificationsScreen() {
           />
         )}
         header={<AlertPermissionNotice />}
+        skeleton={<RowsSkeleton leadingSize={44} />}
         empty={{
           icon: "bell",
           title: notifications.emptyTitle,

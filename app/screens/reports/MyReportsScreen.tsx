@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import { NotificationBell } from "@/components/notifications/NotificationBell";
 import { NewReportButton } from "@/components/reports/NewReportButton";
 import { ReportRow } from "@/components/reports/ReportRow";
 import { HeaderCard } from "@/components/ui/HeaderCard";
@@ -57,7 +58,11 @@ export function MyReportsScreen() {
         )}
         header={
           <>
-            <HeaderCard title={tabs.MyReports} subtitle={myReports.subtitle} />
+            <HeaderCard
+              title={tabs.MyReports}
+              subtitle={myReports.subtitle}
+              actions={<NotificationBell />}
+            />
             <SegmentedControl
               label={tabs.MyReports}
               options={[

@@ -6,7 +6,7 @@ import { Row } from "@/components/ui/Row";
 import type { Report } from "@/hooks/queries/reports";
 import { useStrings } from "@/hooks/use-strings";
 
-/** Links to the report's facility, the report it duplicates and the fixed report it follows. */
+/** Links to the report's asset, the report it duplicates and the fixed report it follows. */
 export function RelatedRecords({ report }: { report: Report }) {
   const navigation = useNavigation();
   const strings = useStrings();

@@ -1,14 +1,14 @@
 import { ActivityIndicator, View } from "react-native";
 
+import { RemovablePhoto } from "@/components/reports/form/RemovablePhoto";
 import type { Action } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
 import { Text } from "@/components/ui/Text";
-import { Thumbnail } from "@/components/ui/Thumbnail";
 import { Touchable } from "@/components/ui/Touchable";
 import { MAX_REPORT_PHOTO_COUNT } from "@/constants/limits";
-import { MEDIA_COLORS, RADII, SPACING } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useAdapters } from "@/context/AppProvider";
 import { usePhotoCapture } from "@/hooks/use-photo-capture";
 import { useStrings } from "@/hooks/use-strings";
@@ -60,17 +60,14 @@ export function PhotosField({ draftId, saveDraft, value, onChange, error }: Phot
     >
       <View style={styles.tiles}>
         {value.map((path, index) => (
-          <Touchable
+          <RemovablePhoto
             key={path}
-            aria-label={newReport.formatRemovePhoto(index + 1)}
-            disabled={isCapturing}
-            onPress={() => onChange(value.filter((otherPath) => otherPath !== path))}
-          >
-            <Thumbnail source={photoFiles.getUri(path)} size={TILE_SIZE} />
-            <View style={styles.removeBadge}>
-              <Icon name="close" size={16} color={MEDIA_COLORS.foreground} />
-            </View>
-          </Touchable>
+            uri={photoFiles.getUri(path)}
+            index={index}
+            size={TILE_SIZE}
+            isDisabled={isCapturing}
+            onRemove={() => onChange(value.filter((otherPath) => otherPath !== path))}
+          />
         ))}
         {isCapturing && (
           <View style={styles.sourceTile}>
@@ -118,13 +115,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderStyle: "dashed",
     borderColor: colors.inputBorder,
-  },
-  removeBadge: {
-    position: "absolute",
-    top: SPACING.xs,
-    right: SPACING.xs,
-    padding: 2,
-    borderRadius: RADII.full,
-    backgroundColor: MEDIA_COLORS.scrim,
   },
 }));

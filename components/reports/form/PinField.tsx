@@ -53,9 +53,16 @@ export function PinField({ icon, value: pin, onChange, error }: PinFieldProps) {
     if (!pin && freshFix) placeMissingPin(freshFix);
   }, [pin, freshFix]);
 
+  // Home's own request can be skipped, and a pin from GPS saves placing one by hand.
+  const { requestPermission } = location;
+  const needsPermission = !pin && location.permission === "undetermined";
+  useEffect(() => {
+    if (needsPermission) void requestPermission();
+  }, [needsPermission, requestPermission]);
+
   async function movePinToLocation() {
     if (location.permission === "blocked") return system.openSettings();
-    if ((await location.requestPermission()) !== "granted") return;
+    if ((await requestPermission()) !== "granted") return;
     const fix = await location.refresh();
     if (fix) centerPinOn(fix);
   }

@@ -6,6 +6,8 @@ export const map: typeof en.map = {
   project: "প্রকল্প",
   myLocation: "আমার লোকেশনে যান",
   locationDeniedTitle: "নজরের জন্য লোকেশন বন্ধ আছে",
+  locationDeniedMessage:
+    "আপনি কোথায় আছেন তা দেখতে সেটিংসে অনুমতি দিন। ম্যাপ হাতে সরিয়েও দেখতে পারেন।",
   locationUnavailable: "আপনার লোকেশন পাওয়া যায়নি",
   loading: "ম্যাপ লোড হচ্ছে…",
   loadError: "এই এলাকার তথ্য আনা যায়নি",

@@ -17,7 +17,7 @@ export const notifications: typeof en.notifications = {
     message: "নতুন কাজ এবং আপনার কাজ নিয়ে সিদ্ধান্ত এখানে দেখা যাবে।",
     action: "কাজ দেখুন",
   },
-  alertsOffTitle: "ফোনের নোটিফিকেশন বন্ধ আছে",
+  alertsOffTitle: "নোটিফিকেশন বন্ধ",
   alertsOffMessage: "শুধু অ্যাপ খুললেই নতুন খবর দেখতে পাবেন।",
   turnOn: "চালু করুন",
   formatReport: (category) => `আপনার অনুসরণ করা রিপোর্ট: ${category}`,

@@ -6,7 +6,7 @@ export const assetTypes: Record<AssetType, string> = {
   latrine: "Latrine",
   drain: "Drain",
   streetlight: "Streetlight",
-  other: "Other facility",
+  other: "Other asset",
 };
 
 export const asset = {
@@ -26,7 +26,7 @@ export const asset = {
 export const assetSearch = {
   title: "Search assets",
   field: "Name, code or component",
-  promptTitle: "Find a public facility",
+  promptTitle: "Find a public asset",
   promptMessage: "Search for a tubewell, pump, latrine, drain or streetlight.",
   scanInstead: "Scan a QR code",
   noMatchTitle: "No assets found",
@@ -36,11 +36,11 @@ export const assetSearch = {
 };
 
 export const scan = {
-  subtitle: "Find a facility by its QR code",
+  subtitle: "Find an asset by its QR code",
   hint: "Point the camera at the QR code",
   torchOn: "Turn the torch on",
   torchOff: "Turn the torch off",
-  askTitle: "Scan a facility's QR code",
+  askTitle: "Scan an asset's QR code",
   askMessage: "Nojor uses the camera to read the label on a tubewell, pump or latrine.",
   allowCamera: "Allow camera",
   deniedTitle: "The camera is off for Nojor",
@@ -52,10 +52,10 @@ export const scan = {
   findAsset: "Find asset",
   lookingUp: "Looking up the code…",
   notRegisteredTitle: "Code not registered",
-  notRegisteredMessage: "No facility has this code. Check the label, or search by name.",
+  notRegisteredMessage: "No asset has this code. Check the label, or search by name.",
   lookupErrorTitle: "Could not look up the code",
   unresolvedMessage:
-    "You can still report a problem. It will be linked to this facility when it is sent.",
+    "You can still report a problem. It will be linked to this asset when it is sent.",
   reportWithCode: "Report with this code",
   scanAgain: "Scan again",
 };

@@ -4,6 +4,8 @@ export const map = {
   project: "Project",
   myLocation: "Go to my location",
   locationDeniedTitle: "Location is off for Nojor",
+  locationDeniedMessage:
+    "Allow it in Settings to see where you are. You can still move the map by hand.",
   locationUnavailable: "Your location could not be found",
   loading: "Loading the map…",
   loadError: "Could not load this area",

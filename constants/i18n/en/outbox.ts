@@ -39,7 +39,7 @@ export const outbox = {
 
 export const outboxErrors = {
   camera_unavailable: "The camera could not be opened. Close other apps and try again.",
-  component_not_in_asset: "That part does not belong to this facility. Choose it again.",
+  component_not_in_asset: "That part does not belong to this asset. Choose it again.",
   daily_limit_reached: "You have reached today's limit for reports. Send this one tomorrow.",
   invalid_photo: "A photo could not be read. Replace it with another one.",
   photo_already_used: "A photo was already sent with something else. Replace it with a new one.",

@@ -27,6 +27,18 @@ defineScene("sign-in-code", {}, async (phone) => {
   await requestSignInCode(phone, generateEmail());
 });
 
+defineScene("sign-in-email-invalid", {}, async (phone) => {
+  await phone.openScreen("SignIn", { email: "resident@example" });
+  await phone.page.getByRole("button", { name: "Email me a code" }).click();
+  await waitForText(phone.page, "Enter an email address");
+});
+
+defineScene("sign-in-code-refused", {}, async (phone) => {
+  phone.faults.fail("POST /auth/verify", 400, "incorrect_code");
+  await signInAsCitizen(phone, generateEmail());
+  await waitForText(phone.page, "That code is wrong");
+});
+
 defineScene("sign-in-submitting", {}, async (phone) => {
   phone.faults.hold("POST /auth/login");
   await submitWrongPassword(phone);

@@ -40,6 +40,12 @@ defineScene("detail-offline", {}, async (phone) => {
   await phone.setOnline(false);
   await expectText(phone, "Offline");
 });
+defineScene("detail-issues-error", {}, async (phone) => {
+  await phone.waitUntilIdle();
+  phone.faults.fail("GET /reports");
+  await openTubewell(phone);
+  return phone.page.getByRole("button", { name: "Retry" });
+});
 defineScene("detail-not-found", {}, async (phone) => {
   await phone.openScreen("AssetDetail", { assetId: "unknown" });
   await expectText(phone, "Not found");
@@ -69,6 +75,11 @@ defineScene("scan-looking-up", {}, async (phone) => {
 defineScene("scan-not-registered", {}, async (phone) => {
   await scanCode(phone, "https://example.org/menu");
   await expectText(phone, "Code not registered");
+});
+defineScene("scan-error", {}, async (phone) => {
+  phone.faults.fail("GET /assets/by-qr/{code}");
+  await scanCode(phone, "7K2M-9QXD-4T");
+  await expectText(phone, "Could not look up the code");
 });
 defineScene("scan-offline", {}, async (phone) => {
   await phone.setOnline(false);

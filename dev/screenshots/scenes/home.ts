@@ -2,6 +2,7 @@ import { expect, type Locator } from "@playwright/test";
 
 import { NORTH_LOCATION } from "@/dev/demo-locations";
 import { defineScene } from "@/dev/screenshots/define-scene";
+import { waitUntilToastHidden } from "@/dev/screenshots/toasts";
 import { createApi } from "@/tests/e2e/support/api";
 import { queueReport } from "@/tests/e2e/support/outbox";
 import type { Phone } from "@/tests/e2e/support/phone";
@@ -96,7 +97,7 @@ defineScene("unsent", {}, async (phone) => {
 defineScene("send-failed", {}, async (phone) => {
   phone.faults.fail("POST /reports", 429, "daily_limit_reached");
   await queueReport(phone);
-  await expect(phone.page.getByRole("button", { name: "Open Outbox" })).toBeVisible();
+  await waitUntilToastHidden(phone, "could not be sent");
 });
 
 defineScene("unfinished-draft", {}, async (phone) => {

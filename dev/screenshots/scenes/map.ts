@@ -50,7 +50,21 @@ defineScene("loading", { faults: (faults) => faults.hold("GET /map/pins") }, (ph
 defineScene("empty", { location: EMPTY_LOCATION }, (phone) =>
   openMap(phone, "Nothing to show here"),
 );
-defineScene("error", { faults: (faults) => faults.fail("GET /map/pins", 500) }, (phone) =>
+defineScene("no-match", { location: EMPTY_LOCATION }, async (phone) => {
+  await phone.page.getByRole("checkbox", { name: "Pothole" }).click();
+  await openMap(phone, "Nothing matches");
+});
+defineScene("no-layers", {}, async (phone) => {
+  await phone.openScreen("Map");
+  for (const name of ["Reports", "Assets"])
+    await phone.page.getByRole("checkbox", { name }).click();
+});
+defineScene("category-filter", {}, async (phone) => {
+  await phone.openScreen("Map");
+  await phone.page.getByRole("button", { name: "Category" }).click();
+});
+// Each resize requests a new area, and the retries of a 5xx would show as loading.
+defineScene("error", { faults: (faults) => faults.fail("GET /map/pins", 400) }, (phone) =>
   openMap(phone, "Could not load this area"),
 );
 defineScene("offline", {}, async (phone) => {
@@ -58,6 +72,10 @@ defineScene("offline", {}, async (phone) => {
   await phone.waitUntilIdle();
   await phone.setOnline(false);
   await openMap(phone, "Offline");
+});
+defineScene("offline-no-cache", {}, async (phone) => {
+  await phone.setOnline(false);
+  await openMap(phone, "You are offline");
 });
 defineScene("location-denied", { location: "denied" }, async (phone) => {
   await phone.openScreen("Map");

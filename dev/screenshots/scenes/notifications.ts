@@ -54,7 +54,20 @@ defineScene("error", { faults: (faults) => faults.fail("GET /notifications") }, 
   openInbox(phone, "Could not load this"),
 );
 
-defineScene("offline", {}, async (phone) => {
+defineScene("alerts-blocked", {}, async (phone) => {
+  await phone.control(({ localNotifications }) =>
+    localNotifications.permission.setState("blocked"),
+  );
+  phone.faults.respond("GET /notifications", { results: CITIZEN_INBOX, next: null });
+  await openInbox(phone, "Open Settings");
+});
+
+defineScene("offline", { account: "north.field" }, async (phone) => {
+  await openInbox(phone, "Earlier");
+  await phone.setOnline(false);
+});
+
+defineScene("offline-no-cache", {}, async (phone) => {
   await phone.setOnline(false);
   await openInbox(phone, "You are offline");
 });

@@ -38,12 +38,14 @@ h2 { margin-top: 8px; padding-left: 8px; border-left: 3px solid var(--brand); fo
 main { display: grid; grid-template-columns: 100%; gap: 12px; margin-top: 16px; }
 
 header, .heading { display: flex; align-items: center; justify-content: space-between; gap: 12px; }
-header { padding: 12px 8px 12px 20px; border-radius: 24px; background: var(--brand); color: var(--on-brand); font-size: 0.875rem; }
+header { padding: 12px 16px 12px 20px; border-radius: 24px; background: var(--brand); color: var(--on-brand); font-size: 0.875rem; }
 header strong { display: block; font-size: 1.5rem; font-weight: 800; }
-header a { flex: none; padding: 14px 12px; text-decoration: underline; }
+header a { flex: none; padding: 14px 12px; border-radius: 99px; background: rgb(255 255 255 / 35%); }
 
 .photos { display: flex; gap: 8px; overflow-x: auto; scroll-snap-type: x mandatory; }
 .photos a { flex: 1 0 88%; scroll-snap-align: start; }
+.state { display: grid; justify-items: center; gap: 8px; padding: 64px 12px; text-align: center; }
+.state svg { width: 80px; padding: 20px; border-radius: 24px; background: var(--surface); fill: none; stroke: var(--muted); stroke-width: 2; stroke-linecap: round; }
 .muted { color: var(--muted); font-size: 0.875rem; }
 .text { white-space: pre-line; }
 .chip { flex: none; padding: 4px 12px; border-radius: 99px; background: var(--fill); color: var(--tone); font-size: 0.875rem; font-weight: 700; }
