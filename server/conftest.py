@@ -14,6 +14,12 @@ def _flush_with_delete():
         yield
 
 
+@pytest.fixture(autouse=True)
+def set_clock(time_machine):
+    """Every test starts at noon in Dhaka on one date, so none depends on when it runs."""
+    time_machine.move_to("2027-01-10T06:00:00Z", tick=True)
+
+
 @pytest.fixture
 def client(db):
     """An anonymous phone."""

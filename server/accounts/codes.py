@@ -9,12 +9,12 @@ from django.utils.crypto import constant_time_compare
 
 from accounts.code_mail import CODE_LIFETIME, hash_code
 from accounts.models import Role, SignInCode, User
+from accounts.services import record_citizen_history
 from accounts.tasks import send_sign_in_code
 from accounts.tokens import IssuedTokens, start_session
 from core.background import enqueue_on_commit
 from core.errors import AccessDeniedError, InvalidInputError
 from core.rate_limits import enforce_rate_limit
-from history.services import build_history_entry
 
 MAX_FAILED_ATTEMPTS = 5
 CODES_PER_EMAIL_PER_HOUR = 5
@@ -64,11 +64,6 @@ def consume_code(*, email: str, code: str) -> bool:
     sign_in_code.failed_attempt_count += 1
     sign_in_code.save(update_fields=["failed_attempt_count"])
     return False
-
-
-def record_citizen_history(citizen: User, action: str) -> None:
-    """The entry has no snapshot, because every attribute of a citizen identifies them."""
-    build_history_entry(citizen, actor=None, action=action, before=None, after=None).save()
 
 
 @transaction.atomic

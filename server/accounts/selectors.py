@@ -1,8 +1,9 @@
-from django.db.models import F, Func, Q, QuerySet, TextField, Value
+from django.db.models import QuerySet
+from django.utils import timezone
 
-from accounts.models import User
+from accounts.models import SignInCode, User
 from accounts.scoping import scope_queryset
-from core.text import ASCII_DIGITS, BANGLA_DIGITS, convert_digits_to_ascii
+from core.filters import build_search_filter
 
 
 def select_assignable_staff(user: User, *, search_text: str, roles: list[str]) -> QuerySet[User]:
@@ -11,16 +12,9 @@ def select_assignable_staff(user: User, *, search_text: str, roles: list[str]) -
     if roles:
         staff = staff.filter(role__in=roles)
     if search_text:
-        composed_name = Func(F("name"), function="NORMALIZE")
-        search_name = Func(
-            composed_name,
-            Value(BANGLA_DIGITS),
-            Value(ASCII_DIGITS),
-            function="TRANSLATE",
-            output_field=TextField(),
-        )
-        ascii_digit_text = convert_digits_to_ascii(search_text)
-        staff = staff.alias(search_name=search_name).filter(
-            Q(search_name__icontains=ascii_digit_text) | Q(username__icontains=ascii_digit_text)
-        )
+        staff = staff.filter(build_search_filter(search_text, "name", "username"))
     return staff.order_by("name", "id")
+
+
+def select_unsent_codes() -> QuerySet[SignInCode]:
+    return SignInCode.objects.filter(code_hash="", expires_at__gt=timezone.now())

@@ -12,7 +12,7 @@ from accounts.tasks import close_session_sockets
 from accounts.tokens import IssuedTokens, get_session, issue_tokens, start_session
 from core.background import enqueue_on_commit
 from core.errors import InvalidInputError, UnauthenticatedError
-from history.services import save_with_history
+from history.services import build_history_entry, save_with_history
 
 
 def sign_in_with_password(*, username: str, password: str, client_address: str) -> IssuedTokens:
@@ -88,3 +88,8 @@ def deactivate_user(*, user: User, actor: User | None) -> None:
     user.push_token = ""
     save_with_history(user, actor=actor, action="deactivated")
     end_user_sessions(user)
+
+
+def record_citizen_history(citizen: User, action: str) -> None:
+    """The entry has no snapshot, because every attribute of a citizen identifies them."""
+    build_history_entry(citizen, actor=None, action=action, before=None, after=None).save()

@@ -2,18 +2,14 @@ import logging
 from smtplib import SMTPRecipientsRefused
 
 from celery import shared_task
-from django.db.models import QuerySet
 from django.utils import timezone
 
 from accounts.code_mail import generate_code, hash_code, send_code_mail
 from accounts.models import AuthSession, SignInCode
+from accounts.selectors import select_unsent_codes
 from core.background import send_group_messages
 
 logger = logging.getLogger(__name__)
-
-
-def select_unsent_codes() -> QuerySet[SignInCode]:
-    return SignInCode.objects.filter(code_hash="", expires_at__gt=timezone.now())
 
 
 @shared_task

@@ -1,22 +1,15 @@
-"""Asset codes and searchable text.
-
-Normalisation is an SQL expression. The database applies it to stored values and to queries
-alike, so no writer can leave a search column stale.
-"""
+"""Asset codes."""
 
 import secrets
 
-from django.db.models import F, Func, TextField, Value
+from django.db.models import F, Value
 from django.db.models.functions import Lower
 
-from core.text import ASCII_DIGITS, BANGLA_DIGITS
+from core.search import IGNORED_CHARACTERS, build_search_key
 
 CODE_MAX_LENGTH = 100
 CROCKFORD_ALPHABET = "0123456789ABCDEFGHJKMNPQRSTVWXYZ"
 CODE_GROUP_LENGTHS = (4, 4, 2)
-
-# The hyphen, and the zero-width joiners that Bangla keyboards insert.
-IGNORED_CHARACTERS = "-\u200c\u200d"
 
 
 def generate_asset_code() -> str:
@@ -25,20 +18,6 @@ def generate_asset_code() -> str:
         "".join(secrets.choice(CROCKFORD_ALPHABET) for _ in range(length))
         for length in CODE_GROUP_LENGTHS
     )
-
-
-def build_search_key(text: F | Value, ignored_characters: str = IGNORED_CHARACTERS) -> Lower:
-    """`text` in lower case, in one Unicode form and with ASCII digits."""
-    composed = Func(text, template="normalize(%(expressions)s, NFKC)", output_field=TextField())
-    # translate() deletes the characters that have no counterpart in its third argument.
-    translated = Func(
-        composed,
-        Value(BANGLA_DIGITS + ignored_characters),
-        Value(ASCII_DIGITS),
-        function="translate",
-        output_field=TextField(),
-    )
-    return Lower(translated)
 
 
 def build_code_key(code: F | Value) -> Lower:

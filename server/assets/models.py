@@ -7,8 +7,9 @@ from django.db.models import F, Q, Value
 from django.db.models.lookups import GreaterThan
 
 from accounts.models import AgencyOwnedModel
-from assets.codes import CODE_MAX_LENGTH, build_code_key, build_search_key, generate_asset_code
+from assets.codes import CODE_MAX_LENGTH, build_code_key, generate_asset_code
 from core.models import ArchivableModel, LocatedModel
+from core.search import build_search_key
 from projects.models import ImportableModel, Site
 
 

@@ -6,9 +6,10 @@ A rare word is found through the trigram indexes. A common one is found by readi
 
 from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery, Value
 
-from assets.codes import build_code_key, build_search_key
+from assets.codes import build_code_key
 from assets.models import Asset, Component
 from assets.selectors import build_code_filter, select_asset_summaries
+from core.search import build_search_key
 
 TRIGRAM_LENGTH = 3
 # Shorter text occurs in a large share of all random codes.

@@ -73,3 +73,12 @@ def record_condition(
     record.condition = condition
     record.checked_at = checked_at
     save_with_history(record, actor=actor)
+
+
+def validate_component(component_id: str, asset: Asset | None) -> None:
+    if asset is None or not asset.components.filter(pk=component_id).exists():
+        raise InvalidInputError(
+            "component_not_in_asset",
+            f"componentId {component_id} is not a component of assetId",
+            field="componentId",
+        )

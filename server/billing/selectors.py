@@ -47,14 +47,16 @@ def select_billed_contracts(user: User) -> QuerySet[Contract]:
     )
 
 
-def select_contracts(user: User, *, project_id: str = "", q: str = "") -> QuerySet[Contract]:
+def select_contracts(
+    user: User, *, project_id: str = "", search_text: str = ""
+) -> QuerySet[Contract]:
     contracts = scope_queryset(select_billed_contracts(user), user).filter(is_archived=False)
     if project_id:
         project = get_scoped_record(Project.objects.all(), user, project_id)
         contracts = contracts.filter(project=project)
-    if q:
+    if search_text:
         contracts = contracts.filter(
-            build_search_filter(q, "number", "contractor", "project__name")
+            build_search_filter(search_text, "number", "contractor", "project__name")
         )
     return contracts.order_by("-signed_date", "number", "id")
 

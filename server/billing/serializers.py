@@ -5,6 +5,7 @@ from billing.fields import AmountField, BillNumberField, MoneyField
 from billing.models import PaymentStatus
 from billing.verification import RefusalCode
 from core.ids import generate_id
+from core.notes import build_note_field
 from core.serializers import ApiSerializer, IdField, NormalizedTextField
 from fieldwork.serializers.updates import FieldUpdateSummarySerializer
 from projects.serializers import PackageSerializer, ProjectFilterSerializer
@@ -13,7 +14,7 @@ MAX_LINKED_UPDATES = 100
 
 
 class ContractQuerySerializer(ProjectFilterSerializer):
-    q = NormalizedTextField(required=False, allow_blank=True, max_length=200)
+    q = NormalizedTextField(source="search_text", required=False, allow_blank=True, max_length=200)
 
 
 class ContractSerializer(ApiSerializer):
@@ -59,11 +60,8 @@ class PaymentDraftSerializer(ApiSerializer):
 
 
 class VerificationSerializer(ApiSerializer):
-    reason = NormalizedTextField(
-        required=False,
-        allow_blank=True,
-        max_length=500,
-        help_text="Required for an amount above the limit at the contract's mean progress.",
+    reason = build_note_field(
+        "Required for an amount above the limit at the contract's mean progress."
     )
     expected_amount = AmountField(
         required=False, help_text="Verification is refused if the bill's amount differs."

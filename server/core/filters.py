@@ -1,15 +1,16 @@
 from datetime import date, datetime, time
 
-from django.db.models import Q
+from django.db.models import F, Q, Value
+from django.db.models.lookups import Contains
 from django.utils import timezone
 
-from core.text import list_digit_spellings
+from core.search import build_search_key
 
 
 def build_search_filter(search_text: str, *columns: str) -> Q:
-    """Matches part of any of `columns`, in either case and either digit script."""
-    spellings = list_digit_spellings(search_text)
-    lookups = [(f"{column}__icontains", text) for column in columns for text in spellings]
+    """Matches part of any of `columns`. It uses no index, so it suits only small tables."""
+    search_key = build_search_key(Value(search_text))
+    lookups = [Contains(build_search_key(F(column)), search_key) for column in columns]
     return Q(*lookups, _connector=Q.OR)
 
 

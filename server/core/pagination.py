@@ -26,6 +26,12 @@ def build_list_schema(results_schema: dict[str, Any], next_type: str) -> dict[st
     }
 
 
+def build_cursor_error() -> InvalidInputError:
+    return InvalidInputError(
+        "invalid_input", "cursor must be the `next` value of this list", field="cursor"
+    )
+
+
 class PageQuerySerializer(ApiSerializer):
     page = serializers.IntegerField(min_value=1, max_value=MAX_PAGE_NUMBER, default=1)
 
@@ -80,9 +86,7 @@ class CursorPagination(pagination.CursorPagination):
         try:
             return super().paginate_queryset(queryset, request, view)
         except (DataError, NotFound, ValidationError, ValueError) as error:
-            raise InvalidInputError(
-                "invalid_input", "cursor must be the `next` value of this list", field="cursor"
-            ) from error
+            raise build_cursor_error() from error
 
     def get_paginated_response(self, data: Any) -> Response:
         next_link = self.get_next_link()

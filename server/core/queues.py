@@ -16,9 +16,8 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
-from core.errors import InvalidInputError
 from core.ids import ID_PATTERN
-from core.pagination import build_list_schema
+from core.pagination import build_cursor_error, build_list_schema
 from core.serializers import ApiSerializer
 
 MAX_COUNT = 1000
@@ -81,9 +80,7 @@ def parse_cursor(cursor: str) -> Position:
     try:
         return datetime.strptime(time_text, CURSOR_TIME_FORMAT).replace(tzinfo=UTC), record_id
     except ValueError as error:
-        raise InvalidInputError(
-            "invalid_input", "cursor must be the `next` value of this list", field="cursor"
-        ) from error
+        raise build_cursor_error() from error
 
 
 class QueuePagination(pagination.BasePagination):

@@ -1,8 +1,9 @@
 import unicodedata
+from datetime import datetime
 from decimal import Decimal
 from functools import lru_cache
 
-from django.utils import numberformat
+from django.utils import numberformat, timezone
 
 ASCII_DIGITS = "0123456789"
 BANGLA_DIGITS = "০১২৩৪৫৬৭৮৯"
@@ -40,3 +41,8 @@ def format_amount(amount: Decimal) -> str:
 def convert_to_camel_case(snake_case_name: str) -> str:
     first_word, *other_words = snake_case_name.split("_")
     return first_word + "".join(word.capitalize() for word in other_words)
+
+
+def format_datetime(value: datetime) -> str:
+    """ISO 8601 in the configured time zone."""
+    return value.astimezone(timezone.get_default_timezone()).isoformat()

@@ -24,7 +24,7 @@ def list_caller_groups(caller: Caller) -> list[str]:
 
 
 def list_staff_groups(entity_type: str, agency_id: str | None) -> list[str]:
-    """The groups that hear of a record. Only an unrouted report has no `agency_id`."""
+    """The groups that receive a record's changes. Only an unrouted report has no `agency_id`."""
     if agency_id is None:
         return [ALL_SUPERVISORS_GROUP]
     audiences = ["supervisors", "contractors"]

@@ -1,3 +1,5 @@
+from django.db.models import QuerySet
+
 from accounts.callers import Caller
 from core.errors import NotFoundError
 from photos.links import is_signature_valid
@@ -20,3 +22,7 @@ def get_readable_photo(photo_id: str, *, caller: Caller, signature: str) -> Phot
     if photo is None or not can_read_photo(photo, caller, signature):
         raise NotFoundError(f"Photo {photo_id} does not exist or is not readable")
     return photo
+
+
+def select_unattached_photos() -> QuerySet[Photo]:
+    return Photo.objects.filter(visibility=PhotoVisibility.UNATTACHED)

@@ -4,7 +4,6 @@ from datetime import timedelta
 
 from django.core.files.base import ContentFile
 from django.db import transaction
-from django.db.models import QuerySet
 from django.utils import timezone
 from rest_framework.exceptions import Throttled
 
@@ -14,6 +13,7 @@ from core.idempotency import acquire_transaction_lock, create_once
 from core.ids import generate_id
 from photos.images import encode_photo
 from photos.models import Photo, PhotoVisibility
+from photos.selectors import select_unattached_photos
 
 UNATTACHED_LIFETIME = timedelta(days=7)
 # Counted over one day, so that photos of refused reports cannot block a phone for a week.
@@ -21,10 +21,6 @@ UNATTACHED_LIMIT_WINDOW = timedelta(days=1)
 MAX_UNATTACHED_PER_DEVICE = 60
 MAX_UNATTACHED_PER_USER = 300
 UNATTACHED_RETRY_SECONDS = 3600
-
-
-def select_unattached_photos() -> QuerySet[Photo]:
-    return Photo.objects.filter(visibility=PhotoVisibility.UNATTACHED)
 
 
 def enforce_unattached_limit(caller: Caller) -> None:

@@ -3,14 +3,13 @@ from typing import Any
 from django.db import transaction
 
 from accounts.callers import Caller, build_user_key
-from accounts.codes import record_citizen_history
 from accounts.models import Role, SignInCode, User
-from accounts.services import end_user_sessions, lock_user
+from accounts.services import end_user_sessions, lock_user, record_citizen_history
 from core.errors import AccessDeniedError
 from history.services import save_with_history
 from notifications.models import Notification
 from photos.models import Photo
-from photos.services import select_unattached_photos
+from photos.selectors import select_unattached_photos
 from reports.follows import update_follower_count
 from reports.locks import lock_selected_reports
 from reports.models import Follow, PublicReport

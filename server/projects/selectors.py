@@ -10,13 +10,15 @@ def select_programmes(user: User) -> QuerySet[Programme]:
     return scope_queryset(Programme.objects.filter(is_archived=False), user).order_by("name", "id")
 
 
-def select_projects(user: User, *, programme_id: str = "", q: str = "") -> QuerySet[Project]:
-    """Projects by programme and then by name; `q` matches the name or the external reference."""
+def select_projects(
+    user: User, *, programme_id: str = "", search_text: str = ""
+) -> QuerySet[Project]:
+    """By programme and then by name. `search_text` matches the name or the external reference."""
     projects = scope_queryset(Project.objects.filter(is_archived=False), user)
     if programme_id:
         projects = projects.filter(programme_id=programme_id)
-    if q:
-        projects = projects.filter(build_search_filter(q, "name", "external_ref"))
+    if search_text:
+        projects = projects.filter(build_search_filter(search_text, "name", "external_ref"))
     return projects.select_related("programme").order_by(
         "programme__name", "programme_id", "name", "id"
     )

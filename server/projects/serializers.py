@@ -6,7 +6,7 @@ from projects.models import ProjectStatus, TenderStatus
 
 class ProjectQuerySerializer(ApiSerializer):
     programme_id = IdField(required=False)
-    q = NormalizedTextField(required=False, allow_blank=True, max_length=200)
+    q = NormalizedTextField(source="search_text", required=False, allow_blank=True, max_length=200)
 
 
 class ProjectFilterSerializer(ApiSerializer):

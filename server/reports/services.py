@@ -7,6 +7,7 @@ from accounts.callers import Caller
 from accounts.services import lock_user
 from assets.models import Asset
 from assets.selectors import find_asset_by_code
+from assets.services import validate_component
 from core.errors import InvalidInputError, LimitReachedError
 from core.idempotency import create_once
 from core.rate_limits import increment_counter
@@ -53,15 +54,6 @@ def resolve_asset(submission: ReportSubmission) -> Asset | None:
     if submission.asset_id is None:
         return find_asset_by_code(submission.asset_code) if submission.asset_code else None
     return get_record(Asset.objects.all(), submission.asset_id, field="assetId")
-
-
-def validate_component(component_id: str, asset: Asset | None) -> None:
-    if asset is None or not asset.components.filter(pk=component_id).exists():
-        raise InvalidInputError(
-            "component_not_in_asset",
-            f"componentId {component_id} is not a component of the report's asset",
-            field="componentId",
-        )
 
 
 def validate_previous_report(report_id: str) -> None:

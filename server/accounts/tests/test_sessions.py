@@ -139,7 +139,7 @@ def test_deactivation_ends_access(client, field_user, manager, tokens):
     assert get_profile_status(client, tokens.access) == 401
 
 
-def test_reactivation_does_not_revive_tokens(client, field_user, manager, tokens):
+def test_tokens_stay_revoked_after_reactivation(client, field_user, manager, tokens):
     deactivate_user(user=field_user, actor=manager)
     User.objects.filter(pk=field_user.pk).update(is_active=True)
 

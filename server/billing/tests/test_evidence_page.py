@@ -108,7 +108,7 @@ def test_link_token_is_not_an_access_token(manager_client, bill):
     assert response.status_code == 401
 
 
-def test_both_languages_word_every_status_and_flag():
+def test_every_status_and_flag_is_translated():
     codes = {*PaymentStatus.values, *ReviewStatus.values, *ReviewFlag.values}
 
     assert codes <= ENGLISH.keys()

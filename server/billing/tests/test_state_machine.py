@@ -106,11 +106,11 @@ class BillingMachine(RuleBasedStateMachine):
     @initialize(data=st.data(), is_paid=st.booleans())
     def start_with_a_bill(self, data, is_paid):
         """Otherwise few sequences are long enough to reopen the update of a verified bill."""
-        self.submit(package_index=0, progress_pct=33, age_days=15, is_approved_at_once=True)
-        self.draft(data=data, excess_pct=0)
-        self.verify(data=data, reason="Agreed")
+        self.submit_update(package_index=0, progress_pct=33, age_days=15, is_approved_at_once=True)
+        self.draft_bill(data=data, excess_pct=0)
+        self.verify_bill(data=data, reason="Agreed")
         if is_paid:
-            self.pay(data=data)
+            self.pay_bill(data=data)
 
     @rule(
         package_index=st.integers(0, PACKAGE_COUNT - 1),
@@ -118,7 +118,7 @@ class BillingMachine(RuleBasedStateMachine):
         age_days=st.integers(1, 30),
         is_approved_at_once=st.booleans(),
     )
-    def submit(self, package_index, progress_pct, age_days, is_approved_at_once):
+    def submit_update(self, package_index, progress_pct, age_days, is_approved_at_once):
         sequence = len(self.updates)
         request = UpdateRequest(
             id=generate_id(),
@@ -141,7 +141,7 @@ class BillingMachine(RuleBasedStateMachine):
 
     @precondition(lambda self: filter_by_status(self.updates, "pending"))
     @rule(data=st.data())
-    def approve(self, data):
+    def approve_update(self, data):
         update = data.draw(st.sampled_from(filter_by_status(self.updates, "pending")))
         approve_submission(FieldUpdate, update.id, reviewer=self.manager)
         update.status = "approved"
@@ -155,7 +155,7 @@ class BillingMachine(RuleBasedStateMachine):
 
     @precondition(lambda self: filter_by_status(self.updates, "approved"))
     @rule(data=st.data())
-    def reopen(self, data):
+    def reopen_update(self, data):
         update = data.draw(st.sampled_from(filter_by_status(self.updates, "approved")))
         reopen_submission(FieldUpdate, update.id, reviewer=self.manager, reason="Wrong site")
         update.status = "pending"
@@ -168,7 +168,7 @@ class BillingMachine(RuleBasedStateMachine):
 
     @precondition(lambda self: self.updates)
     @rule(data=st.data(), excess_pct=st.sampled_from([0, 0, 0, 1]))
-    def draft(self, data, excess_pct):
+    def draft_bill(self, data, excess_pct):
         """Amounts lie at and just above each limit, where an error would show."""
         updates = data.draw(st.lists(st.sampled_from(self.updates), min_size=1, max_size=2))
         highest_pct = max(update.progress_pct for update in updates)
@@ -190,7 +190,7 @@ class BillingMachine(RuleBasedStateMachine):
 
     @precondition(lambda self: self.bills)
     @rule(data=st.data(), reason=st.sampled_from(["Agreed", ""]))
-    def verify(self, data, reason):
+    def verify_bill(self, data, reason):
         bill = data.draw(st.sampled_from(self.bills[::-1]))
         is_verified = is_accepted(
             lambda: verify_bill(actor=self.manager, bill_id=bill.id, reason=reason)
@@ -202,7 +202,7 @@ class BillingMachine(RuleBasedStateMachine):
 
     @precondition(lambda self: self.bills)
     @rule(data=st.data())
-    def pay(self, data):
+    def pay_bill(self, data):
         bill = data.draw(st.sampled_from(filter_by_status(self.bills, "verified") or self.bills))
         is_paid = is_accepted(
             lambda: pay_bill(

@@ -15,7 +15,7 @@ from tests.clients import create_client, get_error
 PAYOUT = {"paidDate": "2026-08-01", "reference": "Cheque 0042"}
 
 
-def verify(client, bill, **body):
+def post_verification(client, bill, **body):
     return client.post(f"/payments/{bill.id}/verify", body)
 
 
@@ -32,7 +32,7 @@ def update(contract):
 @pytest.fixture
 def verified_bill(manager_client, contract, update):
     bill = BillFactory(contract=contract, updates=[update])
-    assert verify(manager_client, bill).status_code == 200
+    assert post_verification(manager_client, bill).status_code == 200
     return bill
 
 
@@ -42,7 +42,9 @@ def test_refusal_names_the_update_that_is_not_approved(
 ):
     unapproved = FieldUpdateFactory(package=update.package, review_status=review_status)
 
-    response = verify(manager_client, BillFactory(contract=contract, updates=[update, unapproved]))
+    response = post_verification(
+        manager_client, BillFactory(contract=contract, updates=[update, unapproved])
+    )
 
     assert get_error(response) == (409, "update_not_approved")
     assert response.json()["params"]["updateIds"] == [unapproved.id]
@@ -57,7 +59,7 @@ def test_draft_shows_the_refusal_before_an_attempt(manager_client, contract):
 
 
 def test_bill_without_updates_is_refused(manager_client, contract):
-    response = verify(manager_client, BillFactory(contract=contract))
+    response = post_verification(manager_client, BillFactory(contract=contract))
 
     assert get_error(response) == (409, "bill_has_no_updates")
 
@@ -66,19 +68,19 @@ def test_update_whose_package_has_left_the_contract_is_refused(manager_client, c
     bill = BillFactory(contract=contract, updates=[update])
     Package.objects.update(contract=ContractFactory(project=contract.project))
 
-    assert get_error(verify(manager_client, bill)) == (409, "update_outside_contract")
+    assert get_error(post_verification(manager_client, bill)) == (409, "update_outside_contract")
 
 
 def test_claim_above_the_highest_approved_progress_is_refused(manager_client, contract, update):
     bill = BillFactory(contract=contract, updates=[update], progress_pct=41)
 
-    assert get_error(verify(manager_client, bill)) == (409, "claim_exceeds_progress")
+    assert get_error(post_verification(manager_client, bill)) == (409, "claim_exceeds_progress")
 
 
 def test_amount_and_claim_equal_to_their_limits_pass(manager_client, contract, update):
     bill = BillFactory(contract=contract, updates=[update], amount=400_000, progress_pct=40)
 
-    assert verify(manager_client, bill).json()["status"] == "verified"
+    assert post_verification(manager_client, bill).json()["status"] == "verified"
 
 
 def test_amount_one_paisa_above_the_limit_is_refused_even_with_a_reason(
@@ -86,7 +88,7 @@ def test_amount_one_paisa_above_the_limit_is_refused_even_with_a_reason(
 ):
     bill = BillFactory(contract=contract, updates=[update], amount=Decimal("400000.01"))
 
-    response = verify(manager_client, bill, reason="Urgent")
+    response = post_verification(manager_client, bill, reason="Urgent")
 
     assert get_error(response) == (409, "amount_exceeds_limit")
     assert response.json()["params"]["limit"] == "400000.00"
@@ -137,14 +139,16 @@ def unevenly_earned_bill(contract):
 
 @pytest.mark.parametrize("body", [{}, {"reason": "   "}, {"reason": "\u200d"}])
 def test_amount_above_the_mean_limit_needs_a_reason(manager_client, unevenly_earned_bill, body):
-    response = verify(manager_client, unevenly_earned_bill, **body)
+    response = post_verification(manager_client, unevenly_earned_bill, **body)
 
     assert get_error(response) == (409, "amount_exceeds_mean_limit")
     assert response.json()["params"]["meanLimit"] == "333333.33"
 
 
 def test_reason_for_exceeding_the_mean_limit_goes_in_history(manager_client, unevenly_earned_bill):
-    verify(manager_client, unevenly_earned_bill, reason="Boreholes are half of the value")
+    post_verification(
+        manager_client, unevenly_earned_bill, reason="Boreholes are half of the value"
+    )
 
     entry = HistoryEntry.objects.get()
     assert (entry.action, entry.reason) == ("verified", "Boreholes are half of the value")
@@ -153,7 +157,7 @@ def test_reason_for_exceeding_the_mean_limit_goes_in_history(manager_client, une
 def test_amount_that_changed_since_it_was_shown_is_refused(manager_client, contract, update):
     bill = BillFactory(contract=contract, updates=[update], amount=300_000)
 
-    response = verify(manager_client, bill, expectedAmount="200000")
+    response = post_verification(manager_client, bill, expectedAmount="200000")
 
     assert get_error(response) == (409, "bill_changed")
 
@@ -165,7 +169,7 @@ def test_verified_bill_keeps_the_figures_that_it_used(manager_client, verified_b
 
 
 def test_bill_is_verified_only_once(manager_client, verified_bill):
-    assert get_error(verify(manager_client, verified_bill)) == (409, "bill_not_draft")
+    assert get_error(post_verification(manager_client, verified_bill)) == (409, "bill_not_draft")
 
 
 def test_payment_records_a_date_and_a_reference(manager_client, verified_bill):

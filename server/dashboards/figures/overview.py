@@ -10,7 +10,7 @@ from django.utils import timezone
 from accounts.models import User
 from accounts.scoping import scope_queryset
 from core.queues import MAX_COUNT
-from fieldwork.selectors.tasks import filter_tasks
+from fieldwork.selectors.tasks import count_tasks
 from reports.models import OPEN_STATUSES, PublicReport, ReportStatus
 from review.selectors import build_submission_queue
 from triage.selectors import build_report_queue
@@ -59,6 +59,6 @@ def calculate_overview(user: User) -> Overview:
         fix_sample_count=len(days_to_fix),
         fix_window_days=FIX_WINDOW_DAYS,
         pending_review_count=build_submission_queue(user).count_rows(),
-        overdue_task_count=filter_tasks(user, is_overdue=True).values("pk")[:MAX_COUNT].count(),
+        overdue_task_count=count_tasks(user, is_overdue=True),
         count_limit=MAX_COUNT,
     )

@@ -55,7 +55,7 @@ def test_pending_reviews_are_counted(agency, get_overview):
     assert get_overview()["pendingReviewCount"] == 1
 
 
-def test_task_is_overdue_when_work_is_still_owed_after_its_due_date(agency, get_overview):
+def test_only_open_and_returned_tasks_past_their_due_date_are_overdue(agency, get_overview):
     today = timezone.localdate()
     for status in ["open", "returned", "submitted", "approved", "cancelled"]:
         TaskFactory(agency=agency, status=status, due_date=today - timedelta(days=1))

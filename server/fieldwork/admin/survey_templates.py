@@ -17,6 +17,7 @@ from backoffice.display import render_chip
 from backoffice.fields import IntegerField, LinesField
 from core.errors import InvalidInputError
 from fieldwork.models import SurveyField, SurveyTemplate
+from fieldwork.selectors.survey_templates import is_replaced
 from fieldwork.services.survey_templates import (
     MAX_FIELD_COUNT,
     FieldRow,
@@ -26,11 +27,6 @@ from fieldwork.services.survey_templates import (
 from history.services import save_with_history
 
 ROW_FIELD_NAMES = [field.name for field in get_dataclass_fields(FieldRow)]
-
-
-def is_replaced(template: SurveyTemplate) -> bool:
-    series = SurveyTemplate.objects.filter(series_id=template.series_id)
-    return series.filter(version__gt=template.version).exists()
 
 
 class QuestionForm(forms.ModelForm[SurveyField]):

@@ -12,10 +12,11 @@ from core.geometry import (
     get_metres_per_unit,
     project_coordinates,
 )
-from fieldwork.selectors.tasks import MAX_TASK_COUNT, select_offline_tasks
+from fieldwork.selectors.tasks import select_offline_tasks
 
 REGISTER_RADIUS_M = 5000
 MAX_REGISTER_ASSET_COUNT = 5000
+MAX_TASK_COUNT = 1000
 # The search widens until it has enough assets, so that a dense city is never sorted whole.
 SEARCH_RADII_M = tuple(REGISTER_RADIUS_M / divisor for divisor in (64, 32, 16, 8, 4, 2, 1))
 

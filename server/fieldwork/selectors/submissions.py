@@ -64,3 +64,9 @@ def get_submission(submissions: QuerySet[SubmissionT], user: User, id: str) -> S
     submissions = submissions.select_related("reviewed_by", "task__report")
     own_submission = submissions.filter(pk=id, submitter=user, agency=user.agency_id).first()
     return own_submission or get_scoped_record(submissions, user, id)
+
+
+def find_resubmission_id(submission: FieldUpdate | SurveyResponse) -> str | None:
+    """The id of the last received submission that supersedes `submission`."""
+    resubmissions = type(submission).objects.filter(supersedes=submission.id)
+    return resubmissions.order_by("-synced_at").values_list("id", flat=True).first()

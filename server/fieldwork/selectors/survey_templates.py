@@ -30,3 +30,8 @@ def find_latest_templates(series_ids: Iterable[str]) -> dict[str, SurveyTemplate
         .prefetch_related("survey_fields")
     )
     return {template.series_id: template for template in templates}
+
+
+def is_replaced(template: SurveyTemplate) -> bool:
+    series = SurveyTemplate.objects.filter(series_id=template.series_id)
+    return series.filter(version__gt=template.version).exists()

@@ -7,6 +7,7 @@ from django.utils import timezone
 from accounts.models import User
 from accounts.scoping import scope_queryset
 from assets.models import Component
+from core.queues import MAX_COUNT
 from fieldwork.models import (
     ACTIONABLE_TASK_STATUSES,
     ACTIVE_TASK_STATUSES,
@@ -16,7 +17,6 @@ from fieldwork.models import (
 )
 from fieldwork.selectors.submissions import select_survey_responses, select_updates
 
-MAX_TASK_COUNT = 1000
 RECENT_SUBMISSION_COUNT = 10
 OFFLINE_CLOSED_TASK_AGE = timedelta(days=7)
 
@@ -63,13 +63,16 @@ def filter_tasks(
     return tasks
 
 
-def count_tasks(user: User) -> dict[str, int]:
-    """The number of tasks of each active status and of overdue ones, up to MAX_TASK_COUNT each."""
-    groups = {
-        status.value: filter_tasks(user, statuses=[status]) for status in ACTIVE_TASK_STATUSES
-    }
-    groups["overdue"] = filter_tasks(user, is_overdue=True)
-    return {name: tasks.values("pk")[:MAX_TASK_COUNT].count() for name, tasks in groups.items()}
+def count_tasks(user: User, *, statuses: Sequence[str] = (), is_overdue: bool = False) -> int:
+    """At most `MAX_COUNT`."""
+    tasks = filter_tasks(user, statuses=statuses, is_overdue=is_overdue)
+    return tasks.values("pk")[:MAX_COUNT].count()
+
+
+def count_task_groups(user: User) -> dict[str, int]:
+    """The number of tasks of each active status, and of overdue ones."""
+    counts = {status.value: count_tasks(user, statuses=[status]) for status in ACTIVE_TASK_STATUSES}
+    return {**counts, "overdue": count_tasks(user, is_overdue=True)}
 
 
 def select_offline_tasks(user: User) -> QuerySet[Task]:

@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from core.serializers import ApiSerializer, IdField
 from fieldwork.models import FieldUpdate, ReviewFlag, ReviewStatus, SurveyResponse
+from fieldwork.selectors.submissions import find_resubmission_id
 from fieldwork.serializers.stamps import CaptureTimeField
 from reports.models import ReportStatus
 
@@ -59,5 +60,4 @@ class SubmissionDetailSerializer(ApiSerializer):
     superseded_by_id = serializers.SerializerMethodField(help_text="The latest resubmission.")
 
     def get_superseded_by_id(self, submission: FieldUpdate | SurveyResponse) -> str | None:
-        resubmissions = type(submission).objects.filter(supersedes=submission.id)
-        return resubmissions.order_by("-synced_at").values_list("id", flat=True).first()
+        return find_resubmission_id(submission)

@@ -9,6 +9,7 @@ from django.db import transaction
 from accounts.models import User
 from core.errors import AccessDeniedError, ConflictError, InvalidInputError
 from fieldwork.models import SurveyField, SurveyFieldType, SurveyTemplate
+from fieldwork.selectors.survey_templates import is_replaced
 from history.services import save_with_history
 
 KEY_PATTERN = re.compile(r"[A-Za-z][A-Za-z0-9_-]{0,49}")
@@ -66,8 +67,7 @@ def archive_previous_version(previous_id: str, *, agency_id: str, actor: User | 
     previous = SurveyTemplate.objects.select_for_update(no_key=True).get(pk=previous_id)
     if previous.agency_id != agency_id:
         raise AccessDeniedError(f"SurveyTemplate {previous_id} belongs to another agency")
-    series = SurveyTemplate.objects.filter(series_id=previous.series_id)
-    if series.filter(version__gt=previous.version).exists():
+    if is_replaced(previous):
         raise ConflictError(
             "template_outdated", f"Version {previous.version} of this survey has been replaced."
         )

@@ -3,6 +3,7 @@ from datetime import datetime
 
 from accounts.callers import build_user_key
 from accounts.models import User
+from assets.services import validate_component
 from core.errors import InvalidInputError
 from core.idempotency import create_once
 from fieldwork.location import LocationFix, calculate_distance_m, find_location_target
@@ -12,7 +13,6 @@ from fieldwork.services.flags import detect_flags
 from fieldwork.services.submissions import SubmissionRequest, finish_submission, start_submission
 from photos.models import PhotoVisibility
 from photos.services import attach_photos
-from reports.services import validate_component
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -11,7 +11,7 @@ TEXT_ROW = FieldRow(key="remarks", label="Remarks", type="text")
 
 
 @pytest.fixture
-def publish(manager):
+def publish_template(manager):
     def publish_rows(rows=(TEXT_ROW,), previous=None):
         return publish_survey_template(
             actor=manager, agency_id=manager.agency_id, title="Pump", rows=rows, previous=previous
@@ -45,48 +45,50 @@ def test_templates_of_another_agency_are_not_listed(field_client):
     assert template.id not in get_result_ids(field_client.get("/survey-templates"))
 
 
-def test_publishing_records_history(publish):
-    template = publish()
+def test_publishing_records_history(publish_template):
+    template = publish_template()
 
     assert HistoryEntry.objects.get(entity_id=template.id).action == "published"
 
 
-def test_editing_creates_a_version_and_keeps_the_earlier_fields(publish):
-    first_version = publish()
+def test_editing_creates_a_version_and_keeps_the_earlier_fields(publish_template):
+    first_version = publish_template()
 
-    second_version = publish([FieldRow(key="depth", label="Depth", type="number")], first_version)
+    second_version = publish_template(
+        [FieldRow(key="depth", label="Depth", type="number")], first_version
+    )
 
     assert (second_version.series_id, second_version.version) == (first_version.series_id, 2)
     assert [field.key for field in first_version.survey_fields.all()] == ["remarks"]
 
 
-def test_only_the_latest_version_is_listed(publish, field_client):
-    first_version = publish()
-    second_version = publish(previous=first_version)
+def test_only_the_latest_version_is_listed(publish_template, field_client):
+    first_version = publish_template()
+    second_version = publish_template(previous=first_version)
 
     listed_ids = set(get_result_ids(field_client.get("/survey-templates")))
 
     assert listed_ids & {first_version.id, second_version.id} == {second_version.id}
 
 
-def test_editing_a_replaced_version_is_a_conflict(publish):
-    first_version = publish()
-    publish(previous=first_version)
+def test_editing_a_replaced_version_is_a_conflict(publish_template):
+    first_version = publish_template()
+    publish_template(previous=first_version)
 
     with pytest.raises(ConflictError):
-        publish(previous=first_version)
+        publish_template(previous=first_version)
 
 
-def test_editing_a_ready_made_template_starts_a_new_form(publish):
+def test_editing_a_ready_made_template_starts_a_new_form(publish_template):
     ready_made = SurveyTemplateFactory(agency=None)
 
-    assert publish(previous=ready_made).version == 1
+    assert publish_template(previous=ready_made).version == 1
     assert not SurveyTemplate.objects.get(pk=ready_made.id).is_archived
 
 
-def test_editing_a_template_of_another_agency_is_denied(publish):
+def test_editing_a_template_of_another_agency_is_denied(publish_template):
     with pytest.raises(AccessDeniedError):
-        publish(previous=SurveyTemplateFactory())
+        publish_template(previous=SurveyTemplateFactory())
 
 
 @pytest.mark.parametrize(
@@ -104,6 +106,6 @@ def test_editing_a_template_of_another_agency_is_denied(publish):
         ([FieldRow(key="a", label="A", type="number", min_value=2, max_value=1)], "exceeds"),
     ],
 )
-def test_invalid_rows_are_refused(publish, rows, expected_message):
+def test_invalid_rows_are_refused(publish_template, rows, expected_message):
     with pytest.raises(InvalidInputError, match=expected_message):
-        publish(rows)
+        publish_template(rows)

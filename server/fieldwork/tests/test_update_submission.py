@@ -9,8 +9,8 @@ from history.models import HistoryEntry
 from projects.tests.factories import PackageFactory, SiteFactory
 from reports.models import PublicReport
 from reports.tests.factories import ReportFactory
-from tests.clients import create_client, get_error
-from tests.concurrency import run_concurrently
+from tests.clients import create_client, create_racing_clients, get_error
+from tests.concurrency import run_overlapping
 
 
 @pytest.fixture
@@ -64,14 +64,14 @@ def test_retry_with_another_device_time_writes_nothing(field_client, task):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_repeats_create_one_update(field_user, task):
-    clients = [create_client(field_user), create_client(field_user)]
-    body = build_update_body(clients[0], taskId=task.id)
+    first, second = create_racing_clients(field_user)
+    body = build_update_body(first, taskId=task.id)
 
-    responses = run_concurrently(
-        lambda: clients[0].post("/updates", body), lambda: clients[1].post("/updates", body)
+    response = run_overlapping(
+        lambda: first.post("/updates", body), lambda: second.post("/updates", body)
     )
 
-    assert sorted(response.status_code for response in responses) == [200, 201]
+    assert (response.status_code, FieldUpdate.objects.count()) == (200, 1)
 
 
 def test_an_id_of_another_user_gives_id_conflict(field_client, supervisor_client, site):
@@ -187,7 +187,7 @@ def test_resubmission_cannot_supersede_an_update_of_another_task(field_client, t
     assert get_error(response) == (400, "invalid_supersedes")
 
 
-def test_condition_waits_for_approval(field_client, agency):
+def test_condition_is_not_applied_before_approval(field_client, agency):
     component = ComponentFactory(asset__agency=agency)
     values = {"assetId": component.asset_id, "componentId": component.id, "condition": "broken"}
 

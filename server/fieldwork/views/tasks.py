@@ -12,7 +12,7 @@ from fieldwork.models import Task
 from fieldwork.selectors.survey_templates import find_latest_templates
 from fieldwork.selectors.tasks import (
     add_task_details,
-    count_tasks,
+    count_task_groups,
     filter_tasks,
     select_task_summaries,
 )
@@ -81,4 +81,4 @@ class TaskCountsView(ApiView):
     @extend_schema(responses=TaskCountsSerializer)
     def get(self, request: Request) -> Response:
         """Counts of the tasks that the caller can list. Each count stops at 1,000."""
-        return self.build_response(TaskCountsSerializer, count_tasks(self.user))
+        return self.build_response(TaskCountsSerializer, count_task_groups(self.user))

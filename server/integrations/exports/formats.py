@@ -9,8 +9,8 @@ from io import StringIO
 from typing import Any
 
 from django.core.serializers.json import DjangoJSONEncoder
-from django.utils import timezone
 
+from core.text import format_datetime
 from integrations.exports.batches import Row
 
 # Without it, Excel does not read the file as UTF-8.
@@ -21,10 +21,6 @@ FORMULA_START_PATTERN = re.compile(r"[\t\r]|\s*[=+\-@]")
 class ExportJsonEncoder(DjangoJSONEncoder):
     def default(self, value: Any) -> Any:
         return format_datetime(value) if isinstance(value, datetime) else super().default(value)
-
-
-def format_datetime(value: datetime) -> str:
-    return value.astimezone(timezone.get_default_timezone()).isoformat()
 
 
 def encode_json(value: Any) -> str:

@@ -1,11 +1,9 @@
 """The content of Open311's responses. `base_url` and `origin` are absolute."""
 
 from collections.abc import Sequence
-from datetime import datetime
 from typing import Any
 
-from django.utils import timezone
-
+from core.text import format_datetime
 from integrations.open311.selectors import (
     find_agency_names,
     find_completion_photo_ids,
@@ -22,10 +20,6 @@ Document = dict[str, Any]
 CHANGESET = "2027-01-10T00:00:00+00:00"
 SERVICE_NAMES = SHARE_STRINGS["en"].categories
 BANGLA_SERVICE_NAMES = SHARE_STRINGS["bn"].categories
-
-
-def format_datetime(value: datetime) -> str:
-    return timezone.localtime(value).isoformat()
 
 
 def build_media_url(photo_id: str | None, origin: str) -> str | None:

@@ -39,17 +39,17 @@ def request_export(user, file_name, **query):
     return log_in(user).get(f"/admin/export/{file_name}", query)
 
 
-def download(user, file_name, **query):
+def download_export(user, file_name, **query):
     return request_export(user, file_name, **query).getvalue()
 
 
 def read_rows(user, name, **query):
-    text = download(user, f"{name}.csv", **query).decode("utf-8-sig")
+    text = download_export(user, f"{name}.csv", **query).decode("utf-8-sig")
     return list(csv.DictReader(StringIO(text, newline="")))
 
 
 def read_features(user, name):
-    return json.loads(download(user, f"{name}.geojson"))["features"]
+    return json.loads(download_export(user, f"{name}.geojson"))["features"]
 
 
 @pytest.fixture
@@ -90,7 +90,7 @@ def test_superuser_cannot_export(db):
 
 
 def test_empty_csv_has_a_byte_order_mark_and_the_header(manager):
-    assert download(manager, "reports.csv").startswith(b"\xef\xbb\xbfid,createdAt,category,")
+    assert download_export(manager, "reports.csv").startswith(b"\xef\xbb\xbfid,createdAt,category,")
 
 
 @pytest.mark.parametrize("text", ["=1+1", "+880 17", "-2+3", "@SUM(A1)", "\t=1", "\r=1", " =1"])
@@ -117,7 +117,7 @@ def test_csv_keeps_a_negative_number(manager):
 def test_export_has_no_reporter(manager, citizen, file_name):
     ReportFactory(agency=manager.agency, reporter=citizen, device_hash="f00d" * 16)
 
-    text = download(manager, file_name).decode()
+    text = download_export(manager, file_name).decode()
 
     assert "school gate" in text
     assert [value for value in (citizen.id, citizen.email, "f00d") if value in text] == []
@@ -264,7 +264,7 @@ def test_import_reads_an_export_as_unchanged(manager, kind):
         project__agency=manager.agency, project__external_ref="-P1", external_ref="S1", lat=-1.25
     )
     AssetFactory(agency=manager.agency, site=site, name="=নলকূপ, 2", lat=-1.123456789)
-    upload = SimpleUploadedFile(f"{kind}.csv", download(manager, f"{kind}.csv"))
+    upload = SimpleUploadedFile(f"{kind}.csv", download_export(manager, f"{kind}.csv"))
 
     response = log_in(manager).post(f"/admin/import/{kind}/", {"file": upload})
 

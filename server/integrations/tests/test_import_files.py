@@ -50,7 +50,7 @@ def preview_workbook(manager, workbook):
 
 
 @pytest.mark.parametrize("form_name", SAVED_FORMS)
-def test_csv_as_offices_save_it_gives_the_same_asset(manager, form_name):
+def test_every_csv_dialect_gives_the_same_asset(manager, form_name):
     import_file(manager, "assets", SAVED_FORMS[form_name])
 
     assert get_stored_asset() == EXPECTED_ASSET

@@ -17,11 +17,10 @@ from notifications.tests.factories import NotificationFactory
 from projects.tests.factories import ContractFactory
 from reports.events import publish_report_change
 from reports.tests.factories import ReportFactory, post_report
-from tests.clients import create_client
+from tests.clients import DEVICE_ID, create_client
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
-DEVICE_ID = "anonymous-phone-device-id-0123456789abcdef"
 TIMEOUT_SECONDS = 10
 
 
@@ -133,7 +132,7 @@ async def test_contract_does_not_reach_field_staff(agency, supervisor, field_use
     assert await receive_events(field_socket) == []
 
 
-async def test_contractor_hears_only_of_readable_records(agency, authenticate):
+async def test_contractor_receives_only_readable_records(agency, authenticate):
     contractor = await run_sync(UserFactory, agency=agency, is_contractor=True)
     socket = await authenticate(contractor)
     own_task = await run_sync(TaskFactory, agency=agency, assignee=contractor)
@@ -159,7 +158,7 @@ async def test_notification_reaches_only_its_recipient(field_user, supervisor, a
     assert await receive_events(supervisor_socket) == []
 
 
-async def test_sweep_publishes_a_missed_notification_once(citizen, authenticate):
+async def test_periodic_task_publishes_a_missed_notification_once(citizen, authenticate):
     socket = await authenticate(citizen)
     notification = await run_sync(NotificationFactory, recipient_key=build_user_key(citizen.id))
 

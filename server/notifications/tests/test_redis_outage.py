@@ -9,12 +9,16 @@ from notifications.models import Notification
 from notifications.tests.factories import NotificationFactory
 from notifications.tests.service_stack import ServiceStack
 from reports.tests.factories import ReportFactory
-from tests.clients import create_client
+from tests.clients import DEVICE_ID, create_client
 
-DEVICE_ID = "anonymous-phone-device-id-0123456789abcdef"
 # The app gives up on a request after this long.
 REQUEST_TIMEOUT_SECONDS = 20
 DELIVERY_TIMEOUT_SECONDS = 120
+
+
+@pytest.fixture
+def set_clock():
+    """Keeps the real clock, by which the stack's processes check tokens."""
 
 
 @pytest.fixture

@@ -54,7 +54,7 @@ def test_deletion_leaves_the_user_id_only_in_its_history_entry(citizen, citizen_
     assert HistoryEntry.objects.get(entity_id=citizen.id).before is None
 
 
-def test_deletion_clears_the_phones_traces_from_attached_reports(citizen):
+def test_deletion_clears_the_device_hash_and_digests_of_attached_reports(citizen):
     device_id = "shared-phone-device-id-0123456789abcdef"
     post_report(create_client(device_id=device_id))
     citizen_client = create_client(citizen, device_id=device_id)

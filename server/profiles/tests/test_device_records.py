@@ -3,9 +3,7 @@ import pytest
 from accounts.callers import build_device_key, hash_device_id
 from notifications.tests.factories import NotificationFactory
 from reports.tests.factories import ReportFactory, build_report_body, post_report
-from tests.clients import create_client, get_error, get_result_ids
-
-DEVICE_ID = "shared-phone-device-id-0123456789abcdef"
+from tests.clients import DEVICE_ID, create_client, get_error, get_result_ids
 
 
 @pytest.fixture

@@ -36,19 +36,19 @@ def test_any_part_of_a_multipolygon_matches():
     assert route_pothole() == "islands"
 
 
-def test_smallest_area_wins():
+def test_smallest_area_is_preferred():
     create_nested_agencies()
 
     assert route_pothole() == "ward"
 
 
-def test_agency_that_handles_the_category_beats_a_smaller_one():
+def test_category_takes_precedence_over_area():
     create_nested_agencies(categories=["water_supply"])
 
     assert route_pothole() == "city"
 
 
-def test_asset_owner_beats_the_category():
+def test_asset_owner_takes_precedence_over_category():
     create_nested_agencies(categories=["water_supply"])
 
     assert route_pothole(asset_agency_id="ward") == "ward"

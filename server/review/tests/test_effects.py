@@ -8,7 +8,7 @@ from projects.tests.factories import PackageFactory
 from reports.tests.factories import ReportFactory
 from review.tests.requests import post_decision
 from tests.clients import get_error
-from tests.concurrency import run_concurrently
+from tests.concurrency import run_overlapping
 
 
 @pytest.fixture
@@ -90,7 +90,7 @@ def test_concurrent_approvals_in_one_project_both_count(supervisor, package):
         for project_package in package.project.packages.all()
     )
 
-    run_concurrently(
+    run_overlapping(
         lambda: post_decision(supervisor, first_update, "approve"),
         lambda: post_decision(supervisor, second_update, "approve"),
     )
