@@ -176,3 +176,11 @@ def test_periodic_task_mails_a_code_after_a_mail_outage(client):
     send_unsent_codes()
 
     assert verify_code(read_mailed_code()).status_code == 200
+
+
+def test_eleventh_code_in_a_day_is_throttled(client, request_code, time_machine):
+    for _ in range(10):
+        request_code()
+        time_machine.shift(timedelta(hours=1))
+
+    assert get_error(client.post("/auth/code", {"email": EMAIL})) == (429, "throttled")

@@ -169,17 +169,6 @@ def test_list_makes_a_constant_number_of_queries(manager_client, contract, path)
     assert count_queries(manager_client, path) == query_count
 
 
-def test_contract_totals_its_verified_and_paid_bills(manager_client, contract):
-    create_package(contract)
-    create_package(contract)
-    for status, amount in [("draft", 1), ("verified", 20), ("paid", 300), ("paid", 300)]:
-        BillFactory(contract=contract, status=status, amount=amount)
-
-    detail = manager_client.get(f"/contracts/{contract.id}").json()
-
-    assert (detail["verifiedAmount"], detail["paidAmount"]) == ("20.00", "600.00")
-
-
 def test_contractor_lists_only_the_bills_of_listed_contracts(contract):
     bill = BillFactory(contract=contract)
     BillFactory(contract__project=contract.project)
@@ -194,3 +183,13 @@ def test_claim_defaults_to_the_highest_linked_progress(manager_client, contract)
     body = {"contractId": contract.id, "billNo": "1", "amount": "100000", "updateIds": update_ids}
 
     assert manager_client.post("/payments", body).json()["progressPct"] == 40
+
+
+def test_edit_cannot_take_the_bill_no_of_another_bill(manager_client, contract):
+    BillFactory(contract=contract, bill_no="RA-3")
+
+    response = manager_client.patch(
+        f"/payments/{BillFactory(contract=contract).id}", {"billNo": "RA-3"}
+    )
+
+    assert get_error(response) == (409, "duplicate_bill_no")

@@ -229,3 +229,25 @@ def test_reopening_leaves_a_bill_that_does_not_link_the_update(manager, contract
 
     verified_bill.refresh_from_db()
     assert verified_bill.status == "verified"
+
+
+@pytest.mark.parametrize("field", ["paidDate", "reference"])
+def test_payment_requires_its_date_and_reference(manager_client, verified_bill, field):
+    response = manager_client.post(f"/payments/{verified_bill.id}/pay", {**PAYOUT, field: ""})
+
+    assert (response.status_code, list(response.json()["fields"])) == (400, [field])
+
+
+def test_payment_is_recorded_in_history(manager, manager_client, verified_bill):
+    manager_client.post(f"/payments/{verified_bill.id}/pay", PAYOUT)
+
+    entry = HistoryEntry.objects.get(action="paid")
+    assert (entry.actor_id, entry.after["paymentReference"]) == (manager.id, "Cheque 0042")
+
+
+def test_limit_uses_the_highest_progress_of_several_updates(manager_client, contract, update):
+    updates = [create_approved_update(contract, 70), update]
+
+    detail = get_detail(manager_client, BillFactory(contract=contract, updates=updates))
+
+    assert detail["figures"]["limit"] == "700000.00"

@@ -156,3 +156,9 @@ def test_update_of_a_contractor_is_flagged_after_the_contract_is_withdrawn(
     response = post_update(create_client(contractor), taskId=task.id)
 
     assert (response.status_code, response.json()["flags"]) == (201, expected_flags)
+
+
+def test_off_site_uses_the_radius_of_the_site(get_flags):
+    Site.objects.update(radius_m=600)
+
+    assert get_flags(photoLat=offset_lat(500)) == []

@@ -1,6 +1,7 @@
 import pytest
 
 from accounts.tests.factories import LAT, LNG
+from assets.tests.factories import AssetFactory
 from fieldwork.models import SurveyResponse, Task
 from fieldwork.tests.factories import SurveyTemplateFactory, TaskFactory
 from fieldwork.tests.requests import (
@@ -9,6 +10,7 @@ from fieldwork.tests.requests import (
     post_survey_response,
     upload_unique_photo,
 )
+from projects.tests.factories import SiteFactory
 from tests.clients import get_error
 
 FIELDS = [
@@ -157,3 +159,49 @@ def test_farthest_recorded_position_decides_the_location_check(field_client, tem
     ).json()
 
     assert (response["flags"], round(response["distanceM"])) == (["off_site"], 500)
+
+
+def test_same_id_with_other_answers_is_a_conflict(field_client, template):
+    post_survey_response(field_client, template, {"households": 1}, id="response-1")
+
+    response = post_survey_response(field_client, template, {"households": 2}, id="response-1")
+
+    assert get_error(response) == (409, "id_conflict")
+
+
+@pytest.mark.parametrize(
+    ("field", "factory"),
+    [("taskId", TaskFactory), ("siteId", SiteFactory), ("assetId", AssetFactory)],
+)
+def test_response_denies_an_id_of_another_agency(field_client, template, field, factory):
+    response = post_survey_response(
+        field_client, template, {"households": 1}, **{field: factory().id}
+    )
+
+    assert (response.status_code, list(response.json()["fields"])) == (403, [field])
+
+
+def test_photo_answer_must_be_the_submitters_upload(field_client, supervisor_client, template):
+    answers = {"households": 1, "photo": upload_unique_photo(supervisor_client)}
+
+    response = post_survey_response(field_client, template, answers)
+
+    assert get_error(response) == (400, "photo_not_found")
+
+
+def test_photo_answer_is_not_served_without_its_signature(field_client, client, template):
+    photo_url = upload_unique_photo(field_client)
+
+    post_survey_response(field_client, template, {"households": 1, "photo": photo_url})
+
+    assert client.get(photo_url).status_code == 404
+
+
+def test_response_to_a_cancelled_task_is_accepted_and_flagged(field_client, template, survey_task):
+    Task.objects.update(status="cancelled")
+
+    response = post_survey_response(
+        field_client, template, {"households": 1}, taskId=survey_task.id
+    )
+
+    assert (response.status_code, response.json()["flags"]) == (201, ["task_changed"])

@@ -134,3 +134,11 @@ def test_create_task_names_an_unknown_report(supervisor_client, body):
     response = supervisor_client.post("/tasks", {**body, "reportId": "missing"})
 
     assert response.json()["fields"] == {"reportId": ["unknown_id"]}
+
+
+def test_creator_and_status_are_never_taken_from_the_payload(supervisor, supervisor_client, body):
+    values = {"createdBy": body["assigneeId"], "status": "approved"}
+
+    task = supervisor_client.post("/tasks", {**body, **values}).json()
+
+    assert (task["createdBy"], task["status"]) == (supervisor.id, "open")

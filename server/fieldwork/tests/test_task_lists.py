@@ -142,3 +142,32 @@ def test_contractor_lists_no_task_of_a_contract_that_they_lost(agency):
     )
 
     assert get_result_ids(create_client(contractor).get("/tasks")) == [listed_task.id]
+
+
+def test_offline_task_carries_what_a_submission_needs(field_client, add_task, site, package):
+    add_task(
+        site=site,
+        package=package,
+        report=ReportFactory(id="report-1"),
+        survey_template=SurveyTemplateFactory(agency=site.agency),
+    )
+
+    [task] = field_client.get("/offline/tasks").json()["results"]
+
+    assert task["target"] == {
+        "kind": "site",
+        "name": "Banani primary school",
+        "lat": 23.7925,
+        "lng": 90.4078,
+        "radiusM": 200,
+    }
+    assert (task["packageId"], task["report"]["id"]) == (package.id, "report-1")
+    assert [field["key"] for field in task["surveyTemplate"]["fields"]] == ["remarks"]
+
+
+def test_task_shows_nothing_of_a_hidden_report(field_client, add_task):
+    task = add_task(report=ReportFactory(is_hidden=True))
+
+    report = field_client.get(f"/tasks/{task.id}").json()["report"]
+
+    assert (report["description"], report["thumbnailUrl"]) == ("", None)

@@ -3,6 +3,7 @@ from django.db import DatabaseError, transaction
 
 from history.models import HistoryEntry
 from history.services import delete_with_history, save_with_history
+from projects.models import Site
 from projects.tests.factories import SiteFactory
 
 pytestmark = pytest.mark.django_db
@@ -62,3 +63,11 @@ def test_database_refuses_to_delete_an_entry():
 
     with pytest.raises(DatabaseError, match="append-only"), transaction.atomic():
         HistoryEntry.objects.all().delete()
+
+
+@pytest.mark.django_db(transaction=True)
+def test_change_is_rolled_back_when_its_entry_cannot_be_stored():
+    with pytest.raises(DatabaseError):
+        rename_site(action="a" * 41)
+
+    assert Site.objects.get().name == "Old name"

@@ -270,3 +270,11 @@ def test_import_reads_an_export_as_unchanged(manager, kind):
 
     plan = response.context["plan"]
     assert (plan.errors, plan.unchanged_count) == ([], 1)
+
+
+def test_survey_title_cannot_alter_the_download_headers(manager):
+    SurveyTemplateFactory(agency=manager.agency, series_id="wells", title='Wells"\r\nX-Name: 1')
+
+    response = request_export(manager, "survey-wells.csv")
+
+    assert response["Content-Disposition"] == 'attachment; filename="wells-x-name-1-2027-01-10.csv"'

@@ -31,11 +31,29 @@ def test_small_photo_is_not_enlarged():
     assert open_encoded_photo(build_image_bytes((640, 480))).size == (640, 480)
 
 
-def test_exif_orientation_is_applied():
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = 6
+@pytest.mark.parametrize(
+    ("orientation", "expected_size", "expected_corner"),
+    [
+        (1, (60, 40), (0, 0)),
+        (2, (60, 40), (-1, 0)),
+        (3, (60, 40), (-1, -1)),
+        (4, (60, 40), (0, -1)),
+        (5, (40, 60), (0, 0)),
+        (6, (40, 60), (-1, 0)),
+        (7, (40, 60), (-1, -1)),
+        (8, (40, 60), (0, -1)),
+    ],
+)
+def test_exif_orientation_is_applied(orientation, expected_size, expected_corner):
+    """`expected_corner` is where the white top-left corner of the stored pixels ends up."""
+    image, exif, output = Image.new("RGB", (60, 40)), Image.Exif(), BytesIO()
+    image.paste("white", (0, 0, 16, 16))
+    exif[ExifTags.Base.Orientation] = orientation
+    image.save(output, "JPEG", exif=exif)
 
-    assert open_encoded_photo(build_image_bytes((60, 40), exif=exif)).size == (40, 60)
+    photo = open_encoded_photo(output.getvalue()).convert("L")
+
+    assert (photo.size, photo.getpixel(expected_corner) > 128) == (expected_size, True)
 
 
 def test_metadata_is_removed():

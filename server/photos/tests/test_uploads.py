@@ -83,3 +83,9 @@ def test_cleanup_keeps_recent_and_attached_photos(db, time_machine, visibility, 
     delete_expired_photos()
 
     assert Photo.objects.count() == 1
+
+
+def test_format_is_detected_from_the_content_and_not_the_file_name(client):
+    url = post_photo(client, build_image_bytes(image_format="PNG")).json()["thumbnailUrl"]
+
+    assert client.get(url)["Content-Type"] == "image/webp"

@@ -136,3 +136,38 @@ def test_unchanged_project_progress_records_no_history(project):
     recalculate_project_progress(project_id=project.id, actor=None)
 
     assert not HistoryEntry.objects.exists()
+
+
+def test_project_search_matches_a_name_that_mixes_digit_scripts(agency, field_client):
+    project = ProjectFactory(agency=agency, name="Ward ১৯, phase 2")
+
+    assert get_result_ids(field_client.get("/projects", {"q": "19, phase 2"})) == [project.id]
+
+
+def test_project_search_treats_wildcards_as_text(field_client, project):
+    assert get_result_ids(field_client.get("/projects", {"q": "%"})) == []
+
+
+def test_programme_has_its_name_and_start_date(agency, field_client):
+    ProgrammeFactory(id="water", agency=agency, name="Urban water")
+
+    assert field_client.get("/programmes").json()["results"] == [
+        {"id": "water", "agencyId": agency.id, "name": "Urban water", "startDate": "2026-07-01"}
+    ]
+
+
+def test_site_has_its_location_and_a_default_radius_of_200_m(field_client, project):
+    SiteFactory(project=project)
+
+    [site] = field_client.get(f"/projects/{project.id}").json()["sites"]
+
+    assert (site["lat"], site["lng"], site["radiusM"]) == (23.7925, 90.4078, 200)
+
+
+def test_tender_has_its_reference_dates_and_status(supervisor_client, project):
+    tender = TenderFactory(project=project, reference="T-7", status="open")
+
+    detail = supervisor_client.get(f"/tenders/{tender.id}").json()
+
+    values = [detail[name] for name in ("reference", "openDate", "closeDate", "status")]
+    assert values == ["T-7", "2026-06-01", "2026-06-30", "open"]

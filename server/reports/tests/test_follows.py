@@ -1,5 +1,6 @@
 import pytest
 
+from history.models import HistoryEntry
 from reports.models import Follow, PublicReport
 from reports.tests.factories import ReportFactory, post_report
 from tests.clients import create_client, create_racing_clients, get_error, get_result_ids
@@ -88,3 +89,11 @@ def test_my_reports_takes_one_query(client):
     post_report(client)
 
     assert count_queries(client, "/me/reports") == 1
+
+
+def test_follow_and_unfollow_are_in_history_without_an_actor(field_client, follow_path):
+    field_client.put(follow_path)
+    field_client.delete(follow_path)
+
+    entries = HistoryEntry.objects.order_by("id").values_list("action", "actor_id")
+    assert list(entries) == [("followed", None), ("unfollowed", None)]

@@ -1,8 +1,12 @@
+from datetime import timedelta
+
 import pytest
 
 from history.models import HistoryEntry
+from photos.tasks import delete_expired_photos
+from photos.tests.factories import post_photo
 from reports.models import PublicReport
-from reports.tests.factories import build_report_body, post_report
+from reports.tests.factories import ReportFactory, build_report_body, post_report
 from tests.clients import DEVICE_ID, create_client, create_racing_clients, get_error
 from tests.concurrency import run_overlapping
 
@@ -60,3 +64,24 @@ def test_concurrent_repeats_create_one_report():
     )
 
     assert (response.status_code, PublicReport.objects.count()) == (200, 1)
+
+
+def test_conflict_discloses_nothing_of_the_stored_report(client):
+    ReportFactory(id="report-1")
+
+    assert post_report(client, id="report-1").json() == {
+        "code": "id_conflict",
+        "detail": "id report-1 is already in use",
+        "fields": {"id": ["id_conflict"]},
+    }
+
+
+def test_report_is_accepted_after_its_expired_photo_is_uploaded_again(client, time_machine):
+    body = build_report_body(client, photoUrls=[post_photo(client, id="photo-1").json()["url"]])
+    time_machine.shift(timedelta(days=8))
+    delete_expired_photos()
+    assert get_error(client.post("/reports", body)) == (400, "photo_not_found")
+
+    post_photo(client, id="photo-1")
+
+    assert client.post("/reports", body).status_code == 201

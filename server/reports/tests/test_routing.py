@@ -1,8 +1,11 @@
 import pytest
 from django.contrib.gis.geos import MultiPolygon, Polygon
 
+from accounts.models import Agency
 from accounts.tests.factories import AgencyFactory, build_area
+from assets.tests.factories import AssetFactory
 from reports.routing import find_agency_id_for_location
+from reports.tests.factories import post_report
 
 pytestmark = pytest.mark.django_db
 
@@ -58,3 +61,10 @@ def test_asset_owner_must_contain_the_location():
     create_nested_agencies()
 
     assert route_pothole(lat=8, asset_agency_id="ward") == "city"
+
+
+def test_report_on_a_scanned_asset_goes_to_the_assets_owner(client):
+    create_nested_agencies()
+    asset = AssetFactory(agency=Agency.objects.get(pk="city"))
+
+    assert post_report(client, lat=5, lng=5, assetId=asset.id).json()["agencyId"] == "city"

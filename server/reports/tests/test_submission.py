@@ -1,12 +1,13 @@
 import pytest
 from rest_framework.test import APIClient
 
+from accounts.callers import hash_device_id
 from assets.tests.factories import AssetFactory, ComponentFactory
 from history.models import HistoryEntry
 from photos.tests.factories import upload_photo_url
 from reports.models import PublicReport
 from reports.tests.factories import ReportFactory, build_report_body, post_report
-from tests.clients import create_client, get_error
+from tests.clients import DEVICE_ID, create_client, get_error
 
 
 def test_new_report_is_submitted_at_its_pin(client):
@@ -141,3 +142,28 @@ def test_history_omits_the_reporter_and_the_description(field_user):
     entry = str(HistoryEntry.objects.values().get())
     assert field_user.id not in entry
     assert "private" not in entry
+
+
+@pytest.mark.parametrize("character_count", [10, 500])
+def test_description_at_a_length_limit_is_accepted(client, character_count):
+    assert post_report(client, description="a" * character_count).status_code == 201
+
+
+def test_three_photos_keep_their_order(client):
+    photo_urls = [upload_photo_url(client) for _ in range(3)]
+
+    assert post_report(client, photoUrls=photo_urls).json()["photoUrls"] == photo_urls
+
+
+def test_report_names_its_asset_and_component(client):
+    component = ComponentFactory(name="Handle", asset__name="School pump")
+
+    report = post_report(client, assetId=component.asset_id, componentId=component.id).json()
+
+    assert (report["assetName"], report["componentName"]) == ("School pump", "Handle")
+
+
+def test_device_hash_is_in_neither_the_response_nor_the_history(db):
+    response = post_report(create_client(device_id=DEVICE_ID))
+
+    assert hash_device_id(DEVICE_ID) not in str([response.json(), *HistoryEntry.objects.values()])

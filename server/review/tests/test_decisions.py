@@ -134,3 +134,21 @@ def test_second_of_two_concurrent_decisions_gets_409(supervisor, manager, agency
     )
 
     assert get_error(response) == (409, "already_reviewed")
+
+
+@pytest.mark.parametrize(
+    ("decisions", "expected_type"),
+    [(["approve"], "submission_approved"), (["approve", "reopen"], "submission_reopened")],
+)
+def test_approval_and_reopening_notify_the_submitter(manager, submission, decisions, expected_type):
+    for decision in decisions:
+        post_decision(manager, submission, decision, reason="Wrong site")
+
+    notification = Notification.objects.get(type=expected_type)
+    assert notification.recipient_key == f"user.{submission.submitter_id}"
+
+
+def test_returned_submission_carries_its_comment(supervisor, submission):
+    body = post_decision(supervisor, submission, "return", comment="Show the full wall").json()
+
+    assert (body["reviewStatus"], body["reviewComment"]) == ("returned", "Show the full wall")

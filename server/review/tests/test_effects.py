@@ -4,6 +4,7 @@ import pytest
 
 from assets.tests.factories import AssetFactory, ComponentFactory
 from fieldwork.tests.factories import FieldUpdateFactory, TaskFactory
+from history.models import HistoryEntry
 from projects.tests.factories import PackageFactory
 from reports.tests.factories import ReportFactory
 from review.tests.requests import post_decision
@@ -185,3 +186,13 @@ def test_update_without_a_report_cannot_fix_one(supervisor, agency):
     response = post_decision(supervisor, update, "approve", marksReportFixed=True)
 
     assert get_error(response) == (400, "invalid_input")
+
+
+def test_approval_records_the_progress_of_package_and_project_in_history(supervisor, package):
+    approve_update(supervisor, package=package, progress_pct=55)
+
+    entries = HistoryEntry.objects.filter(action="progress_changed", project_id=package.project_id)
+    assert set(entries.values_list("entity_type", "after__progressPct")) == {
+        ("package", 55),
+        ("project", 27.5),
+    }

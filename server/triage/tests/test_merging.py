@@ -1,6 +1,7 @@
 import pytest
 
 from accounts.tests.factories import LAT, AgencyFactory
+from fieldwork.tests.factories import TaskFactory
 from notifications.models import Notification
 from reports.tests.factories import ReportFactory
 from tests.clients import create_client, create_racing_clients, get_error, get_result_ids
@@ -151,3 +152,12 @@ def test_candidates_are_open_nearby_reports_of_the_agency(supervisor_client, age
     response = supervisor_client.get(f"/reports/{report.id}/merge-candidates")
 
     assert get_result_ids(response) == [nearest.id, unrouted.id]
+
+
+def test_merge_cancels_the_open_tasks_of_the_duplicate_only(supervisor_client, report, target):
+    for task_report in (report, target):
+        TaskFactory(agency=report.agency, report=task_report)
+
+    post_merge(supervisor_client, report, target)
+
+    assert (report.tasks.get().status, target.tasks.get().status) == ("cancelled", "open")

@@ -5,7 +5,8 @@ from fieldwork.tests.factories import FieldUpdateFactory, TaskFactory
 from history.models import HistoryEntry
 from notifications.models import Notification
 from projects.tests.factories import ProjectFactory
-from reports.tests.factories import ReportFactory
+from reports.models import PublicReport
+from reports.tests.factories import ReportFactory, post_report
 from tests.clients import create_client, get_error
 from triage.services import StatusChange, change_report_statuses
 from triage.tests.requests import post_bulk_status, post_status, reload_report
@@ -220,3 +221,16 @@ def test_triage_detail_offers_approved_photos(supervisor_client, agency):
     detail = supervisor_client.get(f"/reports/{report.id}/triage").json()
 
     assert [candidate["id"] for candidate in detail["completionUpdates"]] == [update.id]
+
+
+def test_reporter_is_notified_when_the_report_is_fixed(client, supervisor_client):
+    report = PublicReport(id=post_report(client).json()["id"])
+    PublicReport.objects.update(status="in_progress")
+
+    post_status(supervisor_client, report, "fixed")
+
+    [notification] = client.get("/notifications").json()["results"]
+    assert (notification["type"], notification["params"]["status"]) == (
+        "report_status_changed",
+        "fixed",
+    )
