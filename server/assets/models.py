@@ -82,8 +82,8 @@ class Asset(ImportableModel, LocatedModel, InspectedModel):
                 name="asset_search_trigrams",
             ),
             models.Index(
-                fields=["search_name", "id"],
-                include=["search_code", "agency"],
+                fields=["id"],
+                include=["search_name", "search_code"],
                 condition=Q(is_archived=False),
                 name="asset_search_order",
             ),

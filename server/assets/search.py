@@ -1,7 +1,8 @@
 """Text search over asset names, codes and component names.
 
-A rare word is found through the trigram indexes. A common one is found by reading the
-`asset_search_order` index in name order until the page is full.
+Pages are cut in id order. Ids are random, so the matches of a common word are spread evenly
+through that order and a scan ends after a few rows; in name order it would first pass every
+name that sorts earlier. A rare word is found through the trigram indexes instead.
 """
 
 from django.db.models import Exists, OuterRef, Q, QuerySet, Subquery, Value
@@ -43,24 +44,24 @@ def list_rank_filters(text: str) -> list[Q]:
     return [build_code_filter(text), asset_filter, Q(Exists(select_matching_components(text)))]
 
 
-def search_asset_ids(text: str, *, limit: int, agency_id: str = "") -> list[str]:
-    """The ids of the first `limit` matches, by rank and then by name."""
-    assets = Asset.objects.filter(is_archived=False).order_by("search_name", "id")
+def rank_assets(text: str, *, limit: int, agency_id: str = "") -> list[tuple[str, int]]:
+    """The id and rank of the first `limit` matches, by rank and then by id."""
+    assets = Asset.objects.filter(is_archived=False).order_by("id")
     if agency_id:
         assets = assets.filter(agency=agency_id)
-    asset_ids: list[str] = []
-    for rank_filter in list_rank_filters(text):
-        rank_ids = assets.filter(rank_filter).values_list("id", flat=True)[:limit]
-        asset_ids = list(dict.fromkeys([*asset_ids, *rank_ids]))
-        if len(asset_ids) >= limit:
+    ranks_by_id: dict[str, int] = {}
+    for rank, rank_filter in enumerate(list_rank_filters(text)):
+        for asset_id in assets.filter(rank_filter).values_list("id", flat=True)[:limit]:
+            ranks_by_id.setdefault(asset_id, rank)
+        if len(ranks_by_id) >= limit:
             break
-    return asset_ids[:limit]
+    return list(ranks_by_id.items())[:limit]
 
 
-def list_asset_matches(asset_ids: list[str], text: str) -> list[Asset]:
-    """The assets in the order of `asset_ids`, each with `matched_component_name`."""
-    assets = select_asset_summaries().filter(pk__in=asset_ids)
+def list_asset_matches(ranks_by_id: dict[str, int], text: str) -> list[Asset]:
+    """The assets by rank and then by name, each with `matched_component_name`."""
+    assets = select_asset_summaries().filter(pk__in=ranks_by_id)
     if text:
         component_names = select_matching_components(text).order_by("name").values("name")
         assets = assets.annotate(matched_component_name=Subquery(component_names[:1]))
-    return sorted(assets, key=lambda asset: asset_ids.index(asset.id))
+    return sorted(assets, key=lambda asset: (ranks_by_id[asset.id], asset.name))

@@ -5,7 +5,7 @@ from rest_framework.response import Response
 from accounts.api_view import ApiView
 from accounts.permissions import allow_anyone
 from assets import selectors
-from assets.search import list_asset_matches, search_asset_ids
+from assets.search import list_asset_matches, rank_assets
 from assets.serializers import AssetMatchSerializer, AssetQuerySerializer, AssetSerializer
 from core.pagination import PagePagination
 
@@ -23,8 +23,8 @@ class AssetListView(ApiView):
         """Assets that match `q`, ignoring case, Unicode form and digit script."""
         query = self.parse_query(AssetQuerySerializer)
         limit = AssetPagination.get_row_limit(query["page"])
-        asset_ids = search_asset_ids(query["q"], limit=limit, agency_id=query.get("agency_id", ""))
-        page = list_asset_matches(self.get_page(asset_ids), query["q"])
+        ranks = rank_assets(query["q"], limit=limit, agency_id=query.get("agency_id", ""))
+        page = list_asset_matches(dict(self.get_page(ranks)), query["q"])
         return self.get_paginated_response(AssetMatchSerializer(page, many=True).data)
 
 
