@@ -12,6 +12,7 @@ from django.views.decorators.http import require_safe
 from accounts.callers import Caller
 from core.errors import NotFoundError
 from core.origin import get_origin
+from core.text import convert_digits_to_bangla
 from photos.links import build_photo_path
 from reports.models import PublicReport
 from reports.selectors import get_report_detail
@@ -32,7 +33,7 @@ def format_time(time: datetime, language: str) -> str:
     strings = SHARE_STRINGS[language]
     local_time = timezone.localtime(time)
     text = f"{local_time.day} {strings.months[local_time.month - 1]} {local_time:%Y, %H:%M}"
-    return text.translate(str.maketrans("0123456789", strings.digits))
+    return convert_digits_to_bangla(text) if language == "bn" else text
 
 
 def list_timeline_steps(report: PublicReport, language: str) -> list[dict[str, str]]:

@@ -19,7 +19,6 @@ class ShareStrings:
     hidden: str
     not_found: str
     not_found_hint: str
-    digits: str
     months: list[str]
     categories: dict[str, str]
     statuses: dict[str, str]
@@ -41,7 +40,6 @@ SHARE_STRINGS = {
         hidden="The agency has hidden this report's photos and description.",
         not_found="Report not found",
         not_found_hint="Check the link. A new report can take a while to arrive.",
-        digits="0123456789",
         months="Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(),  # noqa: SIM905
         categories={
             "pothole": "Pothole",
@@ -79,7 +77,6 @@ SHARE_STRINGS = {
         hidden="সংস্থা এই রিপোর্টের ছবি ও বিবরণ লুকিয়ে রেখেছে।",
         not_found="রিপোর্ট পাওয়া যায়নি",
         not_found_hint="লিংকটি দেখে নিন। নতুন রিপোর্ট পৌঁছাতে কিছু সময় লাগতে পারে।",
-        digits="০১২৩৪৫৬৭৮৯",
         months="জানু ফেব্রু মার্চ এপ্রিল মে জুন জুলাই আগস্ট সেপ্ট অক্টো নভে ডিসে".split(),  # noqa: SIM905
         categories={
             "pothole": "গর্ত",

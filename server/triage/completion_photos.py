@@ -1,17 +1,8 @@
-from django.db.models import QuerySet
-
 from core.errors import InvalidInputError
-from fieldwork.models import FieldUpdate, ReviewStatus
 from photos.models import Photo, PhotoVisibility
 from photos.services import store_files
 from reports.models import PublicReport
-
-
-def select_completion_updates(report: PublicReport) -> QuerySet[FieldUpdate]:
-    """The updates whose photo can be published: the owning agency's approved work, newest first."""
-    return FieldUpdate.objects.filter(
-        task__report=report, agency=report.agency_id, review_status=ReviewStatus.APPROVED
-    ).order_by("-effective_at")
+from triage.selectors import select_completion_updates
 
 
 def publish_completion_photo(report: PublicReport, update_id: str) -> Photo:

@@ -7,13 +7,13 @@ from accounts.models import Agency, User
 from core.filters import build_search_filter
 from core.queues import Queue, sum_counts
 from core.references import get_record
+from fieldwork.models import FieldUpdate, ReviewStatus
 from history.models import HistoryEntry
 from history.services import get_entity_type
 from reports.models import OPEN_STATUSES, PublicReport, ReportStatus
 from reports.nearby import select_nearby_reports
 from reports.ownership import validate_agency_access
 from reports.selectors import SUMMARY_COLUMNS
-from triage.completion_photos import select_completion_updates
 
 MERGE_RADIUS_M = 1000
 SIMILAR_RADIUS_M = 100
@@ -85,6 +85,13 @@ def select_merge_candidates(
         lat=report.lat, lng=report.lng, radius_m=radius_m, statuses=OPEN_STATUSES
     )
     return reports.filter(build_triage_filter(user)).exclude(pk=report.pk)
+
+
+def select_completion_updates(report: PublicReport) -> QuerySet[FieldUpdate]:
+    """The updates whose photo can be published: the owning agency's approved work, newest first."""
+    return FieldUpdate.objects.filter(
+        task__report=report, agency=report.agency_id, review_status=ReviewStatus.APPROVED
+    ).order_by("-effective_at")
 
 
 def select_similar_reports(report: PublicReport, user: User) -> QuerySet[PublicReport]:
