@@ -15,7 +15,7 @@ const reportDraftSchema = z.object({
   photoPaths: z.array(z.string()),
   description: z.string(),
   pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
-  facility: z
+  linkedAsset: z
     .object({
       label: z.string(),
       assetId: z.string().nullish(),
@@ -70,7 +70,7 @@ export function hasUserContent({ photoPaths, description }: ReportFormValues): b
 export function buildPrefilledValues(prefill: ReportPrefill): ReportFormValues {
   const { asset, component, assetCode, previousReport } = prefill;
   const position = asset ?? previousReport;
-  const facility = {
+  const linkedAsset = {
     label: joinMetadata(asset?.name, component?.name),
     assetId: asset?.id,
     componentId: component?.id,
@@ -81,7 +81,7 @@ export function buildPrefilledValues(prefill: ReportPrefill): ReportFormValues {
     photoPaths: [],
     description: previousReport?.description ?? "",
     pin: position ? { lat: position.lat, lng: position.lng } : null,
-    facility: asset || assetCode ? facility : null,
+    linkedAsset: asset || assetCode ? linkedAsset : null,
     previousReportId: previousReport?.id,
   };
 }
@@ -93,20 +93,20 @@ export function buildEditedValues(payload: ReportPayload, photoPaths: string[]):
     photoPaths,
     description,
     pin: { lat, lng },
-    facility: assetId || assetCode ? { label: "", assetId, componentId, assetCode } : null,
+    linkedAsset: assetId || assetCode ? { label: "", assetId, componentId, assetCode } : null,
     previousReportId: payload.previousReportId,
   };
 }
 
 export function buildReportPayload(values: ValidReportValues): ReportPayload {
-  const { category, description, pin, facility, previousReportId } = values;
+  const { category, description, pin, linkedAsset, previousReportId } = values;
   return {
     category,
     description: description.trim(),
     ...pin,
-    assetId: facility?.assetId,
-    componentId: facility?.componentId,
-    assetCode: facility?.assetCode,
+    assetId: linkedAsset?.assetId,
+    componentId: linkedAsset?.componentId,
+    assetCode: linkedAsset?.assetCode,
     previousReportId,
   };
 }

@@ -1,8 +1,10 @@
+import { View } from "react-native";
+
 import { CredentialsForm } from "@/components/account/CredentialsForm";
 import { Button } from "@/components/ui/Button";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { Notice } from "@/components/ui/Notice";
+import { StateView } from "@/components/ui/StateView";
 import { showToast } from "@/components/ui/Toast";
 import { useRequestCode, useSignInWithCode, type DeviceRecords } from "@/hooks/queries/account";
 import { useStrings } from "@/hooks/use-strings";
@@ -41,16 +43,20 @@ export function CodeForm({ email, onChangeEmail, onSignedIn }: CodeFormProps) {
       onSubmit={submitForm}
       mutation={{ ...verification, error: verification.error ?? resend.error }}
     >
-      <Notice
-        tone="blue"
-        icon="email-check"
-        title={signIn.checkEmail}
-        message={signIn.formatCodeSent(email)}
-      />
+      {/* The wrapper keeps the field under the heading, clear of the keyboard. */}
+      <View>
+        <StateView
+          icon="email-check"
+          title={signIn.checkEmail}
+          message={signIn.formatCodeSent(email)}
+        />
+      </View>
       <FormTextField
         control={control}
         name="code"
         label={signIn.code}
+        isCode
+        placeholder="••••••"
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -34,6 +34,7 @@ export function EmailForm({ header, initialEmail, onCodeRequested }: EmailFormPr
         control={control}
         name="email"
         label={signIn.email}
+        placeholder="name@example.com"
         inputMode="email"
         autoCapitalize="none"
         autoCorrect={false}

@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { useInputStyles } from "@/components/ui/Field";
-import { RADII } from "@/constants/theme";
+import { RADII, SPACING } from "@/constants/theme";
 import { useTextStyle } from "@/hooks/use-text-style";
 import { useTheme } from "@/hooks/use-theme";
 
@@ -11,13 +11,23 @@ export interface InputProps extends Omit<TextInputProps, "style"> {
   leading?: ReactNode;
   trailing?: ReactNode;
   isInvalid?: boolean;
+  /** Shows a short code large, spaced and centred. */
+  isCode?: boolean;
 }
 
 /** The unlabelled box that `TextField` and `SearchField` share. */
-export function Input({ leading, trailing, isInvalid, onFocus, onBlur, ...props }: InputProps) {
+export function Input({
+  leading,
+  trailing,
+  isInvalid,
+  isCode,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps) {
   const inputStyles = useInputStyles();
   const { colors, isDark } = useTheme();
-  const { font, maxFontSizeMultiplier } = useTextStyle("body", true);
+  const { font, maxFontSizeMultiplier } = useTextStyle(isCode ? "title" : "body", true);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -45,6 +55,7 @@ export function Input({ leading, trailing, isInvalid, onFocus, onBlur, ...props 
           inputStyles.content,
           styles.input,
           { fontSize: font.fontSize, color: colors.text },
+          isCode && styles.code,
           // A line height misaligns the text of a single-line input on iOS.
           props.multiline && [styles.multiline, { lineHeight: font.lineHeight }],
         ]}
@@ -63,5 +74,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: "solid",
   },
+  code: { fontWeight: "800", letterSpacing: SPACING.sm, textAlign: "center" },
   multiline: { minHeight: 96, maxHeight: 200, textAlignVertical: "top" },
 });

@@ -159,6 +159,45 @@ test("a report takes at most three photos", async () => {
   expect(screen.queryByRole("button", { name: "Camera" })).toBeNull();
 });
 
+test("a tap on a photo does not remove it", async () => {
+  await renderApp({ route: NEW_REPORT });
+  await fillForm();
+
+  fireEvent.press(screen.getByRole("button", { name: "Remove photo 1" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Keep it" }));
+
+  expect(screen.getByText("1 of 3")).toBeOnTheScreen();
+});
+
+test("a photo is removed after confirmation", async () => {
+  await renderApp({ route: NEW_REPORT });
+  await fillForm();
+
+  fireEvent.press(screen.getByRole("button", { name: "Remove photo 1" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Remove" }));
+
+  expect(await screen.findByText("0 of 3")).toBeOnTheScreen();
+});
+
+test("Send is unavailable while a photo is being added", async () => {
+  await renderApp({ route: NEW_REPORT });
+  await fillForm();
+  imagePickerModule.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Camera" })));
+
+  expect(screen.getByRole("button", { name: "Send report" })).toBeDisabled();
+});
+
+test("asks for the location permission when Home has not, and places the pin", async () => {
+  device.locationPermission.setState("undetermined");
+  const { server } = await renderApp({ route: NEW_REPORT });
+
+  await sendReport();
+
+  expect(await waitForSentReport(server)).toMatchObject([{ lat: 23.7925, lng: 90.4078 }]);
+});
+
 test("field errors follow a language change", async () => {
   await renderApp({ route: NEW_REPORT });
   await screen.findByRole("radio", { name: "Pothole" });

@@ -39,7 +39,7 @@ test("Acceptance check 5: a registered pump code opens Asset Detail and prefills
   expect(await findPumpHeading()).toBeOnTheScreen();
   await pressButton("Report issue");
 
-  expect(await screen.findByText("About this facility")).toBeOnTheScreen();
+  expect(await screen.findByText("About this asset")).toBeOnTheScreen();
   expect(screen.getByText("School pump")).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: "Water supply" })).toBeChecked();
 });
@@ -169,7 +169,7 @@ test("lets a citizen report with the raw code while offline", async () => {
   await scanCode(app, PUMP_CODE);
   await pressButton("Report with this code");
 
-  expect(await screen.findByText("The facility that you scanned")).toBeOnTheScreen();
+  expect(await screen.findByText("The asset that you scanned")).toBeOnTheScreen();
 });
 
 describe("staff with a saved asset register", () => {

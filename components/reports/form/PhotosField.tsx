@@ -10,7 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { MAX_REPORT_PHOTO_COUNT } from "@/constants/limits";
 import { RADII, SPACING } from "@/constants/theme";
 import { useAdapters } from "@/context/AppProvider";
-import { usePhotoCapture } from "@/hooks/use-photo-capture";
+import type { usePhotoCapture } from "@/hooks/use-photo-capture";
 import { useStrings } from "@/hooks/use-strings";
 import { createThemedStyles, useTheme } from "@/hooks/use-theme";
 import { translateErrorCode } from "@/utils/error-message";
@@ -18,8 +18,7 @@ import { translateErrorCode } from "@/utils/error-message";
 const TILE_SIZE = 72;
 
 interface PhotosFieldProps {
-  draftId: string;
-  saveDraft: () => Promise<void>;
+  photoCapture: ReturnType<typeof usePhotoCapture>;
   value: string[];
   onChange: (photoPaths: string[]) => void;
   error?: string;
@@ -38,19 +37,14 @@ function SourceTile({ label, icon, onPress }: Required<Action>) {
   );
 }
 
-export function PhotosField({ draftId, saveDraft, value, onChange, error }: PhotosFieldProps) {
+export function PhotosField({ photoCapture, value, onChange, error }: PhotosFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const strings = useStrings();
   const { common, newReport, states } = strings;
   const { photoFiles, system } = useAdapters();
   const remainingCount = MAX_REPORT_PHOTO_COUNT - value.length;
-  const { capture, isCapturing, errorCode, isCameraDenied } = usePhotoCapture({
-    target: draftId,
-    saveDraft,
-    onCapture: (photos) =>
-      onChange([...value, ...photos.map((photo) => photo.path)].slice(0, MAX_REPORT_PHOTO_COUNT)),
-  });
+  const { capture, isCapturing, errorCode, isCameraDenied } = photoCapture;
 
   return (
     <Field

@@ -15,9 +15,10 @@ import { RestoredDraftNotice } from "@/components/ui/RestoredDraftNotice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { CATEGORY_ICONS } from "@/constants/categories";
-import { MAX_DESCRIPTION_LENGTH } from "@/constants/limits";
+import { MAX_DESCRIPTION_LENGTH, MAX_REPORT_PHOTO_COUNT } from "@/constants/limits";
 import { useDraftAutosave } from "@/hooks/use-draft-autosave";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
+import { usePhotoCapture } from "@/hooks/use-photo-capture";
 import { useStrings } from "@/hooks/use-strings";
 import { useValidatedForm } from "@/hooks/use-validated-form";
 import type { Draft } from "@/services/drafts";
@@ -52,12 +53,20 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
     },
   );
   const { errors, isSubmitted, isSubmitting } = formState;
-  const [category, photoPaths, pin, facility, previousReportId] = useWatch({
+  const [category, photoPaths, pin, linkedAsset, previousReportId] = useWatch({
     control,
-    name: ["category", "photoPaths", "pin", "facility", "previousReportId"],
+    name: ["category", "photoPaths", "pin", "linkedAsset", "previousReportId"],
   });
   const changeOptions = { shouldValidate: isSubmitted };
   const { hasStorageError, submitDraft } = useDraftAutosave(draft, subscribe);
+  const photoCapture = usePhotoCapture({
+    target: draft.id,
+    saveDraft: () => draft.save(getValues()),
+    onCapture(photos) {
+      const paths = [...getValues("photoPaths"), ...photos.map((photo) => photo.path)];
+      setValue("photoPaths", paths.slice(0, MAX_REPORT_PHOTO_COUNT), changeOptions);
+    },
+  });
 
   function submitReport(values: ValidReportValues) {
     const payload = buildReportPayload(values);
@@ -82,7 +91,8 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
       <Button
         icon="send"
         label={newReport.submit}
-        isLoading={isSubmitting}
+        // The report would otherwise leave without a photo that is still being compressed.
+        isLoading={isSubmitting || photoCapture.isCapturing}
         onPress={() =>
           void handleSubmit(submitReport, (invalid) => scrollToFirst(Object.keys(invalid)))()
         }
@@ -93,13 +103,13 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
   return (
     <ScrollContent scrollRef={scrollRef} footer={footer}>
       {restoredValues && <RestoredDraftNotice />}
-      {facility && (
+      {linkedAsset && (
         <Notice
           tone="teal"
           icon="qrcode"
-          title={facility.label || newReport.scannedFacility}
-          message={newReport.facility}
-          action={{ label: newReport.unlinkFacility, onPress: () => setValue("facility", null) }}
+          title={linkedAsset.label || newReport.scannedAsset}
+          message={newReport.aboutAsset}
+          action={{ label: newReport.remove, onPress: () => setValue("linkedAsset", null) }}
         />
       )}
       {previousReportId && (
@@ -119,8 +129,7 @@ export function ReportForm({ draft, initialValues, onSubmitted }: ReportFormProp
       </View>
       <View onLayout={(event) => recordOffset("photoPaths", event)}>
         <PhotosField
-          draftId={draft.id}
-          saveDraft={() => draft.save(getValues())}
+          photoCapture={photoCapture}
           value={photoPaths}
           onChange={(value) => setValue("photoPaths", value, changeOptions)}
           error={errors.photoPaths?.message}
