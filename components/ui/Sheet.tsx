@@ -6,7 +6,7 @@ import {
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from "react";
-import { BackHandler, Keyboard, View } from "react-native";
+import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -27,7 +27,6 @@ const SHEET_SPRING = { ...SPRING, overshootClamping: true };
 
 /** A virtualised list needs a fixed height, and the drag gesture for its own scrolling. */
 const LIST_MODAL_PROPS = {
-  snapPoints: ["100%"],
   enableDynamicSizing: false,
   enableContentPanningGesture: false,
 };
@@ -56,6 +55,7 @@ function OpenSheet({ onClose, title, isList = false, children }: OpenSheetProps)
   const { common } = useStrings();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = useWindowDimensions().height - insets.top - SPACING.lg;
   const modalRef = useRef<BottomSheetModal>(null);
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -87,9 +87,14 @@ function OpenSheet({ onClose, title, isList = false, children }: OpenSheetProps)
     </View>
   );
 
+  // The modal ignores a change of its `topInset` or `bottomInset` once it is open. So the content's
+  // margin makes the sheet taller by the keyboard's height, and the viewport's ends it above the keys.
+  const viewportStyle = { marginBottom: keyboardHeight };
+  const contentStyle = { marginBottom: keyboardHeight || insets.bottom };
+
   return (
     <BottomSheetModal
-      {...(isList && LIST_MODAL_PROPS)}
+      {...(isList && { ...LIST_MODAL_PROPS, snapPoints: [maxHeight] })}
       ref={modalRef}
       // An unmounted modal animates out and then reports it, when another sheet may be open.
       onDismiss={() => modalRef.current && onClose()}
@@ -97,24 +102,20 @@ function OpenSheet({ onClose, title, isList = false, children }: OpenSheetProps)
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      topInset={insets.top + SPACING.lg}
-      bottomInset={keyboardHeight}
+      maxDynamicContentSize={maxHeight}
       animationConfigs={SHEET_SPRING}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
     >
       {isList ? (
-        <View {...dialogProps} style={styles.list}>
+        <View {...dialogProps} style={[styles.list, viewportStyle]}>
           {header}
           {children}
         </View>
       ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            {...dialogProps}
-            style={[styles.content, keyboardHeight === 0 && { marginBottom: insets.bottom }]}
-          >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={viewportStyle}>
+          <View {...dialogProps} style={[styles.content, contentStyle]}>
             {header}
             {children}
           </View>
