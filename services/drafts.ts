@@ -117,6 +117,16 @@ export function createDrafts({ keyValueStore, outbox, createId, reportError }: D
     discardEdit: (ownerId: OwnerId, itemId: string) =>
       discardStoredDraft(ownerId, getEditKey(itemId)),
 
+    async listStored(ownerId: OwnerId) {
+      const formKeys = await listDraftFormKeys(keyValueStore, ownerId);
+      return Promise.all(
+        formKeys.map(async (formKey) => {
+          const draft = await createDraftStorage(keyValueStore, ownerId, formKey).read();
+          return { formKey, photoCount: draft?.photoPaths.length ?? 0 };
+        }),
+      );
+    },
+
     async discardAll(ownerId: OwnerId) {
       for (const formKey of await listDraftFormKeys(keyValueStore, ownerId)) {
         await discardStoredDraft(ownerId, formKey);

@@ -4,9 +4,11 @@ import type { ReviewFlag } from "@/types/fieldwork";
 import type {
   QueuedSubmission,
   ReportStatus,
+  Submission,
   SubmissionQueueFilters,
   SubmissionType,
 } from "@/types/review";
+import { joinMetadata } from "@/utils/text";
 
 type QueueEntry = Pick<QueuedSubmission, "id" | "syncedAt">;
 
@@ -47,4 +49,9 @@ export function listPresetComments(type: SubmissionType, flags: readonly ReviewF
     hasLocationFlag ? "location" : "photo",
     type === "field_update" ? "progress" : "answers",
   ] as const;
+}
+
+/** A decision's toast appears over the next submission, so it names the one that was decided. */
+export function formatDecisionMessage(message: string, submission: Submission): string {
+  return joinMetadata(message, submission.taskTitle ?? submission.assetName ?? submission.siteName);
 }

@@ -47,15 +47,19 @@ export function createUpdateSchema({ common, fieldUpdate }: Strings) {
 
 export type ValidUpdateValues = z.output<ReturnType<typeof createUpdateSchema>>;
 
-/** A correction starts from what the returned update said, and needs a new photo. */
+/**
+ * A correction starts from what the returned update said, and needs a new photo. Any other update
+ * starts from the highest progress that is approved or awaits review.
+ */
 export function buildUpdateValues(
   { lastApprovedPct }: WorkSubject,
   returned?: UpdateSummary,
+  pendingPct = 0,
 ): UpdateValues {
   return {
     photo: null,
     cameraOpeningFix: null,
-    progressPct: returned?.progressPct ?? lastApprovedPct ?? 0,
+    progressPct: returned?.progressPct ?? Math.max(lastApprovedPct ?? 0, pendingPct),
     note: returned?.note ?? "",
     componentId: returned?.componentId ?? null,
     condition: returned?.condition ?? null,

@@ -59,3 +59,10 @@ export function buildSubjectIds({ taskId, asset, returned }: WorkSubject) {
 export function getSubjectKey({ taskId, asset }: WorkSubject): string {
   return taskId ? `task/${taskId}` : `asset/${asset?.id}`;
 }
+
+/** The task of a started draft. An update with no photo is not started: opening the camera saves one. */
+export function getDraftTaskId(draft: { formKey: string; photoCount: number }): string | undefined {
+  const [formName, subjectKind, subjectId] = draft.formKey.split("/");
+  const isStarted = formName === "survey" || draft.photoCount > 0;
+  return subjectKind === "task" && isStarted ? subjectId : undefined;
+}

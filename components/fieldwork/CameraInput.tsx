@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { ActivityIndicator, View } from "react-native";
 
 import { LocatingNotice, PermissionNotice } from "@/components/fieldwork/notices";
@@ -23,11 +24,20 @@ interface CameraInputProps {
   photo: LocalPhoto | null;
   height: number;
   isInvalid: boolean;
+  /** Shown in the empty tile, under its hint. */
+  tileFooter?: ReactNode;
   onRemove?: () => void;
 }
 
 /** A tile that opens the camera, and then the stamped photo with a button to retake it. */
-export function CameraInput({ camera, photo, height, isInvalid, onRemove }: CameraInputProps) {
+export function CameraInput({
+  camera,
+  photo,
+  height,
+  isInvalid,
+  tileFooter,
+  onRemove,
+}: CameraInputProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const strings = useStrings();
@@ -50,6 +60,7 @@ export function CameraInput({ camera, photo, height, isInvalid, onRemove }: Came
       <Text variant="caption" color="textMuted" style={styles.hint}>
         {submissions.cameraOnly}
       </Text>
+      {tileFooter}
     </Touchable>
   );
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from "react";
 
 import { QueryView } from "@/components/ui/QueryView";
+import { DetailSkeleton } from "@/components/ui/Skeleton";
 import type { QueryState } from "@/hooks/queries/query-state";
 
 interface SnapshotViewProps<Data> {
@@ -13,5 +14,9 @@ export function SnapshotView<Data>({ query, children }: SnapshotViewProps<Data>)
   const [snapshot, setSnapshot] = useState(query.data);
   if (snapshot !== undefined) return children(snapshot);
   if (query.data !== undefined) setSnapshot(query.data);
-  return <QueryView query={query}>{() => null}</QueryView>;
+  return (
+    <QueryView query={query} skeleton={<DetailSkeleton isTitleFirst />}>
+      {() => null}
+    </QueryView>
+  );
 }

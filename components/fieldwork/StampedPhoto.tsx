@@ -1,3 +1,5 @@
+import type { ComponentProps } from "react";
+
 import { PhotoPager } from "@/components/ui/PhotoPager";
 import { PhotoStamp } from "@/components/ui/PhotoStamp";
 import { useFormatFix } from "@/hooks/use-format-fix";
@@ -6,16 +8,23 @@ import type { Schemas } from "@/types/api";
 import type { UpdateSummary } from "@/types/fieldwork";
 import { joinMetadata } from "@/utils/text";
 
-interface StampedPhotoProps {
+type LayoutProps = Pick<ComponentProps<typeof PhotoPager>, "height" | "inlineOverlay">;
+
+interface StampedPhotoProps extends LayoutProps {
   source: string;
   placeholder?: string;
   stamp: Schemas["PhotoStamp"];
   submitterName?: string;
-  height?: number;
 }
 
 /** A field photo with its time, submitter and position, which the full-screen viewer keeps. */
-export function StampedPhoto({ stamp, submitterName, height, ...photo }: StampedPhotoProps) {
+export function StampedPhoto({
+  source,
+  placeholder,
+  stamp,
+  submitterName,
+  ...layoutProps
+}: StampedPhotoProps) {
   const { formatTimestamp } = useFormatter();
   const formatFix = useFormatFix();
   const overlay = (
@@ -24,10 +33,10 @@ export function StampedPhoto({ stamp, submitterName, height, ...photo }: Stamped
       detail={stamp.fix ? formatFix(stamp.fix) : undefined}
     />
   );
-  return <PhotoPager photos={[{ ...photo, overlay }]} height={height} />;
+  return <PhotoPager photos={[{ source, placeholder, overlay }]} {...layoutProps} />;
 }
 
-export function UpdatePhoto({ update, height }: { update: UpdateSummary; height?: number }) {
+export function UpdatePhoto({ update, ...layoutProps }: LayoutProps & { update: UpdateSummary }) {
   const fix = { lat: update.photoLat, lng: update.photoLng, accuracyM: update.accuracyM };
   return (
     <StampedPhoto
@@ -35,7 +44,7 @@ export function UpdatePhoto({ update, height }: { update: UpdateSummary; height?
       placeholder={update.thumbnailUrl}
       stamp={{ capturedAt: update.capturedAt, fix }}
       submitterName={update.submitterName}
-      height={height}
+      {...layoutProps}
     />
   );
 }

@@ -12,6 +12,7 @@ import { useApproveSubmission } from "@/hooks/queries/review";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
 import type { Submission, SubmissionType } from "@/types/review";
+import { formatDecisionMessage } from "@/utils/review";
 
 interface ApproveSheetProps extends SheetState {
   type: SubmissionType;
@@ -46,7 +47,8 @@ export function ApproveSheet({ type, submission, onApproved, ...sheetState }: Ap
 
   async function approve(marksReportFixed: boolean) {
     const message = marksReportFixed ? review.approvedAndFixed : review.approved;
-    if (await submit({ marksReportFixed }, message)) onApproved();
+    if (await submit({ marksReportFixed }, formatDecisionMessage(message, submission)))
+      onApproved();
   }
 
   function getButtonProps(marksReportFixed: boolean) {

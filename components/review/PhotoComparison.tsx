@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
-import { PhotoPager } from "@/components/ui/PhotoPager";
+import { UpdatePhoto } from "@/components/fieldwork/StampedPhoto";
 import { PhotoStamp } from "@/components/ui/PhotoStamp";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
@@ -17,10 +17,7 @@ function ComparedPhoto({ label, update }: { label: string; update: UpdateSummary
   const overlay = <PhotoStamp title={formatDateTime(update.capturedAt)} />;
   return (
     <View style={styles.column}>
-      <PhotoPager
-        photos={[{ source: update.photoUrl, placeholder: update.thumbnailUrl, overlay }]}
-        height={PHOTO_HEIGHT}
-      />
+      <UpdatePhoto update={update} height={PHOTO_HEIGHT} inlineOverlay={overlay} />
       <View>
         <Text variant="captionStrong">
           {joinMetadata(label, formatPercent(update.progressPct))}

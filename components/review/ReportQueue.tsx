@@ -62,6 +62,7 @@ export function ReportQueue({ filters, onChangeFilters, onChangeSection }: Repor
           icon: "inbox",
           title: reviewQueue.reportsEmptyTitle,
           message: reviewQueue.reportsEmptyMessage,
+          action: { label: reviewQueue.showFieldwork, onPress: () => onChangeSection("fieldwork") },
         }}
         onClearFilters={isFiltered ? () => onChangeFilters({}) : undefined}
         offlineMessage={reviewQueue.offlineMessage}

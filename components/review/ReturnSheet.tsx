@@ -7,7 +7,7 @@ import { useReturnSubmission } from "@/hooks/queries/review";
 import { useStrings } from "@/hooks/use-strings";
 import { useTheme } from "@/hooks/use-theme";
 import type { Submission, SubmissionType } from "@/types/review";
-import { listPresetComments } from "@/utils/review";
+import { formatDecisionMessage, listPresetComments } from "@/utils/review";
 
 interface ReturnSheetProps extends SheetState {
   type: SubmissionType;
@@ -27,7 +27,7 @@ export function ReturnSheet({ type, submission, onReturned, ...sheetState }: Ret
 
   async function returnSubmission(comment: string) {
     if (mutation.isPending) return;
-    if (await submit(comment, review.returned)) onReturned();
+    if (await submit(comment, formatDecisionMessage(review.returned, submission))) onReturned();
   }
 
   return (

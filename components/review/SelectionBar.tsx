@@ -110,7 +110,8 @@ export function SelectionBar({ selection }: { selection: ReportSelection }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: SPACING.xs, paddingTop: 0 },
+  // The zIndex lifts it over the screen's tab bar backdrop, which has another colour.
+  bar: { zIndex: 1, gap: SPACING.xs, paddingTop: 0 },
   // The negative margin aligns the glyphs, and not their touch targets, with the screen margin.
   line: { flexDirection: "row", alignItems: "center", marginHorizontal: -SPACING.md },
   count: { flex: 1 },

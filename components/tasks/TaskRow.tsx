@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 
 import { DueChip } from "@/components/tasks/DueChip";
 import { Chip } from "@/components/ui/Chip";
@@ -18,9 +19,10 @@ interface TaskRowProps {
   /** The user's position, when it is known. */
   origin: Coordinates | null;
   showsAssignee: boolean;
+  hasDraft: boolean;
 }
 
-export function TaskRow({ task, origin, showsAssignee }: TaskRowProps) {
+export function TaskRow({ task, origin, showsAssignee, hasDraft }: TaskRowProps) {
   const navigation = useNavigation();
   const { statuses, survey, taskDetail, tasks } = useStrings();
   const { formatDistance } = useFormatter();
@@ -53,6 +55,13 @@ export function TaskRow({ task, origin, showsAssignee }: TaskRowProps) {
       onPress={() => navigation.navigate("TaskDetail", { taskId: task.id })}
     >
       {task.status === "returned" && <Quote text={task.returnComment} numberOfLines={2} />}
+      {hasDraft && (
+        <View style={styles.draft}>
+          <Chip icon="pencil" label={tasks.draft} />
+        </View>
+      )}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ draft: { alignItems: "flex-start" } });

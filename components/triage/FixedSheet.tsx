@@ -46,6 +46,7 @@ export function FixedSheet({ reportId, ...sheetState }: SheetState & { reportId:
       title={triage.markFixed}
       message={triage.fixedMessage}
       fieldLabel={triage.publicNote}
+      placeholder={triage.fixedPlaceholder}
       confirmLabel={triage.markFixed}
       onConfirm={(note) =>
         void submit(

@@ -23,6 +23,7 @@ export function RejectSheet({ reportIds, onRejected, ...sheetState }: RejectShee
       isDestructive
       title={triage.formatRejectTitle(reportIds.length)}
       message={triage.rejectMessage}
+      placeholder={triage.rejectPlaceholder}
       requiredMessage={errors.reason_required}
       confirmLabel={triage.reject}
       onConfirm={(reason) => void rejectReports(reason)}

@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
@@ -13,6 +13,8 @@ import { toImageSource } from "@/utils/photo-source";
 
 interface PhotoPagerProps {
   photos: Photo[];
+  /** Replaces the photo's overlay outside the full-screen viewer, where space is short. */
+  inlineOverlay?: ReactNode;
   height?: number;
   /** Height of the bottom edge that other content overlaps. */
   bottomInset?: number;
@@ -20,7 +22,13 @@ interface PhotoPagerProps {
 }
 
 /** One or more photos to swipe through. A tap opens the full-screen viewer. */
-export function PhotoPager({ photos, height = 220, bottomInset = 0, style }: PhotoPagerProps) {
+export function PhotoPager({
+  photos,
+  inlineOverlay,
+  height = 220,
+  bottomInset = 0,
+  style,
+}: PhotoPagerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { common } = useStrings();
@@ -69,7 +77,7 @@ export function PhotoPager({ photos, height = 220, bottomInset = 0, style }: Pho
         <View style={styles.counter}>
           <PhotoCounter index={pageIndex} total={photos.length} />
         </View>
-        {photos[pageIndex]?.overlay}
+        {inlineOverlay ?? photos[pageIndex]?.overlay}
       </View>
       {viewerIndex !== null && (
         <PhotoViewer

@@ -76,11 +76,14 @@ export function RowsSkeleton({ rowCount = 5, leadingSize = 72 }: RowsSkeletonPro
   );
 }
 
-export function DetailSkeleton() {
+/** A photo or a map, a title and two cards. */
+export function DetailSkeleton({ isTitleFirst = false }: { isTitleFirst?: boolean }) {
+  const title = <Skeleton width="60%" height={24} />;
   return (
     <SkeletonGroup>
+      {isTitleFirst && title}
       <Skeleton height={180} />
-      <Skeleton width="60%" height={24} />
+      {!isTitleFirst && title}
       <Card>
         <TextLinesSkeleton />
       </Card>

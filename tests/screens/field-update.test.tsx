@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
 import { buildUpdate } from "@/dev/api-server/routes/fieldwork-records";
 import { NORTH_LOCATION } from "@/dev/demo-locations";
@@ -38,6 +38,15 @@ test("warns about being off-site and weak GPS, and still submits", async () => {
   expect(screen.getByText("Weak GPS")).toBeOnTheScreen();
   await pressButton("Submit update");
   expect(await getSentBody(server, "POST /updates")).toMatchObject({ accuracyM: 140 });
+});
+
+test("shows the distance to the site before the photo is taken", async () => {
+  device.position = LOCATION_500_M_NORTH;
+
+  await renderForm();
+
+  const cameraTile = await screen.findByRole("button", { name: /^Take photo/ });
+  expect(await within(cameraTile).findByText("500 m away")).toBeOnTheScreen();
 });
 
 test("cannot be submitted without a photo", async () => {
@@ -158,6 +167,35 @@ test("resubmits a returned update as a new record that supersedes it", async () 
     supersedesId: "returned",
     progressPct: 55,
   });
+});
+
+test("starts from the progress of the update that awaits review", async () => {
+  await renderForm({ updates: [buildUpdate({ progressPct: 55 })] });
+
+  expect(await screen.findByText("55%")).toBeOnTheScreen();
+});
+
+test("does not answer a return again while its correction waits offline", async () => {
+  const returned = buildUpdate({ reviewStatus: "returned", reviewComment: "Too dark." });
+  const app = await renderForm({ status: "returned", updates: [returned] });
+  await takePhoto();
+  await app.setOnline(false);
+  await pressButton("Submit update");
+  await screen.findByText("Waiting to send");
+
+  await app.openScreen(UPDATE_ROUTE);
+
+  await screen.findByText("Package progress");
+  expect(screen.queryByText("Too dark.")).toBeNull();
+});
+
+test("marks its task as a draft when it is left with a photo", async () => {
+  await renderForm();
+  await takePhoto();
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("Draft, not submitted")).toBeOnTheScreen();
 });
 
 test("sends a component's condition for a task on an asset", async () => {

@@ -54,6 +54,14 @@ test("a decision opens the next item", async () => {
   expect(await screen.findByText("Tank note")).toBeOnTheScreen();
 });
 
+test("a decision's toast names the item that was decided", async () => {
+  await openFirstInQueue("Borehole", "Tank");
+
+  await approveInSheet();
+
+  expect(await screen.findByText("Approved · Borehole")).toBeOnTheScreen();
+});
+
 test("an item can be skipped without a decision", async () => {
   await openFirstInQueue("Borehole", "Tank");
 
@@ -84,7 +92,7 @@ test("a preset comment returns an off-site update in two taps", async () => {
 
   await pressButton("Do it again at the site, with GPS on.");
 
-  await screen.findByText("Returned for correction");
+  await screen.findByText(/^Returned for correction/);
   expect(server.getRequests("POST /updates/update-1/return")[0]?.body).toEqual({
     comment: "Do it again at the site, with GPS on.",
   });

@@ -6,9 +6,9 @@ import { Screen } from "@/components/ui/Screen";
 import { NotFoundState } from "@/components/ui/states";
 import { useAsset } from "@/hooks/queries/assets";
 import { useUpdate, useUpdates } from "@/hooks/queries/submissions";
-import { useTask } from "@/hooks/queries/tasks";
 import { useOutboxItem } from "@/hooks/use-outbox";
 import { useStrings } from "@/hooks/use-strings";
+import { useTaskWork } from "@/hooks/use-task-work";
 import { useCurrentUser } from "@/stores/session";
 import type { UpdateSummary, WorkSubject } from "@/types/fieldwork";
 import type { ScreenProps } from "@/types/navigation";
@@ -52,26 +52,23 @@ function UpdateDraft({ subject, initialValues, editedItemId }: UpdateDraftProps)
   );
 }
 
-function NewUpdateDraft({
-  subject,
-  earlierUpdates,
-}: {
-  subject: WorkSubject;
-  earlierUpdates: UpdateSummary[];
-}) {
-  const initialValues = buildUpdateValues(subject, findCorrectable(earlierUpdates));
-  return <UpdateDraft subject={subject} initialValues={initialValues} />;
-}
-
 function TaskUpdate({ taskId }: { taskId: string }) {
   return (
-    <SnapshotView query={useTask(taskId)}>
-      {(task) => (
-        <NewUpdateDraft
-          subject={buildTaskSubject(task, task.updates)}
-          earlierUpdates={task.updates}
-        />
-      )}
+    <SnapshotView query={useTaskWork(taskId)}>
+      {({ task, localItems }) => {
+        const localUpdate = localItems.find((item) => item.kind === "field_update");
+        // An unsent update already answers a return.
+        const updates = localUpdate ? [] : task.updates;
+        const pendingUpdate =
+          localUpdate?.payload.body ?? updates.find((update) => update.reviewStatus === "pending");
+        const subject = buildTaskSubject(task, updates);
+        const values = buildUpdateValues(
+          subject,
+          findCorrectable(updates),
+          pendingUpdate?.progressPct,
+        );
+        return <UpdateDraft subject={subject} initialValues={values} />;
+      }}
     </SnapshotView>
   );
 }
@@ -79,12 +76,11 @@ function TaskUpdate({ taskId }: { taskId: string }) {
 function AssetDraft({ assetId, ownUpdates }: { assetId: string; ownUpdates: UpdateSummary[] }) {
   return (
     <SnapshotView query={useAsset(assetId)}>
-      {(asset) => (
-        <NewUpdateDraft
-          subject={buildAssetSubject(asset, ownUpdates)}
-          earlierUpdates={ownUpdates}
-        />
-      )}
+      {(asset) => {
+        const subject = buildAssetSubject(asset, ownUpdates);
+        const values = buildUpdateValues(subject, findCorrectable(ownUpdates));
+        return <UpdateDraft subject={subject} initialValues={values} />;
+      }}
     </SnapshotView>
   );
 }

@@ -6,9 +6,10 @@ import { Screen } from "@/components/ui/Screen";
 import { NotFoundState } from "@/components/ui/states";
 import { useAsset } from "@/hooks/queries/assets";
 import { useSurveyResponse } from "@/hooks/queries/submissions";
-import { useOfflineTasks, useTask } from "@/hooks/queries/tasks";
+import { useOfflineTasks } from "@/hooks/queries/tasks";
 import { useOutboxItem } from "@/hooks/use-outbox";
 import { useStrings } from "@/hooks/use-strings";
+import { useTaskWork } from "@/hooks/use-task-work";
 import type { Schemas } from "@/types/api";
 import type { ScreenProps } from "@/types/navigation";
 import { buildSurveyValues, listPhotoPaths, surveyDraftSchema } from "@/utils/survey-form";
@@ -35,13 +36,15 @@ function SurveyDraft(props: Omit<SurveyFormProps, "draft" | "onSubmitted">) {
 
 function TaskSurvey({ taskId }: { taskId: string }) {
   return (
-    <SnapshotView query={useTask(taskId)}>
-      {(task) => {
+    <SnapshotView query={useTaskWork(taskId)}>
+      {({ task, localItems }) => {
         if (!task.surveyTemplate) return <NotFoundState />;
-        const returnedAnswers = findCorrectable(task.surveyResponses)?.answers;
+        // An unsent response already answers a return.
+        const responses = localItems.length > 0 ? [] : task.surveyResponses;
+        const returnedAnswers = findCorrectable(responses)?.answers;
         return (
           <SurveyDraft
-            subject={buildTaskSubject(task, task.surveyResponses)}
+            subject={buildTaskSubject(task, responses)}
             initialValues={buildSurveyValues(task.surveyTemplate, returnedAnswers)}
           />
         );

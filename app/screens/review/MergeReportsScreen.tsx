@@ -13,7 +13,7 @@ import { useChangeStatuses, useMergeCandidates } from "@/hooks/queries/triage";
 import { useStrings } from "@/hooks/use-strings";
 import type { ScreenProps } from "@/types/navigation";
 
-const PHOTO_HEIGHT = 160;
+const PHOTO_HEIGHT = 130;
 
 /** Candidates lie around `reportId`. When several reports are selected, any of them can be kept. */
 export function MergeReportsScreen({ route, navigation }: ScreenProps<"MergeReports">) {

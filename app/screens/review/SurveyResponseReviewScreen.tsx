@@ -8,6 +8,7 @@ import { SubmissionLayout } from "@/components/review/SubmissionLayout";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
+import { DetailSkeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useSurveyResponse } from "@/hooks/queries/submissions";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -38,7 +39,7 @@ export function SurveyResponseReviewScreen({ route }: ScreenProps<"SurveyRespons
         queue && query.data && <QueueNavigation submission={query.data} queue={queue} />
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<DetailSkeleton isTitleFirst />}>
         {(response) => (
           <SubmissionLayout
             key={response.id}

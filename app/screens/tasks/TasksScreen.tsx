@@ -10,6 +10,8 @@ import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { RowsSkeleton } from "@/components/ui/Skeleton";
 import type { StateViewProps } from "@/components/ui/StateView";
+import { getQueryPhase } from "@/hooks/queries/query-state";
+import { useDraftTaskIds } from "@/hooks/use-draft-task-ids";
 import { useFormatCount } from "@/hooks/use-format-count";
 import { useLocation } from "@/hooks/use-location";
 import { useOpenTab } from "@/hooks/use-open-tab";
@@ -28,6 +30,7 @@ export function TasksScreen() {
   const { isSupervisor, canSubmit, canAssign } = useStaffAccess();
   const openTab = useOpenTab();
   const { fix } = useLocation();
+  const draftTaskIds = useDraftTaskIds();
   // An auditor is never assigned a task.
   const filters: TaskFilters = params ?? { scope: canSubmit ? "mine" : "all" };
   const isMine = filters.scope === "mine";
@@ -57,10 +60,14 @@ export function TasksScreen() {
 
   const emptyAction = isSupervisor
     ? { label: strings.showAll, onPress: () => navigation.setParams({ scope: "all" }) }
-    : { label: strings.scanFacility, onPress: () => openTab("Scan") };
+    : { label: strings.scanAsset, onPress: () => openTab("Scan") };
   const empty: Omit<StateViewProps, "icon"> = isMine
     ? { title: strings.emptyTitle, message: strings.emptyMessage, action: emptyAction }
     : { title: strings.emptyAgencyTitle, message: strings.emptyAgencyMessage };
+
+  // On a small phone, the button would cover Retry or Clear filters.
+  const hasNoMatch = filters.filter !== undefined && tasks?.length === 0;
+  const hasCreateButton = canAssign && !hasNoMatch && getQueryPhase(query) !== "error";
 
   return (
     <Screen>
@@ -70,7 +77,12 @@ export function TasksScreen() {
         getKey={(task) => task.id}
         getSection={getSection}
         renderItem={(task) => (
-          <TaskRow task={task} origin={isMine ? fix : null} showsAssignee={!isMine} />
+          <TaskRow
+            task={task}
+            origin={isMine ? fix : null}
+            showsAssignee={!isMine}
+            hasDraft={draftTaskIds.includes(task.id)}
+          />
         )}
         header={
           <>
@@ -87,9 +99,9 @@ export function TasksScreen() {
         onClearFilters={filters.filter && (() => navigation.setParams({ filter: undefined }))}
         skeleton={<RowsSkeleton leadingSize={0} />}
         offlineMessage={isMine ? strings.offlineMessage : undefined}
-        hasFloatingButton={canAssign}
+        hasFloatingButton={hasCreateButton}
       />
-      {canAssign && <FloatingButton label={taskForm.title} onPress={openTaskCreate} />}
+      {hasCreateButton && <FloatingButton label={taskForm.title} onPress={openTaskCreate} />}
     </Screen>
   );
 }

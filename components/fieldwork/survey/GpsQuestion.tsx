@@ -1,6 +1,7 @@
 import { useState } from "react";
 
-import { LocationCheck, PermissionNotice } from "@/components/fieldwork/notices";
+import { LocationCheck } from "@/components/fieldwork/LocationCheck";
+import { PermissionNotice } from "@/components/fieldwork/notices";
 import type { QuestionProps } from "@/components/fieldwork/survey/question-props";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";

@@ -33,7 +33,7 @@ export function Question({
   ...sensorProps
 }: FormQuestionProps) {
   const { common, survey } = useStrings();
-  const { selectTranslation } = useFormatter();
+  const { formatNumber, selectTranslation } = useFormatter();
   const {
     field: { value, onChange, onBlur },
     fieldState,
@@ -54,7 +54,12 @@ export function Question({
       // The decimal keypad has no minus sign.
       const canBeNegative = field.minValue === null || field.minValue < 0;
       const keyboardType = canBeNegative ? SIGNED_NUMBER_KEYBOARD : "decimal-pad";
-      return <TextField keyboardType={keyboardType} {...textProps} />;
+      const { minValue, maxValue } = field;
+      const placeholder =
+        minValue !== null && maxValue !== null
+          ? survey.formatRange(formatNumber(minValue), formatNumber(maxValue))
+          : undefined;
+      return <TextField keyboardType={keyboardType} placeholder={placeholder} {...textProps} />;
     }
     case "choice": {
       const options = field.options.map((option, index) => ({

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch, type FieldErrors } from "react-hook-form";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SubjectHeading } from "@/components/fieldwork/SubjectHeading";
 import { SubmitFooter } from "@/components/fieldwork/SubmitFooter";
@@ -9,6 +9,7 @@ import { SurveyProgress } from "@/components/fieldwork/survey/SurveyProgress";
 import { Notice } from "@/components/ui/Notice";
 import { RestoredDraftNotice } from "@/components/ui/RestoredDraftNotice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
+import { SPACING } from "@/constants/theme";
 import { useDraftAutosave } from "@/hooks/use-draft-autosave";
 import { useFieldScroll } from "@/hooks/use-field-scroll";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -105,7 +106,11 @@ export function SurveyForm({
           <Notice tone="blue" icon="file-restore-outline" title={survey.answersKept} />
         )}
         {template.fields.map((field) => (
-          <View key={field.key} onLayout={(event) => recordOffset(field.key, event)}>
+          <View
+            key={field.key}
+            style={styles.question}
+            onLayout={(event) => recordOffset(field.key, event)}
+          >
             <Question
               field={field}
               control={control}
@@ -122,3 +127,5 @@ export function SurveyForm({
     </>
   );
 }
+
+const styles = StyleSheet.create({ question: { paddingTop: SPACING.sm } });

@@ -1,14 +1,13 @@
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 
-import { CameraInput } from "@/components/fieldwork/CameraInput";
-import { LocationCheck, PermissionNotice } from "@/components/fieldwork/notices";
+import { PermissionNotice } from "@/components/fieldwork/notices";
 import { SubjectHeading } from "@/components/fieldwork/SubjectHeading";
 import { SubmitFooter } from "@/components/fieldwork/SubmitFooter";
 import { ConditionField } from "@/components/fieldwork/update/ConditionField";
+import { PhotoField } from "@/components/fieldwork/update/PhotoField";
 import { ProgressField } from "@/components/fieldwork/update/ProgressField";
 import { FormTextField } from "@/components/ui/FormTextField";
-import { Notice } from "@/components/ui/Notice";
 import { RestoredDraftNotice } from "@/components/ui/RestoredDraftNotice";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { useDraftAutosave } from "@/hooks/use-draft-autosave";
@@ -27,8 +26,6 @@ import {
   type UpdateValues,
   type ValidUpdateValues,
 } from "@/utils/update-form";
-
-const PHOTO_HEIGHT = 230;
 
 interface UpdateFormProps {
   draft: Draft<UpdateValues>;
@@ -54,13 +51,14 @@ export function UpdateForm({ draft, subject, initialValues, onSubmitted }: Updat
   const [photo, progressPct] = useWatch({ control, name: ["photo", "progressPct"] });
   const { hasStorageError, submitDraft } = useDraftAutosave(draft, subscribe);
   const location = useTrackedLocation(!photo?.fix);
+  const getCurrentFix = () =>
+    location.fix && isFixFresh(location.fix) ? toFix(location.fix) : null;
   const camera = useStampedCapture({
     target: draft.id,
     recoveryFix: restoredValues?.cameraOpeningFix,
     onChange: (value) => setValue("photo", value, { shouldValidate: value.fix !== null }),
     saveDraft() {
-      const { fix } = location;
-      setValue("cameraOpeningFix", fix && isFixFresh(fix) ? toFix(fix) : null);
+      setValue("cameraOpeningFix", getCurrentFix());
       return draft.save(getValues());
     },
   });
@@ -71,7 +69,6 @@ export function UpdateForm({ draft, subject, initialValues, onSubmitted }: Updat
     return submitDraft({ kind: "field_update", payload, localPhotoPaths }, onSubmitted);
   }
 
-  const isFixMissing = photo !== null && !photo.fix && !camera.isStamping;
   const footer = (
     <SubmitFooter
       label={fieldUpdate.submit}
@@ -89,28 +86,15 @@ export function UpdateForm({ draft, subject, initialValues, onSubmitted }: Updat
       <SubjectHeading subject={subject} />
       {Boolean(restoredValues?.photo ?? restoredValues?.note) && <RestoredDraftNotice />}
       {location.isDenied && !photo?.fix && <PermissionNotice permission="location" />}
-      <CameraInput
-        camera={camera}
-        photo={photo}
-        height={PHOTO_HEIGHT}
-        isInvalid={Boolean(errors.photo)}
-      />
-      {photo?.fix && <LocationCheck fix={photo.fix} target={subject.target} />}
-      {errors.photo?.message && !camera.isStamping && (
-        <Notice
-          tone="red"
-          icon="alert-circle"
-          title={photo ? fieldUpdate.fixRequired : errors.photo.message}
+      <View onLayout={(event) => recordOffset("photo", event)}>
+        <PhotoField
+          camera={camera}
+          photo={photo}
+          target={subject.target}
+          currentFix={getCurrentFix()}
+          error={errors.photo?.message}
         />
-      )}
-      {isFixMissing && (
-        <Notice
-          tone="amber"
-          icon="crosshairs-off"
-          title={fieldUpdate.noFixTitle}
-          message={fieldUpdate.noFixMessage}
-        />
-      )}
+      </View>
       {subject.asset && <ConditionField asset={subject.asset} control={control} />}
       <ProgressField
         subject={subject}

@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { ReturnNotice } from "@/components/fieldwork/notices";
 import { SubmissionList } from "@/components/fieldwork/SubmissionList";
-import { TaskFacts, TaskLinks } from "@/components/tasks/detail/TaskFacts";
+import { TaskFacts } from "@/components/tasks/detail/TaskFacts";
+import { TaskLinks } from "@/components/tasks/detail/TaskLinks";
 import { TaskLocation } from "@/components/tasks/detail/TaskLocation";
 import { TaskManagement } from "@/components/tasks/detail/TaskManagement";
 import { DueChip } from "@/components/tasks/DueChip";

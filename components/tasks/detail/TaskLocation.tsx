@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
+import { DistanceChip } from "@/components/fieldwork/DistanceChip";
 import { TargetMap } from "@/components/fieldwork/TargetMap";
 import { Button } from "@/components/ui/Button";
-import { Chip } from "@/components/ui/Chip";
 import { IconTile } from "@/components/ui/IconTile";
 import { Row } from "@/components/ui/Row";
 import { useFormatter } from "@/hooks/use-formatter";
@@ -22,33 +22,24 @@ interface TaskLocationProps {
 /** Where the work is. When that is the task's asset, the row opens it. */
 export function TaskLocation({ target, assetId }: TaskLocationProps) {
   const navigation = useNavigation();
-  const { submissions, taskDetail } = useStrings();
+  const { taskDetail } = useStrings();
   const { formatDistance } = useFormatter();
   const { fix, permission, requestPermission } = useLocation();
-  const distanceM = fix && calculateDistanceM(fix, target);
-  const isNearby = distanceM !== null && distanceM <= MAX_MAPPED_DISTANCE_M;
+  const isNearby = fix && calculateDistanceM(fix, target) <= MAX_MAPPED_DISTANCE_M;
 
   const openAsset =
     target.kind === "asset" && assetId
       ? () => navigation.navigate("AssetDetail", { assetId })
       : undefined;
 
-  function renderDistance() {
-    if (distanceM === null) return undefined;
-    if (distanceM <= target.radiusM) {
-      return <Chip tone="green" icon="map-marker-check" label={submissions.onSite} />;
-    }
-    return <Chip icon="walk" label={taskDetail.formatAway(formatDistance(distanceM))} />;
-  }
-
   return (
     <>
-      <TargetMap target={target} position={fix && isNearby ? fix : undefined} positionIcon="walk" />
+      <TargetMap target={target} position={isNearby ? fix : undefined} positionIcon="walk" />
       <Row
         leading={<IconTile icon="flag" tone="green" size={36} />}
         title={target.name || taskDetail.reportLocation}
         subtitle={taskDetail.formatRadius(formatDistance(target.radiusM))}
-        footer={renderDistance()}
+        footer={fix ? <DistanceChip position={fix} target={target} /> : undefined}
         hasChevron={openAsset !== undefined}
         onPress={openAsset}
       />

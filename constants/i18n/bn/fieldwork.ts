@@ -16,7 +16,7 @@ export const reviewFlags: typeof en.reviewFlags = {
   progress_decreased: { title: "অগ্রগতি কমেছে", message: "এটি সর্বশেষ অনুমোদিত অগ্রগতির চেয়ে কম।" },
   task_changed: {
     title: "কাজ বদলে গেছে",
-    message: "এটি পৌঁছানোর আগেই কাজটি বাতিল হয়েছে বা অন্য কাউকে দেওয়া হয়েছে।",
+    message: "এটি পৌঁছানোর আগেই কাজটি বাতিল বা প্রত্যাহার হয়েছে, অথবা অন্য কাউকে দেওয়া হয়েছে।",
   },
 };
 
@@ -79,6 +79,7 @@ export const survey: typeof en.survey = {
   refusedAnswer: "এই উত্তর গ্রহণ করা হয়নি। বদলে আবার জমা দিন।",
   answersKept: "আগের উত্তরগুলো বসানো আছে। ছবি ও লোকেশন আবার নিন।",
   formatAnswered: (count, total) => toBanglaDigits(`${total}টির মধ্যে ${count}টির উত্তর হয়েছে`),
+  formatRange: (minimum, maximum) => `${minimum} থেকে ${maximum}`,
   formatMinimum: (minimum) => `${minimum} বা তার বেশি লিখুন।`,
   formatMaximum: (maximum) => `${maximum} বা তার কম লিখুন।`,
   formatErrorCount: (count) => toBanglaDigits(`${count}টি উত্তর ঠিক করতে হবে`),

@@ -22,7 +22,7 @@ export const reviewFlags: Record<ReviewFlag, { title: string; message: string }>
   },
   task_changed: {
     title: "Task changed",
-    message: "The task was cancelled or given to someone else before this arrived.",
+    message: "The task was cancelled, withdrawn or given to someone else before this arrived.",
   },
 };
 
@@ -68,7 +68,7 @@ export const fieldUpdate = {
   notePlaceholder: "What was done since the last update?",
   condition: "Condition",
   conditionOf: "Condition of",
-  wholeAsset: "Whole facility",
+  wholeAsset: "Whole asset",
   conditionHint: "Applied after approval",
   formatLastApproved: (percent: string) => `Last approved ${percent}`,
 };
@@ -86,6 +86,7 @@ export const survey = {
   refusedAnswer: "This answer was not accepted. Change it and submit again.",
   answersKept: "Your earlier answers are filled in. Take photos and record the position again.",
   formatAnswered: (count: number, total: number) => `${count} of ${total} answered`,
+  formatRange: (minimum: string, maximum: string) => `${minimum} to ${maximum}`,
   formatMinimum: (minimum: string) => `Enter ${minimum} or more.`,
   formatMaximum: (maximum: string) => `Enter ${maximum} or less.`,
   formatErrorCount: (count: number) => `${pluralize(count, "answer")} to check`,
@@ -95,9 +96,9 @@ export const survey = {
 export const fieldworkErrors = {
   assignee_outside_contract: "This contractor has no contract for that work. Choose someone else.",
   assignee_unavailable: "This person cannot take tasks. Choose someone else.",
-  condition_without_asset: "A condition can be given only for a facility.",
+  condition_without_asset: "A condition can be given only for an asset.",
   invalid_supersedes: "The update that this corrects is no longer returned.",
-  location_required: "Choose a site, a report or a facility.",
+  location_required: "Choose a site, a report or an asset.",
   project_mismatch: "The package and the site must belong to the same project.",
   task_closed: "This task is already approved or cancelled, so it cannot be changed.",
   task_not_assigned: "This task is assigned to someone else.",

@@ -3,7 +3,7 @@ import type { EntityType, HistoryAction, SnapshotField } from "@/types/history";
 const entityTypes: Record<EntityType, string> = {
   agency: "Agency",
   api_key: "API key",
-  asset: "Facility",
+  asset: "Asset",
   component: "Component",
   contract: "Contract",
   field_update: "Field update",
@@ -72,7 +72,7 @@ const fields: Record<SnapshotField, string> = {
   verifiedLimit: "Limit when verified",
   progressPct: "Progress",
   agencyId: "Agency",
-  assetId: "Facility",
+  assetId: "Asset",
   assigneeId: "Assigned to",
   componentId: "Component",
   contractId: "Contract",

@@ -34,6 +34,12 @@ defineScene(
   },
 );
 
+defineScene(
+  "update-away",
+  { ...FIELD_STAFF, location: { lat: 23.7976, lng: 90.4085, accuracyM: 140 } },
+  openUpdate,
+);
+
 defineScene("update-denied", { ...FIELD_STAFF, location: "denied" }, openUpdate);
 
 defineScene("update-camera-denied", { ...AT_SCHOOL, camera: "blocked" }, async (phone) => {
@@ -74,7 +80,7 @@ defineScene("update-asset", AT_SCHOOL, async (phone) => {
 defineScene("asset-updates", AT_SCHOOL, async (phone) => {
   await phone.openScreen("AssetDetail", { assetId: "demo-asset-tubewell" });
   await phone.waitUntilIdle();
-  await phone.page.getByRole("button", { name: "Fill in a survey" }).scrollIntoViewIfNeeded();
+  return phone.page.getByRole("button", { name: "Fill in a survey" });
 });
 
 defineScene("survey", AT_SCHOOL, async (phone) => {
@@ -94,7 +100,7 @@ defineScene("survey-evidence", AT_SCHOOL, async (phone) => {
   await openSurvey(phone);
   await takePhoto(phone, "tubewell");
   await phone.page.getByRole("button", { name: "Record my position" }).click();
-  await phone.page.getByRole("button", { name: "Record again" }).scrollIntoViewIfNeeded();
+  return phone.page.getByRole("button", { name: "Record again" });
 });
 
 defineScene(
@@ -102,7 +108,7 @@ defineScene(
   { ...FIELD_STAFF, camera: "blocked", location: "denied" },
   async (phone) => {
     await openSurvey(phone);
-    await phone.page.getByText("Location is off for Nojor").scrollIntoViewIfNeeded();
+    return phone.page.getByText("Location is off for Nojor");
   },
 );
 

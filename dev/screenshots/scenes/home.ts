@@ -1,7 +1,8 @@
-import { expect, type Locator } from "@playwright/test";
+import { expect } from "@playwright/test";
 
 import { NORTH_LOCATION } from "@/dev/demo-locations";
 import { defineScene } from "@/dev/screenshots/define-scene";
+import { scrollUntilVisible } from "@/dev/screenshots/scroll";
 import { waitUntilToastHidden } from "@/dev/screenshots/toasts";
 import { createApi } from "@/tests/e2e/support/api";
 import { queueReport } from "@/tests/e2e/support/outbox";
@@ -17,15 +18,6 @@ async function loadFirstPage(phone: Phone) {
   await phone.page.getByRole("button", { name: "Status" }).click();
   await phone.page.getByRole("radio", { name: "Submitted" }).click();
   await phone.waitUntilIdle();
-}
-
-async function scrollUntilVisible({ page }: Phone, locator: Locator) {
-  await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, 4000);
-    await expect(locator).toBeInViewport({ timeout: 500 });
-  }).toPass();
-  return locator;
 }
 
 defineScene("content", {}, async ({ page }) => {

@@ -1,6 +1,8 @@
 import { expect } from "@playwright/test";
 
 import { defineScene } from "@/dev/screenshots/define-scene";
+import { scrollUntilVisible } from "@/dev/screenshots/scroll";
+import { createApi } from "@/tests/e2e/support/api";
 import type { Phone } from "@/tests/e2e/support/phone";
 
 const SUPERVISOR = { account: "north.supervisor" };
@@ -49,6 +51,18 @@ defineScene("queue-offline", SUPERVISOR, async (phone) => {
   await phone.setOnline(false);
 });
 
+defineScene("queue-next-page", SUPERVISOR, async (phone) => {
+  const { data } = await (await createApi(SUPERVISOR.account)).GET("/review/submissions");
+  const results = [1, 2, 3].flatMap(
+    (copyNumber) => data?.results.map((row) => ({ ...row, id: row.id + copyNumber })) ?? [],
+  );
+  phone.faults.respond(QUEUE, { results, next: "second-page" });
+  await openQueue(phone);
+  await phone.waitUntilIdle();
+  phone.faults.hold(QUEUE);
+  return scrollUntilVisible(phone, phone.page.getByRole("progressbar", { name: "Loading" }));
+});
+
 defineScene("update", SUPERVISOR, async (phone) => {
   await openQueue(phone);
   await phone.page.getByRole("checkbox", { name: /^Flagged/ }).click();
@@ -57,7 +71,7 @@ defineScene("update", SUPERVISOR, async (phone) => {
 
 defineScene("update-comparison", SUPERVISOR, async (phone) => {
   await openUpdate(phone, "off-site");
-  await phone.page.getByText("Received", { exact: true }).scrollIntoViewIfNeeded();
+  return phone.page.getByText(/^This update/);
 });
 
 defineScene("update-approve", SUPERVISOR, async (phone) => {
@@ -113,5 +127,5 @@ defineScene("survey", SUPERVISOR, (phone) =>
 
 defineScene("survey-answers", SUPERVISOR, async (phone) => {
   await phone.openScreen("SurveyResponseReview", { responseId: "demo-response-latrine" });
-  await phone.page.getByRole("heading", { name: "Details" }).scrollIntoViewIfNeeded();
+  return phone.page.getByRole("heading", { name: "Details" });
 });

@@ -1,5 +1,5 @@
 import { defineScene } from "@/dev/screenshots/define-scene";
-import { chooseOption, submitUpdate } from "@/tests/e2e/support/fieldwork";
+import { chooseOption, submitUpdate, takePhoto } from "@/tests/e2e/support/fieldwork";
 import type { Phone } from "@/tests/e2e/support/phone";
 import { expect } from "@/tests/e2e/support/test";
 
@@ -40,6 +40,13 @@ defineScene(
   ({ page }) => expect(page.getByRole("button", { name: "Retry" })).toBeVisible(),
 );
 
+defineScene("draft", FIELD_STAFF, async (phone) => {
+  await phone.openScreen("FieldUpdate", { taskId: "demo-task-flush" });
+  await takePhoto(phone, "borehole");
+  await phone.page.getByRole("button", { name: "Back" }).click();
+  return phone.page.getByText("Draft, not submitted");
+});
+
 defineScene("supervisor", SUPERVISOR, (phone) => phone.waitUntilIdle());
 
 defineScene("all-overdue", SUPERVISOR, async (phone) => {
@@ -67,7 +74,7 @@ defineScene("reassign", SUPERVISOR, async (phone) => {
 
 defineScene("detail-manage", SUPERVISOR, async (phone) => {
   await openTask(phone, "demo-task-tank");
-  await phone.page.getByRole("button", { name: "Cancel task" }).scrollIntoViewIfNeeded();
+  return phone.page.getByRole("button", { name: "Cancel task" });
 });
 
 defineScene("change-due-date", SUPERVISOR, async (phone) => {
@@ -89,7 +96,7 @@ defineScene("create-submitting", SUPERVISOR, async (phone) => {
   phone.faults.hold("POST /tasks");
   await startTask(phone);
   await chooseOption(phone, "Assign to", "Field engineer");
-  await phone.page.getByRole("checkbox", { name: "In 7 days" }).click();
+  await phone.page.getByRole("checkbox", { name: "7 days" }).click();
   await phone.page.getByRole("button", { name: "Assign task" }).click();
 });
 
@@ -111,7 +118,7 @@ defineScene("cancel", SUPERVISOR, async (phone) => {
   await phone.page.getByRole("button", { name: "Cancel task" }).click();
 });
 
-for (const subject of ["Report", "Facility"]) {
+for (const subject of ["Report", "Asset"]) {
   defineScene(`create-${subject.toLowerCase()}`, SUPERVISOR, async (phone) => {
     await phone.openScreen("TaskCreate");
     await phone.page.getByRole("radio", { name: subject }).click();
