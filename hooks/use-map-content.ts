@@ -1,32 +1,11 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 
 import { useMapPoints } from "@/hooks/queries/map";
-import { useRole } from "@/hooks/use-role";
 import { useUnsentReports } from "@/hooks/use-unsent-reports";
 import { useReportFilters } from "@/stores/report-filters";
 import { createClusterIndex } from "@/utils/map-clusters";
 import { getPinKey, isPin, type MapLayer, type Pin } from "@/utils/map-pins";
 import type { Bounds } from "@/utils/map-viewport";
-
-const PUBLIC_LAYERS: MapLayer[] = ["reports", "assets"];
-const STAFF_LAYERS: MapLayer[] = [...PUBLIC_LAYERS, "sites", "projects"];
-
-export function useMapLayers() {
-  const availableLayers = useRole() === "citizen" ? PUBLIC_LAYERS : STAFF_LAYERS;
-  const [hiddenLayers, setHiddenLayers] = useState<MapLayer[]>([]);
-  const layers = useMemo(
-    () => availableLayers.filter((layer) => !hiddenLayers.includes(layer)),
-    [availableLayers, hiddenLayers],
-  );
-
-  function toggleLayer(layer: MapLayer) {
-    setHiddenLayers((hidden) =>
-      hidden.includes(layer) ? hidden.filter((other) => other !== layer) : [...hidden, layer],
-    );
-  }
-
-  return { availableLayers, layers, toggleLayer };
-}
 
 /** Clusters the server's points together with the reports that wait in the outbox. */
 export function useMapContent(bounds: Bounds, layers: MapLayer[]) {

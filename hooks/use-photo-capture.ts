@@ -7,7 +7,7 @@ import {
   PhotoError,
   type CapturedPhoto,
   type PhotoErrorCode,
-  type PhotoSource,
+  type PickerSource,
 } from "@/services/photo-capture";
 
 import { usePermission } from "./use-permission";
@@ -49,7 +49,7 @@ export function usePhotoCapture({ target, saveDraft, onCapture }: PhotoCaptureOp
   }
 
   /** Asks for the camera permission when needed. Never rejects: a failure sets `errorCode`. */
-  async function capture(source: PhotoSource, limit = 1) {
+  async function capture(source: PickerSource, limit = 1) {
     if (isPickerOpen.current) return;
     isPickerOpen.current = true;
     setIsCapturing(true);

@@ -11,7 +11,7 @@ import { getPhotoPath } from "@/utils/photo-path";
 const MAX_EDGE_PX = 1600;
 const JPEG_QUALITY = 0.7;
 
-export type PhotoSource = "camera" | "gallery";
+export type PickerSource = "camera" | "gallery";
 
 export interface CapturedPhoto {
   /** A file name in `PhotoFiles`. */
@@ -66,7 +66,7 @@ async function compressPhoto(uri: string): Promise<string> {
   }
 }
 
-function launchPicker(source: PhotoSource, limit: number) {
+function launchPicker(source: PickerSource, limit: number) {
   if (source === "camera") {
     return ImagePicker.launchCameraAsync({ mediaTypes: "images" }).catch(
       rejectWith("camera_unavailable"),
@@ -99,7 +99,7 @@ export function createPhotoCapture(photoFiles: PhotoFiles) {
     return photos;
   }
 
-  async function pickPhotos(source: PhotoSource, limit: number) {
+  async function pickPhotos(source: PickerSource, limit: number) {
     const { assets } = await launchPicker(source, limit);
     const capturedAt = new Date().toISOString();
     return storePhotos(assets?.slice(0, limit) ?? [], { capturedAt, isRecovered: false });
@@ -109,7 +109,7 @@ export function createPhotoCapture(photoFiles: PhotoFiles) {
     /** Resolves to no photos when the user cancels. Rejects with a `PhotoError`. */
     async capture(
       field: Omit<PendingCapture, "openedAt">,
-      source: PhotoSource,
+      source: PickerSource,
       limit: number,
     ): Promise<CapturedPhoto[]> {
       const openedAt = new Date().toISOString();

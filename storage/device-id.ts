@@ -10,7 +10,7 @@ export async function readOrCreateDeviceId(
   const storedId = await secureStore.get(STORAGE_KEY);
   if (storedId !== null) return storedId;
 
-  // The API requires at least 32 characters, and one id has 21.
+  // Two ids give this secret 252 random bits.
   const deviceId = createId() + createId();
   await secureStore.set(STORAGE_KEY, deviceId);
   return deviceId;

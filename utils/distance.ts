@@ -1,6 +1,8 @@
 import type { Coordinates } from "@/types/geography";
 
 const EARTH_RADIUS_M = 6_371_008.8;
+/** The length of one degree of latitude. */
+export const METERS_PER_DEGREE = toRadians(1) * EARTH_RADIUS_M;
 
 function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;

@@ -6,10 +6,9 @@ import { useAdapters } from "@/context/AppProvider";
 import { useStrings } from "@/hooks/use-strings";
 import { useTheme } from "@/hooks/use-theme";
 import type { Coordinates, MapMarker, MapRegion } from "@/platform/map-view";
-import { calculateDistanceM } from "@/utils/distance";
+import { calculateDistanceM, METERS_PER_DEGREE } from "@/utils/distance";
 import { fitRegion } from "@/utils/map-viewport";
 
-const METERS_PER_DEGREE = 111_195;
 const REGION_PADDING_RATIO = 1.3;
 /** A pin is drawn above its position, over about this share of the content's height. */
 const PIN_HEIGHT_RATIO = 0.45;

@@ -6,7 +6,7 @@ import { DropdownChip } from "@/components/ui/DropdownChip";
 import { FilterChip } from "@/components/ui/FilterChip";
 import { CATEGORY_ICONS, REPORT_CATEGORIES } from "@/constants/categories";
 import { RADII, SPACING } from "@/constants/theme";
-import type { useMapLayers } from "@/hooks/use-map-content";
+import type { useMapLayers } from "@/hooks/use-map-layers";
 import { useStrings } from "@/hooks/use-strings";
 import { createThemedStyles } from "@/hooks/use-theme";
 import { useReportFilters } from "@/stores/report-filters";

@@ -55,7 +55,8 @@ function useDecision<Input>(
   send: (input: Input) => Promise<{ data?: Submission }>,
 ) {
   const queryClient = useQueryClient();
-  const getKey = type === "field_update" ? submissionKeys.update : submissionKeys.surveyResponse;
+  const getKey =
+    type === "field_update" ? submissionKeys.getUpdate : submissionKeys.getSurveyResponse;
 
   // The next item is chosen before the queue is refetched, and must not be a decided one.
   function removeFromQueues(id: string) {

@@ -12,8 +12,8 @@ import type { paths } from "@/types/api.generated";
 type UpdateFilters = Omit<NonNullable<paths["/updates"]["get"]["parameters"]["query"]>, "cursor">;
 
 export const submissionKeys = {
-  update: (id: string) => ["updates", "detail", id],
-  surveyResponse: (id: string) => ["survey-responses", "detail", id],
+  getUpdate: (id: string) => ["updates", "detail", id],
+  getSurveyResponse: (id: string) => ["survey-responses", "detail", id],
 };
 
 export function useUpdates(filters: UpdateFilters, activation?: QueryActivation) {
@@ -30,7 +30,7 @@ export function useUpdates(filters: UpdateFilters, activation?: QueryActivation)
 export function useUpdate(id: string) {
   const api = useApi();
   return useQuery({
-    queryKey: submissionKeys.update(id),
+    queryKey: submissionKeys.getUpdate(id),
     queryFn: ({ signal }) =>
       getData(api.GET("/updates/{id}", { params: { path: { id } }, signal })),
     ...PERSISTED_QUERY,
@@ -40,7 +40,7 @@ export function useUpdate(id: string) {
 export function useSurveyResponse(id: string) {
   const api = useApi();
   return useQuery({
-    queryKey: submissionKeys.surveyResponse(id),
+    queryKey: submissionKeys.getSurveyResponse(id),
     queryFn: ({ signal }) =>
       getData(api.GET("/survey-responses/{id}", { params: { path: { id } }, signal })),
     ...PERSISTED_QUERY,

@@ -1,6 +1,5 @@
 import type { Coordinates, MapRegion } from "@/platform/map-view";
-
-const METRES_PER_DEGREE = 111_320;
+import { METERS_PER_DEGREE } from "@/utils/distance";
 
 export interface Point {
   x: number;
@@ -20,7 +19,7 @@ export function createProjection(region: MapRegion, { width, height }: Size) {
 
   return {
     visibleRegion: { ...region, latDelta: height / pixelsPerLat, lngDelta: width / pixelsPerLng },
-    toPixels: (metres: number) => (metres / METRES_PER_DEGREE) * pixelsPerLat,
+    toPixels: (distanceM: number) => (distanceM / METERS_PER_DEGREE) * pixelsPerLat,
     toPoint: ({ lat, lng }: Coordinates): Point => ({
       x: width / 2 + (lng - region.lng) * pixelsPerLng,
       y: height / 2 - (lat - region.lat) * pixelsPerLat,
