@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { addAssetRoutes, buildAsset } from "@/dev/api-server/routes/assets";
 import { createApiServer } from "@/dev/api-server/server";
 import { renderApp } from "@/tests/support/render-app";
+import { scrollList } from "@/tests/support/scroll-list";
 
 const DETAIL_ROUTE = { name: "AssetDetail", params: { assetId: "asset-1" } } as const;
 const SEARCH_ROUTE = { name: "AssetSearch" } as const;
@@ -72,6 +73,23 @@ describe("Asset Search", () => {
     await screen.findByText("School pump");
 
     expect(server.getRequests("GET /assets").map(({ query }) => query.get("q"))).toEqual(["pump"]);
+  });
+
+  test("loads the next page at the end of the first", async () => {
+    const assets = Array.from({ length: 30 }, (_, index) =>
+      buildAsset({ id: `asset-${index}`, name: `Pump ${index}` }),
+    );
+    const { server } = await renderApp({ server: createServer(assets), route: SEARCH_ROUTE });
+    typeSearch("Pump");
+
+    scrollList(await screen.findByText("Pump 0"), 20);
+
+    await waitFor(() =>
+      expect(server.getRequests("GET /assets").map(({ query }) => query.get("page"))).toEqual([
+        null,
+        "2",
+      ]),
+    );
   });
 
   test("shows which component matched", async () => {

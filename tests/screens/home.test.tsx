@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
@@ -8,6 +7,7 @@ import { clearReportFilters } from "@/stores/report-filters";
 import { device } from "@/tests/support/device";
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
+import { scrollList } from "@/tests/support/scroll-list";
 
 const EMPTY_MESSAGE = "No reports near you yet — be the first";
 
@@ -78,15 +78,16 @@ test("a long feed refetches only its first two pages on the way back to the top"
   for (let index = 0; index < 70; index += 1) server.reports.add();
   await renderApp({ server });
   await screen.findAllByText(/^Pothole · /);
+  const scrollTo = (rowIndex: number) =>
+    act(async () => scrollList(screen.getAllByText(/^Pothole · /)[0]!, rowIndex));
   const listRequestedPages = () =>
     server.getRequests("GET /reports").map(({ query }) => query.get("page") ?? "1");
-  const fireListEvent = (name: string) =>
-    act(async () => fireEvent(screen.UNSAFE_getByType(FlashList), name));
-  await fireListEvent("endReached");
-  await fireListEvent("endReached");
-  await waitFor(() => expect(listRequestedPages().slice(-2)).toEqual(["2", "3"]));
+  await scrollTo(10);
+  await waitFor(() => expect(listRequestedPages().at(-1)).toBe("2"));
+  await scrollTo(30);
+  await waitFor(() => expect(listRequestedPages().at(-1)).toBe("3"));
 
-  await fireListEvent("startReached");
+  await scrollTo(0);
 
   await waitFor(() => expect(listRequestedPages().slice(-3)).toEqual(["3", "1", "2"]));
 });

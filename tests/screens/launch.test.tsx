@@ -10,6 +10,20 @@ test("opens in the preferred language", async () => {
   expect(await screen.findByRole("tab", { name: "আরও" })).toBeOnTheScreen();
 });
 
+test.each([
+  ["citizen", "Home, Map, Scan, My Reports, More"],
+  ["field", "Tasks, Map, Scan, Outbox, More"],
+  ["supervisor", "Tasks, Review, Map, Scan, More"],
+  ["manager", "Tasks, Review, Programmes, Map, More"],
+] as const)("the role %s opens on the first of the tabs %s", async (role, expectedLabels) => {
+  await renderApp({ user: { role } });
+
+  const tabs = await screen.findAllByRole("tab");
+
+  expect(tabs.map((tab) => tab.props.accessibilityLabel).join(", ")).toBe(expectedLabels);
+  expect(tabs[0]).toBeSelected();
+});
+
 test("keeps the signed-in role after an offline restart", async () => {
   const app = await renderApp({ user: { role: "manager" }, route: { name: "More" } });
   await app.setOnline(false);

@@ -181,7 +181,7 @@ describe("push", () => {
     await act(async () => phone.adapters.localNotifications.tap("nojor://reports/report-2"));
 
     await screen.findByText("Not found");
-    expect(screen.queryByRole("button", { name: "Close", includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByLabelText("Close", { includeHiddenElements: true })).toBeNull();
   });
 
   test.each([

@@ -21,6 +21,17 @@ const OVERVIEW: Schemas["Overview"] = {
   countLimit: 1000,
 };
 
+const TENDER: Schemas["Tender"] = {
+  id: "tender-1",
+  projectId: "project-1",
+  projectName: "Safe water",
+  contractId: "contract-1",
+  reference: "T-7/2026",
+  openDate: "2026-05-01",
+  closeDate: "2026-06-01",
+  status: "awarded",
+};
+
 function createServer(overview = OVERVIEW) {
   const server = createApiServer();
   addFieldworkRoutes(server.addRoute).addUpdate({ progressPct: 55 });
@@ -125,6 +136,35 @@ describe("Project Detail", () => {
 
     await screen.findByText("Contract W-19/2026");
     expect(server.getRequests("GET /history")).toEqual([]);
+  });
+
+  test("shows the approved progress of the project and of its package", async () => {
+    await openProject();
+
+    expect(screen.getAllByText("40%")).toHaveLength(2);
+  });
+
+  test("a contract opens with its contractor and signing date", async () => {
+    await openProject();
+
+    fireEvent.press(screen.getByRole("checkbox", { name: "Contracts" }));
+    fireEvent.press(await screen.findByText("Contract W-19/2026"));
+
+    expect(await screen.findByText(/15 July 2026/)).toBeOnTheScreen();
+    expect(screen.getByText(/Demo Drilling Ltd/)).toBeOnTheScreen();
+  });
+
+  test("a tender opens with its dates and the contract that it led to", async () => {
+    const server = createServer();
+    server.addRoute("GET", "/tenders", () => ({ results: [TENDER], next: null }));
+    server.addRoute("GET", "/tenders/{id}", () => TENDER);
+    await openProject(MANAGER, server);
+
+    fireEvent.press(screen.getByRole("checkbox", { name: "Tenders" }));
+    fireEvent.press(await screen.findByText("Tender T-7/2026"));
+
+    expect(await screen.findByText("Contract W-19/2026")).toBeOnTheScreen();
+    expect(screen.getByText("1 June 2026")).toBeOnTheScreen();
   });
 
   test("a package opens its field updates", async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Linking } from "react-native";
+import { BackHandler, Linking } from "react-native";
 
 import type { Report } from "@/hooks/queries/reports";
 import { pressButton } from "@/tests/support/press-button";
@@ -271,6 +271,25 @@ describe("the reports queue", () => {
       status: "duplicate",
       duplicateOf: "report-2",
     });
+  });
+
+  test("the Android back button ends a selection and stays on the queue", async () => {
+    const addListener = jest.spyOn(BackHandler, "addEventListener");
+    await selectAll();
+    const handleBackPress = addListener.mock.lastCall?.[1] as () => boolean;
+
+    const isConsumed = await act(async () => handleBackPress());
+
+    expect(isConsumed).toBe(true);
+    expect(screen.queryByRole("button", { name: "Select all" })).toBeNull();
+  });
+
+  test("marks a report that follows a fixed one", async () => {
+    const server = createServer({ previousReportId: "fixed" });
+
+    await renderApp({ server, user: SUPERVISOR, route: { name: "Review" } });
+
+    expect(await screen.findByText("Reported again")).toBeOnTheScreen();
   });
 
   test("an auditor cannot select reports", async () => {
