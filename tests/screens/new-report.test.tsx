@@ -198,6 +198,15 @@ test("asks for the location permission when Home has not, and places the pin", a
   expect(await waitForSentReport(server)).toMatchObject([{ lat: 23.7925, lng: 90.4078 }]);
 });
 
+test("leads to Settings when location is blocked", async () => {
+  device.locationPermission.setState("blocked");
+  const { adapters } = await renderApp({ route: NEW_REPORT });
+
+  fireEvent.press(await screen.findByRole("button", { name: "Open Settings" }));
+
+  expect(adapters.system.openSettingsCount).toBe(1);
+});
+
 test("field errors follow a language change", async () => {
   await renderApp({ route: NEW_REPORT });
   await screen.findByRole("radio", { name: "Pothole" });

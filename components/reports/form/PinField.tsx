@@ -30,7 +30,7 @@ function getInitialCenter(): Coordinates {
 }
 
 export function PinField({ icon, value: pin, onChange, error }: PinFieldProps) {
-  const { feed, newReport } = useStrings();
+  const { feed, map, newReport, states } = useStrings();
   const { isDark } = useTheme();
   const { MapView, system } = useAdapters();
   const location = useLocation();
@@ -67,6 +67,7 @@ export function PinField({ icon, value: pin, onChange, error }: PinFieldProps) {
     if (fix) centerPinOn(fix);
   }
 
+  const isLocationRefused = location.permission === "denied" || location.permission === "blocked";
   const isPinApproximate =
     pin?.lat === freshFix?.lat && (freshFix?.accuracyM ?? 0) > LOW_ACCURACY_THRESHOLD_M;
   const emptyHint = location.isLocating ? newReport.locating : newReport.tapHint;
@@ -81,6 +82,17 @@ export function PinField({ icon, value: pin, onChange, error }: PinFieldProps) {
 
   return (
     <Field label={newReport.location} hint={pin ? newReport.dragHint : emptyHint} error={error}>
+      {!pin && isLocationRefused && (
+        <Notice
+          tone="amber"
+          icon="crosshairs-off"
+          title={map.locationDeniedTitle}
+          action={{
+            label: location.permission === "blocked" ? states.openSettings : feed.allowLocation,
+            onPress: () => void movePinToLocation(),
+          }}
+        />
+      )}
       <View style={styles.frame}>
         <MapView
           ref={mapRef}

@@ -3,7 +3,7 @@ import { toBanglaDigits } from "@/constants/i18n/numerals";
 
 export const feed: typeof en.feed = {
   title: "আশেপাশে",
-  chosenAreaTitle: "আপনার এলাকা",
+  chosenAreaTitle: "এই এলাকা",
   newReport: "জানান",
   emptyTitle: "আশেপাশে এখনো কোনো রিপোর্ট নেই — আপনিই প্রথম জানান",
   emptyMessage: "একটি ছবি আর কয়েকটি কথাতেই সমস্যাটি দায়িত্বপ্রাপ্তদের কাছে পৌঁছে যাবে।",

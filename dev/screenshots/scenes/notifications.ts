@@ -58,7 +58,8 @@ defineScene("alerts-blocked", {}, async (phone) => {
   await phone.control(({ localNotifications }) =>
     localNotifications.permission.setState("blocked"),
   );
-  phone.faults.respond("GET /notifications", { results: CITIZEN_INBOX, next: null });
+  const results = CITIZEN_INBOX.filter(({ isRead }) => isRead);
+  phone.faults.respond("GET /notifications", { results, next: null });
   await openInbox(phone, "Open Settings");
 });
 

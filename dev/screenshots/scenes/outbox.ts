@@ -33,16 +33,16 @@ defineScene("offline", {}, async (phone) => {
   await expect(phone.page.getByText("Queued")).toBeVisible();
 });
 
-defineScene("retry-scheduled", {}, async (phone) => {
-  phone.faults.fail("POST /reports");
-  await phone.openScreen("Outbox");
-  await queueReport(phone);
-  await expect(phone.page.getByText("Queued")).toBeVisible();
-});
-
 defineScene("discard", {}, async (phone) => {
   await phone.openScreen("Outbox");
   await queueRefusedReport(phone);
   await phone.page.getByRole("button", { name: "Discard" }).click();
   await expect(phone.page.getByRole("dialog")).toBeVisible();
+});
+
+defineScene("edit", {}, async (phone) => {
+  await phone.openScreen("Outbox");
+  await queueRefusedReport(phone);
+  await phone.page.getByRole("button", { name: "Edit" }).click();
+  await expect(phone.page.getByRole("heading", { name: "Edit report" })).toBeVisible();
 });
