@@ -14,6 +14,26 @@ function openReport(fields: Partial<Report> = {}) {
   return renderApp({ server, route: { name: "ReportDetail", params: { reportId: id } } });
 }
 
+test("shows each photo, the description and the pin", async () => {
+  const photoUrls = ["http://api.test/media/1.jpg", "http://api.test/media/2.jpg"];
+
+  await openReport({ photoUrls, description: "Lane floods after rain", lat: 23.8, lng: 90.4 });
+
+  expect(await screen.findByText("Lane floods after rain")).toBeOnTheScreen();
+  expect(screen.getAllByRole("button", { name: /^Photo \d of 2$/ })).toHaveLength(2);
+  expect(screen.getByTestId("marker-position")).toHaveProp("position", { lat: 23.8, lng: 90.4 });
+});
+
+test("a fixed report shows its completion photo", async () => {
+  await openReport({
+    status: "fixed",
+    completionPhotoUrl: "http://api.test/media/after.jpg",
+    timeline: [{ status: "fixed", at: AT, agency: NORTH, note: "" }],
+  });
+
+  expect(await screen.findByText("After the work")).toBeOnTheScreen();
+});
+
 test("the timeline shows a public note", async () => {
   const note = "Crew on site, patching by Monday.";
   await openReport({ timeline: [{ status: "acknowledged", at: AT, agency: NORTH, note }] });

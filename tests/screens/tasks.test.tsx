@@ -281,6 +281,16 @@ describe("Task Create", () => {
     expect(await screen.findByText("Borehole to 120 m")).toBeOnTheScreen();
   });
 
+  test("restores its draft after a restart", async () => {
+    const app = await renderApp({ user: SUPERVISOR, route });
+    const field = await screen.findByLabelText("What needs doing?");
+    await act(async () => fireEvent.changeText(field, "Patch the pothole"));
+
+    await app.restart(route);
+
+    expect(await screen.findByDisplayValue("Patch the pothole")).toBeOnTheScreen();
+  });
+
   test("says that it needs a connection", async () => {
     await renderApp({ user: SUPERVISOR, route, isOnline: false });
 

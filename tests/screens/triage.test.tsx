@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { BackHandler, Linking } from "react-native";
 
 import type { Report } from "@/hooks/queries/reports";
+import { getSentBody } from "@/tests/support/field-forms";
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import { AUDITOR, createReviewServer, SUPERVISOR } from "@/tests/support/review";
@@ -32,6 +33,35 @@ describe("Report Detail", () => {
     expect(server.getRequests("POST /reports/report-1/status")[0]?.body).toEqual({
       status: "acknowledged",
       note: "Crew comes on Monday",
+    });
+  });
+
+  test.each([
+    [/100%/, "update-1"],
+    [null, null],
+  ])("Mark fixed with the choice %s publishes the photo of %s", async (choice, expectedId) => {
+    const server = createServer({ status: "in_progress" });
+    const update = {
+      id: "update-1",
+      thumbnailUrl: "",
+      capturedAt: "2020-03-08T06:00:00Z",
+      progressPct: 100,
+    };
+    server.addRoute("GET", "/reports/{id}/triage", () => ({
+      flags: [],
+      completionUpdates: [update],
+      hideReason: "",
+      transferReason: "",
+    }));
+    await openReport(SUPERVISOR, server);
+    await pressButton("Mark fixed");
+    await screen.findByText("Photo of the finished work");
+
+    if (choice) fireEvent.press(screen.getByRole("radio", { name: choice }));
+    await pressButton("Mark fixed");
+
+    expect(await getSentBody(server, "POST /reports/report-1/status")).toMatchObject({
+      completionUpdateId: expectedId,
     });
   });
 
