@@ -22,6 +22,7 @@ export function MapFilterBar(props: ReturnType<typeof useMapLayers>) {
     value,
     label: categories[value],
     icon: CATEGORY_ICONS[value],
+    tone: "amber" as const,
   }));
   return (
     <View style={styles.bar}>

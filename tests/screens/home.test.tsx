@@ -39,6 +39,13 @@ test("Acceptance check 1: an area with no reports shows the empty message", asyn
   expect(await screen.findByText(EMPTY_MESSAGE)).toBeOnTheScreen();
 });
 
+test("an empty feed has one button for reporting", async () => {
+  await renderApp();
+  await screen.findByText(EMPTY_MESSAGE);
+
+  expect(screen.getAllByRole("button", { name: /^Report/ })).toHaveLength(1);
+});
+
 test("asks for reports within 5 km of the phone", async () => {
   const { server } = await renderApp();
   await screen.findByText(EMPTY_MESSAGE);

@@ -111,6 +111,14 @@ describe("a failed item", () => {
     expect(await screen.findByText("Done")).toBeOnTheScreen();
   });
 
+  test("its row opens the report", async () => {
+    await renderFailedItem();
+
+    fireEvent.press(await screen.findByRole("button", { name: /^Pothole report/ }));
+
+    expect(await screen.findByText("Saved on this phone")).toBeOnTheScreen();
+  });
+
   test("Edit opens its form with its content", async () => {
     await renderFailedItem();
 

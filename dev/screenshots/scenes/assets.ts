@@ -89,7 +89,7 @@ defineScene("scan-offline", {}, async (phone) => {
 
 defineScene("search-prompt", {}, (phone) => phone.openScreen("AssetSearch"));
 defineScene("search", {}, async (phone) => {
-  await searchAssets(phone, "al");
+  await searchAssets(phone, "valve");
   await expectText(phone, "Component: Foot valve");
 });
 defineScene("search-no-match", {}, async (phone) => {
