@@ -16,7 +16,7 @@ class ReportStatus(models.TextChoices):
     SUBMITTED = "submitted"
     ACKNOWLEDGED = "acknowledged"
     ASSIGNED = "assigned"
-    IN_PROGRESS = "in_progress"
+    IN_PROGRESS = "in_progress", "In progress"
     FIXED = "fixed"
     REJECTED = "rejected"
     DUPLICATE = "duplicate"

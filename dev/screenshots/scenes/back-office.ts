@@ -37,7 +37,7 @@ function defineAdminScene(name: string, path: string, options: SceneOptions = {}
     await page.goto(`${TEST_API_URL}/admin/${path}`);
     if (username) await logIn(page, username);
     await reachState?.(page);
-    await page.waitForLoadState();
+    await page.waitForLoadState("networkidle");
     for (const variant of SELECTED_VARIANTS.filter((item) => VARIANT_NAMES.includes(item.name))) {
       const { width, height } = variant.size === "small" ? PHONE_SIZES.small : DESKTOP_SIZE;
       await page.setViewportSize({ width, height });

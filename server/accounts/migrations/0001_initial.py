@@ -43,10 +43,10 @@ class Migration(migrations.Migration):
                         base_field=models.CharField(
                             choices=[
                                 ("pothole", "Pothole"),
-                                ("broken_road", "Broken Road"),
-                                ("blocked_drain", "Blocked Drain"),
+                                ("broken_road", "Broken road"),
+                                ("blocked_drain", "Blocked drain"),
                                 ("waterlogging", "Waterlogging"),
-                                ("water_supply", "Water Supply"),
+                                ("water_supply", "Water supply"),
                                 ("footpath", "Footpath"),
                                 ("streetlight", "Streetlight"),
                                 ("sanitation", "Sanitation"),

@@ -75,7 +75,7 @@ def format_record(named_entry: NamedEntry) -> str:
 
 def format_value(field: str, value: Any, named_entry: NamedEntry) -> str:
     if value in (None, "", []):
-        return "—"
+        return "None"
     if isinstance(value, list):
         return ", ".join(format_value(field, item, named_entry) for item in value)
     if isinstance(value, bool):

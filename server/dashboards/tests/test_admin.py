@@ -33,7 +33,7 @@ def read_history_list(manager):
 def test_reference_is_shown_by_name(manager, contract):
     record_change(PackageFactory(project=contract.project, contract=None), contract=contract)
 
-    assert "<dt>Contract</dt><dd>— → W-19/2026</dd>" in read_history_list(manager)
+    assert "<dt>Contract</dt><dd>None → W-19/2026</dd>" in read_history_list(manager)
 
 
 @pytest.mark.parametrize(

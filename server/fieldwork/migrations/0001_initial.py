@@ -313,13 +313,13 @@ class Migration(migrations.Migration):
                     django.contrib.postgres.fields.ArrayField(
                         base_field=models.CharField(
                             choices=[
-                                ("off_site", "Off Site"),
-                                ("low_accuracy", "Low Accuracy"),
-                                ("mock_location", "Mock Location"),
-                                ("clock_skew", "Clock Skew"),
-                                ("duplicate_photo", "Duplicate Photo"),
-                                ("progress_decreased", "Progress Decreased"),
-                                ("task_changed", "Task Changed"),
+                                ("off_site", "Off-site"),
+                                ("low_accuracy", "Weak GPS"),
+                                ("mock_location", "Simulated location"),
+                                ("clock_skew", "Wrong clock"),
+                                ("duplicate_photo", "Photo used before"),
+                                ("progress_decreased", "Progress went down"),
+                                ("task_changed", "Task changed"),
                             ],
                             max_length=20,
                         ),
@@ -474,13 +474,13 @@ class Migration(migrations.Migration):
                     django.contrib.postgres.fields.ArrayField(
                         base_field=models.CharField(
                             choices=[
-                                ("off_site", "Off Site"),
-                                ("low_accuracy", "Low Accuracy"),
-                                ("mock_location", "Mock Location"),
-                                ("clock_skew", "Clock Skew"),
-                                ("duplicate_photo", "Duplicate Photo"),
-                                ("progress_decreased", "Progress Decreased"),
-                                ("task_changed", "Task Changed"),
+                                ("off_site", "Off-site"),
+                                ("low_accuracy", "Weak GPS"),
+                                ("mock_location", "Simulated location"),
+                                ("clock_skew", "Wrong clock"),
+                                ("duplicate_photo", "Photo used before"),
+                                ("progress_decreased", "Progress went down"),
+                                ("task_changed", "Task changed"),
                             ],
                             max_length=20,
                         ),

@@ -20,13 +20,13 @@ class ReviewStatus(models.TextChoices):
 
 
 class ReviewFlag(models.TextChoices):
-    OFF_SITE = "off_site"
-    LOW_ACCURACY = "low_accuracy"
-    MOCK_LOCATION = "mock_location"
-    CLOCK_SKEW = "clock_skew"
-    DUPLICATE_PHOTO = "duplicate_photo"
-    PROGRESS_DECREASED = "progress_decreased"
-    TASK_CHANGED = "task_changed"
+    OFF_SITE = "off_site", "Off-site"
+    LOW_ACCURACY = "low_accuracy", "Weak GPS"
+    MOCK_LOCATION = "mock_location", "Simulated location"
+    CLOCK_SKEW = "clock_skew", "Wrong clock"
+    DUPLICATE_PHOTO = "duplicate_photo", "Photo used before"
+    PROGRESS_DECREASED = "progress_decreased", "Progress went down"
+    TASK_CHANGED = "task_changed", "Task changed"
 
 
 class Submission(AgencyOwnedModel, ClientCreatedModel):

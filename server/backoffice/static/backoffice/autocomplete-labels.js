@@ -1,5 +1,6 @@
 // Select2 replaces a labelled <select> with elements that have no accessible name.
-window.addEventListener("load", () => {
+// This ready callback runs after the one in which Django creates them.
+window.django?.jQuery?.(() => {
   for (const select of document.querySelectorAll("select.admin-autocomplete")) {
     const [label] = select.labels;
     const combobox = select.parentElement.querySelector("[role=combobox]");

@@ -20,6 +20,7 @@ body { background: var(--background); line-height: 1.5; }
 #section-nav a[aria-current] { background: var(--brand); color: var(--on-brand); font-weight: 700; }
 
 #content { position: relative; padding: 24px; }
+#content-main { float: none; }
 #content h1 { margin: 0 0 16px; color: var(--text); font-size: 1.5rem; font-weight: 800; overflow-wrap: anywhere; }
 .change-form #content { max-width: 920px; }
 .change-form #content h1 { margin-right: 120px; }
@@ -45,7 +46,8 @@ ul.messagelist li { margin: 16px 24px 0; padding: 12px 16px 12px 44px; border-ra
 thead th { padding: 10px 12px; font-size: 0.75rem; font-weight: 700; text-transform: none; }
 table thead th .text span, table thead th .text a { padding: 10px 12px; }
 #changelist table thead th, #changelist tbody .nowrap:not([class*="_date"]) { white-space: normal; }
-#changelist tbody :is(.field-qr_code, .field-external_ref, .field-number, .field-contract) { white-space: nowrap; }
+#changelist tbody :is(.field-qr_code, .field-external_ref, .field-number, .field-format_number, .field-contract) { white-space: nowrap; }
+#changelist tbody :is(.field-at, [class*="_at "]) { min-width: 90px; }
 table thead th.sorted { background: var(--surface); }
 tbody td, tbody th { padding: 10px 12px; font-size: 0.875rem; line-height: 1.5; vertical-align: middle; }
 tbody tr:last-child > * { border-bottom: 0; }

@@ -1,5 +1,7 @@
 {% extends "admin/base_site.html" %}
 
+{% block content_title %}{% endblock %}
+
 {% block content %}
 <div class="card empty">
   <strong>{{ title }}</strong>
