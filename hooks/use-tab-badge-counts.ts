@@ -6,9 +6,13 @@ import type { TabName } from "@/types/navigation";
 
 /** How many items wait behind each tab: unsent items, and new reports with pending field work. */
 export function useTabBadgeCounts(): Partial<Record<TabName, number>> {
-  const { isSupervisor } = useStaffAccess();
+  // An auditor reads the review queues, but nothing in them waits for an auditor.
+  const canDecide = useStaffAccess().canAssign;
   const { failedCount, waitingCount } = useOutboxCounts();
-  const reportCount = useReportCounts({ enabled: isSupervisor }).data?.submitted ?? 0;
-  const submissionCount = useSubmissionCounts({ enabled: isSupervisor }).data?.pending ?? 0;
-  return { Outbox: failedCount + waitingCount, Review: reportCount + submissionCount };
+  const reportCount = useReportCounts({ enabled: canDecide }).data?.submitted ?? 0;
+  const submissionCount = useSubmissionCounts({ enabled: canDecide }).data?.pending ?? 0;
+  return {
+    Outbox: failedCount + waitingCount,
+    Review: canDecide ? reportCount + submissionCount : 0,
+  };
 }

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { UpdateRow } from "@/components/fieldwork/SubmissionRows";
@@ -45,7 +45,6 @@ interface PackageRowProps {
 export function PackageRow({ workPackage: { id, name, progressPct }, review }: PackageRowProps) {
   const { projects } = useStrings();
   const { formatDate, formatPercent } = useFormatter();
-  const isFocused = useIsFocused();
   const [isOpen, setIsOpen] = useState(false);
 
   function describeReview(): string | undefined {
@@ -68,7 +67,7 @@ export function PackageRow({ workPackage: { id, name, progressPct }, review }: P
       >
         <ProgressBar percent={progressPct} label={name} />
       </Row>
-      <ListSheet isOpen={isOpen && isFocused} onClose={() => setIsOpen(false)} title={name}>
+      <ListSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={name}>
         <PackageUpdates packageId={id} />
       </ListSheet>
     </>

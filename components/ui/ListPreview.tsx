@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { Fragment, useState } from "react";
 
 import { Button } from "@/components/ui/Button";
@@ -25,7 +24,6 @@ interface ListPreviewProps<Item> extends Pick<
 export function ListPreview<Item>({ title, isPinned, ...listProps }: ListPreviewProps<Item>) {
   const { items, query, getKey, renderItem } = listProps;
   const { common, states } = useStrings();
-  const isFocused = useIsFocused();
   const [isOpen, setIsOpen] = useState(false);
   const previewItems = items.filter((item, index) => index < PREVIEW_ROW_COUNT || isPinned?.(item));
   return (
@@ -38,8 +36,7 @@ export function ListPreview<Item>({ title, isPinned, ...listProps }: ListPreview
       {(query?.hasNextPage || previewItems.length < items.length) && (
         <Button variant="text" label={common.seeAll} onPress={() => setIsOpen(true)} />
       )}
-      {/* A sheet covers every screen, including one that a row opens. */}
-      <ListSheet isOpen={isOpen && isFocused} onClose={() => setIsOpen(false)} title={title}>
+      <ListSheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={title}>
         <PagedList {...listProps} empty={{ icon: "inbox", title: states.noMatchTitle }} />
       </ListSheet>
     </>

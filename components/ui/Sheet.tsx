@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from "react";
 import { BackHandler, Keyboard, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -70,7 +71,7 @@ function OpenSheet({ onClose, title, isList = false, children }: OpenSheetProps)
   }, []);
 
   // A sheet is drawn above every screen, including one that a notification or a link opens.
-  useOnScreenBlur(onClose);
+  useOnScreenBlur(() => !isList && onClose());
 
   const dialogProps = {
     role: "dialog",
@@ -125,9 +126,10 @@ function OpenSheet({ onClose, title, isList = false, children }: OpenSheetProps)
   );
 }
 
-/** A full-height sheet for one `PagedList`. */
+/** A full-height sheet for one `PagedList`. It hides for a screen that a row opens, and returns. */
 export function ListSheet(props: PropsWithChildren<SheetProps>) {
-  return props.isOpen ? <OpenSheet {...props} isList /> : null;
+  const isFocused = useIsFocused();
+  return props.isOpen && isFocused ? <OpenSheet {...props} isList /> : null;
 }
 
 /** A bottom sheet sized to its content. Its children are mounted only while it is open. */

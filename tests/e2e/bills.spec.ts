@@ -122,17 +122,20 @@ test("a project goes from a task to a paid bill, and History shows each step", a
   });
 
   await openProjectSection(manager, "History");
+  // Newest first, because the list renders a row only when it is near the viewport.
   for (const sentence of [
-    `Programme manager added task “${title}”`,
-    "Site engineer added field update “Steel deck · 10%”",
-    "Programme manager approved field update “Steel deck · 10%”",
-    "Programme manager changed the progress of project “Kamalapur footbridge”",
-    "Progress: 0% → 10%",
-    `Programme manager added bill “${billNo} · S-27/2026”`,
-    `Programme manager verified bill “${billNo} · S-27/2026”`,
     `Programme manager marked bill “${billNo} · S-27/2026” as paid`,
     "Status: Verified → Paid",
+    `Programme manager verified bill “${billNo} · S-27/2026”`,
+    `Programme manager added bill “${billNo} · S-27/2026”`,
+    "Programme manager changed the progress of project “Kamalapur footbridge”",
+    "Progress: 0% → 10%",
+    "Programme manager approved field update “Steel deck · 10%”",
+    "Site engineer added field update “Steel deck · 10%”",
+    `Programme manager added task “${title}”`,
   ]) {
-    await expect(getVisibleText(manager, sentence)).toBeVisible();
+    const line = getVisibleText(manager, sentence);
+    await line.scrollIntoViewIfNeeded();
+    await expect(line).toBeInViewport();
   }
 });

@@ -176,6 +176,17 @@ describe("Project Detail", () => {
     expect(server.getRequests("GET /updates")[0]?.query.get("packageId")).toBe("package-1");
   });
 
+  test("going back from a package's update returns to its list", async () => {
+    await openProject();
+    fireEvent.press(screen.getByRole("button", { name: /^Boreholes/ }));
+    fireEvent.press(await screen.findByText("Boreholes · 55%"));
+    await screen.findByRole("heading", { name: "Review update" });
+
+    fireEvent.press(screen.getByRole("button", { name: "Back" }));
+
+    expect(await screen.findByRole("heading", { name: "Boreholes" })).toBeOnTheScreen();
+  });
+
   test("a new bill starts on the project's only contract", async () => {
     await openProject();
 

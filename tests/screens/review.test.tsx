@@ -241,3 +241,18 @@ describe("a returned submission with no task", () => {
     );
   });
 });
+
+test.each<[string, Partial<User>, string]>([
+  ["a supervisor's Review tab counts the work", SUPERVISOR, "Review, 1 waiting"],
+  ["an auditor's Review tab has no count", AUDITOR, "Review"],
+])("%s", async (_, user, expectedName) => {
+  const server = createReviewServer();
+  const counts = { pending: 1, fieldUpdate: 1, surveyResponse: 0, flagged: 0 };
+  server.addRoute("GET", "/review/counts", () => counts);
+  await renderApp({ server, user, route: { name: "Review" } });
+  await screen.findByText("Field work · 1");
+
+  fireEvent.press(screen.getByRole("tab", { name: "More" }));
+
+  expect(await screen.findByRole("tab", { name: expectedName })).toBeOnTheScreen();
+});
