@@ -7,6 +7,7 @@ from django.utils import timezone
 WORKDAY_START_HOUR = 9
 WORKDAY_LENGTH = timedelta(hours=8)
 WORKDAYS_PER_WEEK = 5
+WORKWEEK_LENGTH = WORKDAYS_PER_WEEK * WORKDAY_LENGTH
 
 
 def get_day_index(day: date) -> int:
@@ -28,9 +29,9 @@ def subtract_working_time(moment: datetime, days: float) -> datetime:
     local_moment = timezone.localtime(moment)
     day_start = local_moment.replace(hour=WORKDAY_START_HOUR, minute=0, second=0, microsecond=0)
     day_index = get_day_index(local_moment)
-    elapsed_fraction = min(max((local_moment - day_start) / WORKDAY_LENGTH, 0), 1)
-    elapsed_weeks = min((day_index + elapsed_fraction) / WORKDAYS_PER_WEEK, 1)
-    week_offset, week_fraction = divmod(elapsed_weeks - days / 7, 1)
-    target_day_index, day_fraction = divmod(week_fraction * WORKDAYS_PER_WEEK, 1)
-    day_offset = timedelta(weeks=week_offset, days=target_day_index - day_index)
-    return day_start + day_offset + day_fraction * WORKDAY_LENGTH
+    elapsed_today = min(max(local_moment - day_start, timedelta()), WORKDAY_LENGTH)
+    elapsed_this_week = min(day_index * WORKDAY_LENGTH + elapsed_today, WORKWEEK_LENGTH)
+    target_time = elapsed_this_week - days / 7 * WORKWEEK_LENGTH
+    week_offset, time_in_week = divmod(target_time, WORKWEEK_LENGTH)
+    target_day_index, time_in_day = divmod(time_in_week, WORKDAY_LENGTH)
+    return day_start + timedelta(weeks=week_offset, days=target_day_index - day_index) + time_in_day
