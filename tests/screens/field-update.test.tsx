@@ -57,6 +57,16 @@ test("cannot be submitted without a photo", async () => {
   expect(await screen.findByText("Take a photo of the work.")).toBeOnTheScreen();
 });
 
+test("cannot be submitted while a retaken photo is on its way", async () => {
+  await renderForm();
+  await takePhoto();
+  imagePickerModule.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+
+  await pressButton("Retake photo");
+
+  expect(screen.getByRole("button", { name: "Submit update" })).toBeDisabled();
+});
+
 test("does not take a late GPS fix for a photo that had none", async () => {
   device.position = null;
   await renderForm();

@@ -23,7 +23,8 @@ export function PhotoQuestion({
 }: PhotoQuestionProps) {
   const camera = useStampedCapture({ target: captureTarget, saveDraft, onChange });
   const reportLocating = useEffectEvent(onLocatingChange);
-  useEffect(() => reportLocating(camera.isStamping), [camera.isStamping]);
+  const isPhotoPending = camera.isCapturing || camera.isStamping;
+  useEffect(() => reportLocating(isPhotoPending), [isPhotoPending]);
 
   return (
     <Field {...labels}>

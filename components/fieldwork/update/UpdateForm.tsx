@@ -73,7 +73,7 @@ export function UpdateForm({ draft, subject, initialValues, onSubmitted }: Updat
     <SubmitFooter
       label={fieldUpdate.submit}
       hasStorageError={hasStorageError}
-      isSubmitting={isSubmitting}
+      isSubmitting={isSubmitting || camera.isCapturing}
       isLocating={camera.isStamping}
       onSubmit={() =>
         void handleSubmit(submitUpdate, (invalid) => scrollToFirst(Object.keys(invalid)))()

@@ -25,7 +25,9 @@ export function TaskLocation({ target, assetId }: TaskLocationProps) {
   const { taskDetail } = useStrings();
   const { formatDistance } = useFormatter();
   const { fix, permission, requestPermission } = useLocation();
-  const isNearby = fix && calculateDistanceM(fix, target) <= MAX_MAPPED_DISTANCE_M;
+  const distanceM = fix ? calculateDistanceM(fix, target) : Infinity;
+  // On site, the user's pin would cover the target's.
+  const isApproaching = fix && distanceM > target.radiusM && distanceM <= MAX_MAPPED_DISTANCE_M;
 
   const openAsset =
     target.kind === "asset" && assetId
@@ -34,7 +36,7 @@ export function TaskLocation({ target, assetId }: TaskLocationProps) {
 
   return (
     <>
-      <TargetMap target={target} position={isNearby ? fix : undefined} positionIcon="walk" />
+      <TargetMap target={target} position={isApproaching ? fix : undefined} positionIcon="walk" />
       <Row
         leading={<IconTile icon="flag" tone="green" size={36} />}
         title={target.name || taskDetail.reportLocation}

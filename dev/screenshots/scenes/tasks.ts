@@ -62,6 +62,7 @@ defineScene("detail-unsent", FIELD_STAFF, async (phone) => {
   await phone.setOnline(false);
   await submitUpdate(phone, "demo-task-hand-pump");
   await openTask(phone, "demo-task-hand-pump");
+  await expect(phone.page.getByText("It will send by itself")).not.toBeInViewport();
 });
 
 defineScene("detail-approved", FIELD_STAFF, (phone) => openTask(phone, "demo-task-pump"));
