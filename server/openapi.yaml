@@ -316,6 +316,42 @@ paths:
               schema:
                 $ref: '#/components/schemas/Contract'
           description: ''
+  /contracts/{id}/bill-figures:
+    get:
+      operationId: contracts_bill_figures_retrieve
+      description: The limit calculation of a draft on this contract, before it is
+        saved.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+        required: true
+      - in: query
+        name: progressPct
+        schema:
+          type: integer
+          maximum: 100
+          minimum: 0
+        description: The highest among the draft's approved updates.
+        required: true
+      tags:
+      - contracts
+      security:
+      - jwtAuth: []
+      responses:
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BillFigures'
+          description: ''
   /health:
     get:
       operationId: health_retrieve

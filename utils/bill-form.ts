@@ -61,3 +61,8 @@ export function buildEditedValues(
     updateIds: bill.updateIds,
   };
 }
+
+/** Null when `updates` is empty. */
+export function findHighestProgress(updates: { progressPct: number }[]): number | null {
+  return updates.length > 0 ? Math.max(...updates.map((update) => update.progressPct)) : null;
+}

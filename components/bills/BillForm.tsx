@@ -31,9 +31,9 @@ import {
   buildEditedValues,
   buildEmptyValues,
   createBillSchema,
+  findHighestProgress,
   type BillFormValues,
 } from "@/utils/bill-form";
-import { findHighestProgress } from "@/utils/bill-limit";
 import { parseNumber } from "@/utils/numbers";
 import { joinMetadata } from "@/utils/text";
 
@@ -109,7 +109,7 @@ export function BillForm({ draft, bill, scope, onSaved }: BillFormProps) {
   const footer = (
     <>
       {isOnline && contract && isEvidenceLoaded && (
-        <BillLimitLine contract={contract} updates={selectedUpdates} />
+        <BillLimitLine contractId={contract.id} updates={selectedUpdates} />
       )}
       {!isOnline && <Notice icon="cloud-off-outline" title={bills.offlineMessage} />}
       {isOnline && !isDuplicate && <ErrorNotice error={saving.error} />}

@@ -1,27 +1,28 @@
 import { KeyValueLine } from "@/components/ui/KeyValueLine";
+import { useBillFigures } from "@/hooks/queries/contracts";
 import { useFormatter } from "@/hooks/use-formatter";
 import { useStrings } from "@/hooks/use-strings";
-import type { Contract } from "@/types/billing";
 import type { UpdateSummary } from "@/types/fieldwork";
-import { calculateBillLimit, findHighestProgress } from "@/utils/bill-limit";
+import { findHighestProgress } from "@/utils/bill-form";
 
 interface BillLimitLineProps {
-  contract: Contract;
+  contractId: string;
   updates: UpdateSummary[];
 }
 
 /** The most that a bill linking `updates` can be for. Renders nothing until one is approved. */
-export function BillLimitLine({ contract, updates }: BillLimitLineProps) {
+export function BillLimitLine({ contractId, updates }: BillLimitLineProps) {
   const { billForm } = useStrings();
   const { formatPercent, formatTaka } = useFormatter();
   const approvedPct = findHighestProgress(
     updates.filter(({ reviewStatus }) => reviewStatus === "approved"),
   );
-  if (approvedPct === null) return null;
+  const { data: figures } = useBillFigures(contractId, approvedPct);
+  if (!figures) return null;
   return (
     <KeyValueLine
-      label={billForm.formatLimitAt(formatPercent(approvedPct))}
-      value={formatTaka(calculateBillLimit(contract, approvedPct))}
+      label={billForm.formatLimitAt(formatPercent(figures.highestProgressPct))}
+      value={formatTaka(figures.limit)}
     />
   );
 }

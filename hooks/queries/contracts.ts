@@ -28,6 +28,22 @@ export function useContract(id: string | null) {
   });
 }
 
+/** The limit calculation of an unsaved draft. Fetches nothing while `progressPct` is null. */
+export function useBillFigures(id: string, progressPct: number | null) {
+  const api = useApi();
+  return useQuery({
+    queryKey: ["contracts", "bill-figures", id, progressPct],
+    queryFn:
+      progressPct === null
+        ? skipToken
+        : ({ signal }) => {
+            const params = { path: { id }, query: { progressPct } };
+            return getData(api.GET("/contracts/{id}/bill-figures", { params, signal }));
+          },
+    staleTime: 0,
+  });
+}
+
 export function useTenders(projectId: string, activation?: QueryActivation) {
   const api = useApi();
   return usePagedQuery({

@@ -7,7 +7,14 @@ from django.db.models.functions import Coalesce
 from accounts.models import User
 from accounts.scoping import get_scoped_record, scope_queryset
 from billing.models import PaymentRecord, PaymentStatus
-from billing.verification import ZERO, BillFigures, Refusal, find_refusal, get_bill_figures
+from billing.verification import (
+    ZERO,
+    BillFigures,
+    Refusal,
+    calculate_contract_figures,
+    find_refusal,
+    get_bill_figures,
+)
 from core.filters import build_search_filter
 from fieldwork.models import FieldUpdate
 from fieldwork.selectors.submissions import select_updates
@@ -63,6 +70,11 @@ def select_contracts(
 
 def get_contract(contract_id: str, user: User) -> Contract:
     return get_scoped_record(select_billed_contracts(user), user, contract_id)
+
+
+def get_draft_figures(contract_id: str, user: User, *, progress_pct: int) -> BillFigures:
+    contract = get_scoped_record(Contract.objects.all(), user, contract_id)
+    return calculate_contract_figures(contract, progress_pct)
 
 
 def select_bills(

@@ -89,6 +89,12 @@ class PaymentSummarySerializer(ApiSerializer):
     paid_date = serializers.DateField(allow_null=True)
 
 
+class BillFiguresQuerySerializer(ApiSerializer):
+    progress_pct = serializers.IntegerField(
+        min_value=0, max_value=100, help_text="The highest among the draft's approved updates."
+    )
+
+
 class BillFiguresSerializer(ApiSerializer):
     contract_value = MoneyField()
     highest_progress_pct = serializers.IntegerField()

@@ -6,6 +6,7 @@ from billing.evidence_page import render_evidence_page
 urlpatterns = [
     path("contracts", views.ContractListView.as_view()),
     path("contracts/<slug:id>", views.ContractDetailView.as_view()),
+    path("contracts/<slug:id>/bill-figures", views.BillFiguresView.as_view()),
     path("payments", views.PaymentListView.as_view()),
     path("payments/<slug:id>", views.PaymentDetailView.as_view()),
     path("payments/<slug:id>/verify", views.VerifyPaymentView.as_view()),

@@ -8,6 +8,7 @@ from django.db.models import Sum, TextChoices
 
 from billing.models import PaymentRecord, PaymentStatus
 from fieldwork.models import FieldUpdate, ReviewStatus
+from projects.models import Contract
 
 PAISA = Decimal("0.01")
 ZERO = Decimal("0.00")
@@ -49,16 +50,12 @@ def calculate_earned_amount(contract_value: Decimal, percentages: Sequence[int])
     return earned_amount.quantize(PAISA, ROUND_DOWN)
 
 
-def calculate_bill_figures(bill: PaymentRecord, updates: Sequence[FieldUpdate]) -> BillFigures:
-    contract = bill.contract
-    approved_updates = [
-        update for update in updates if update.review_status == ReviewStatus.APPROVED
-    ]
-    highest_pct = max((update.progress_pct for update in approved_updates), default=0)
+def calculate_contract_figures(contract: Contract, highest_pct: int) -> BillFigures:
+    """The figures of any draft on `contract` whose highest approved progress is `highest_pct`."""
     package_pcts = list(
         contract.packages.filter(is_archived=False).values_list("progress_pct", flat=True)
     )
-    other_bills = contract.payments.exclude(pk=bill.pk).exclude(status=PaymentStatus.DRAFT)
+    other_bills = contract.payments.exclude(status=PaymentStatus.DRAFT)
     earlier_amount = other_bills.aggregate(total=Sum("amount"))["total"] or ZERO
     return BillFigures(
         contract_value=contract.value,
@@ -68,6 +65,13 @@ def calculate_bill_figures(bill: PaymentRecord, updates: Sequence[FieldUpdate]) 
         mean_progress_pct=calculate_earned_amount(Decimal(100), package_pcts),
         mean_limit=calculate_earned_amount(contract.value, package_pcts) - earlier_amount,
     )
+
+
+def calculate_bill_figures(draft: PaymentRecord, updates: Sequence[FieldUpdate]) -> BillFigures:
+    approved_pcts = [
+        update.progress_pct for update in updates if update.review_status == ReviewStatus.APPROVED
+    ]
+    return calculate_contract_figures(draft.contract, max(approved_pcts, default=0))
 
 
 def get_bill_figures(bill: PaymentRecord, updates: Sequence[FieldUpdate]) -> BillFigures:

@@ -13,6 +13,8 @@ from billing import selectors, services
 from billing.evidence_links import create_evidence_token
 from billing.permissions import allow_bill_readers
 from billing.serializers import (
+    BillFiguresQuerySerializer,
+    BillFiguresSerializer,
     ContractQuerySerializer,
     ContractSerializer,
     EvidenceLinkQuerySerializer,
@@ -44,6 +46,17 @@ class ContractDetailView(ApiView):
     @extend_schema(responses=ContractSerializer)
     def get(self, request: Request, id: str) -> Response:
         return self.build_response(ContractSerializer, selectors.get_contract(id, self.user))
+
+
+class BillFiguresView(ApiView):
+    access_rules = {"GET": allow_bill_readers}
+
+    @extend_schema(parameters=[BillFiguresQuerySerializer], responses=BillFiguresSerializer)
+    def get(self, request: Request, id: str) -> Response:
+        """The limit calculation of a draft on this contract, before it is saved."""
+        query = self.parse_query(BillFiguresQuerySerializer)
+        figures = selectors.get_draft_figures(id, self.user, **query)
+        return self.build_response(BillFiguresSerializer, figures)
 
 
 class PaymentView(ApiView):

@@ -44,7 +44,7 @@ async function openFormWithUpdates(percentages: number[]) {
     fieldwork.addUpdate({ id: `update-${progressPct}`, progressPct, reviewStatus: "approved" });
   }
   const route = { name: "NewBill", params: { contractId: "contract-1" } } as const;
-  await renderApp({ server, user: MANAGER, route });
+  return renderApp({ server, user: MANAGER, route });
 }
 
 async function toggleUpdate(progressPct: number) {
@@ -178,6 +178,16 @@ describe("the bill form", () => {
     await toggleUpdate(40);
 
     expect(await screen.findByText("৳2,00,000")).toBeOnTheScreen();
+  });
+
+  test("requests the limit at the chosen update's progress", async () => {
+    const { server } = await openFormWithUpdates([50, 30]);
+
+    await toggleUpdate(30);
+
+    await screen.findByText("৳2,00,000");
+    const [request] = server.getRequests("GET /contracts/contract-1/bill-figures");
+    expect(request?.query.get("progressPct")).toBe("30");
   });
 
   test("the claim follows the highest chosen update", async () => {

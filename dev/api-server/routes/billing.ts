@@ -32,6 +32,7 @@ export function addBillingRoutes(addRoute: AddRoute) {
   addRoute("GET", "/projects/{id}/totals", () => ({ progress: [], packages: [], amounts: null }));
   addRoute("GET", "/contracts", ({ query }) => paginateRows([buildContract()], query));
   addRoute("GET", "/contracts/{id}", () => buildContract());
+  addRoute("GET", "/contracts/{id}/bill-figures", () => buildBill().figures);
   addRoute("GET", "/history", ({ query }) => paginateRowsByCursor(history, query));
 
   addRoute("GET", "/payments", ({ query }) => paginateRowsByCursor([...bills.values()], query));

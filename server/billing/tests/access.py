@@ -40,6 +40,10 @@ ROUTE_ACCESS = {
     "GET /contracts/{id}": RouteAccess(
         SUPERVISORS_AND_AUDITORS, lambda agency: RouteRequest({"id": create_contract_id(agency)})
     ),
+    "GET /contracts/{id}/bill-figures": RouteAccess(
+        SUPERVISORS_AND_AUDITORS,
+        lambda agency: RouteRequest({"id": create_contract_id(agency)}, {"progressPct": 50}),
+    ),
     "GET /payments": RouteAccess(
         LIST_READERS, lambda agency: RouteRequest(private_id=create_bill_id(agency))
     ),

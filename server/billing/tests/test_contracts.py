@@ -40,3 +40,12 @@ def test_contract_totals_its_verified_and_paid_bills(manager_client, contract):
     detail = manager_client.get(f"/contracts/{contract.id}").json()
 
     assert (detail["verifiedAmount"], detail["paidAmount"]) == ("20.00", "600.00")
+
+
+def test_unsaved_draft_limit_subtracts_verified_and_paid_bills(manager_client, contract):
+    for status, amount in [("draft", 1), ("verified", 20), ("paid", 300)]:
+        BillFactory(contract=contract, status=status, amount=amount)
+
+    response = manager_client.get(f"/contracts/{contract.id}/bill-figures", {"progressPct": 40})
+
+    assert response.json()["limit"] == "399680.00"
