@@ -49,6 +49,33 @@ test("shows the distance to the site before the photo is taken", async () => {
   expect(await within(cameraTile).findByText("500 m away")).toBeOnTheScreen();
 });
 
+test("takes its photo from the camera, and offers no gallery", async () => {
+  imagePickerModule.launchImageLibraryAsync.mockClear();
+  await renderForm();
+
+  await takePhoto();
+
+  expect(imagePickerModule.launchImageLibraryAsync).not.toHaveBeenCalled();
+  expect(screen.queryByRole("button", { name: "Gallery" })).toBeNull();
+});
+
+test("stamps the photo with the submitter", async () => {
+  await renderForm();
+
+  await takePhoto();
+
+  expect(screen.getByText(/\d:\d\d · Field engineer$/)).toBeOnTheScreen();
+});
+
+test.each([
+  [0, "Decrease progress"],
+  [100, "Increase progress"],
+])("at %d percent, %s is disabled", async (packageProgressPct, name) => {
+  await renderForm({ packageProgressPct });
+
+  expect(await screen.findByRole("button", { name })).toBeDisabled();
+});
+
 test("cannot be submitted without a photo", async () => {
   await renderForm();
 
