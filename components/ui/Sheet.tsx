@@ -137,12 +137,13 @@ export function Sheet(props: PropsWithChildren<SheetProps>) {
   return props.isOpen ? <OpenSheet {...props} /> : null;
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, shadows }) => ({
   background: {
     borderTopLeftRadius: RADII.header,
     borderTopRightRadius: RADII.header,
     pointerEvents: "none",
     backgroundColor: colors.background,
+    boxShadow: shadows.floating,
   },
   handle: {
     width: 36,

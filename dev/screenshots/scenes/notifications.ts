@@ -58,8 +58,6 @@ defineScene("alerts-blocked", {}, async (phone) => {
   await phone.control(({ localNotifications }) =>
     localNotifications.permission.setState("blocked"),
   );
-  const results = CITIZEN_INBOX.filter(({ isRead }) => isRead);
-  phone.faults.respond("GET /notifications", { results, next: null });
   await openInbox(phone, "Open Settings");
 });
 
