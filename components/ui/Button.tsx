@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -45,8 +45,6 @@ export function Button({
   style,
 }: ButtonProps) {
   const { fill, border, text } = getButtonColors(useTheme(), isDisabled ? "disabled" : variant);
-  // The content keeps its size under the spinner, so that a row of buttons does not wrap.
-  const contentColor = isLoading ? "transparent" : text;
   return (
     <Touchable
       aria-label={label}
@@ -60,13 +58,15 @@ export function Button({
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={20} color={contentColor} />}
-      <Text
-        variant={isCompact ? "labelStrong" : "bodyStrong"}
-        style={[styles.label, { color: contentColor }]}
-      >
-        {label}
-      </Text>
+      <View style={[styles.content, isLoading && styles.hidden]}>
+        {icon && <Icon name={icon} size={20} color={text} />}
+        <Text
+          variant={isCompact ? "labelStrong" : "bodyStrong"}
+          style={[styles.label, { color: text }]}
+        >
+          {label}
+        </Text>
+      </View>
       {isLoading && <ActivityIndicator color={text} aria-hidden style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
@@ -78,12 +78,15 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
-    gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
     borderWidth: 1,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: SPACING.md },
+  content: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  // The content keeps its size under the spinner, so that a row of buttons does not wrap. Android
+  // treats the text colour "transparent" as unset, and draws black.
+  hidden: { opacity: 0 },
   label: { flexShrink: 1, textAlign: "center" },
 });

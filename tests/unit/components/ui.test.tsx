@@ -23,6 +23,12 @@ function pressButton(name: string) {
 
 afterEach(() => jest.restoreAllMocks());
 
+test("a loading button hides its label under the spinner", () => {
+  render(<Button isLoading label="Send" onPress={jest.fn()} />);
+
+  expect(screen.getByText("Send")).not.toBeVisible();
+});
+
 describe("PagedList", () => {
   const serverError = new ApiError({ status: 500, code: "server_error" });
 
