@@ -1,6 +1,6 @@
 import type { z } from "zod/v3";
 
-import { createDraftStorage, listDraftFormKeys } from "@/storage/drafts";
+import { createDraftStorage, findDrafts, listDraftFormKeys } from "@/storage/drafts";
 import type { KeyValueStore } from "@/storage/key-value-store";
 import { createPendingCaptureStorage } from "@/storage/pending-capture";
 
@@ -110,12 +110,22 @@ export function createDrafts({ keyValueStore, outbox, createId, reportError }: D
     await outbox.deleteUnusedPhotos(draft?.photoPaths ?? []);
   }
 
+  /** Deletes the unfinished edits of outbox items. Any user can have edited an anonymous item. */
+  async function discardEdits(itemIds: string[]) {
+    for (const { ownerId, formKey } of await findDrafts(keyValueStore, itemIds.map(getEditKey))) {
+      await discardStoredDraft(ownerId, formKey);
+    }
+  }
+
+  // An edit outlives Retry, which can fail again, and is obsolete once its item is delivered.
+  outbox.onSettled((items) => {
+    const deliveredIds = items.filter(({ state }) => state === "done").map(({ id }) => id);
+    discardEdits(deliveredIds).catch(reportError);
+  });
+
   return {
     open,
-
-    /** Deletes what the user left unfinished in the form of an outbox item. */
-    discardEdit: (ownerId: OwnerId, itemId: string) =>
-      discardStoredDraft(ownerId, getEditKey(itemId)),
+    discardEdits,
 
     async listStored(ownerId: OwnerId) {
       const formKeys = await listDraftFormKeys(keyValueStore, ownerId);

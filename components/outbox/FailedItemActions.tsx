@@ -24,7 +24,7 @@ export function FailedItemActions({ item, onDiscarded }: FailedItemActionsProps)
   const strings = useStrings();
   const { common } = strings;
   const navigation = useNavigation();
-  const { outbox, drafts, session } = useServices();
+  const { outbox, drafts } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const edit = useMutation({
@@ -38,7 +38,7 @@ export function FailedItemActions({ item, onDiscarded }: FailedItemActionsProps)
 
   const discard = useMutation({
     async mutationFn() {
-      await drafts.discardEdit(session.getUserId(), item.id);
+      await drafts.discardEdits([item.id]);
       await outbox.discard(item.id);
     },
     onSuccess: onDiscarded,

@@ -87,15 +87,50 @@ test("a draft whose item was queued just before a crash is not restored", async 
   expect((await launch().drafts.open(null, options)).restoredValues).toBeNull();
 });
 
-test("discarding an edit keeps the failed item's photos", async () => {
-  const { server, drafts, photoPaths, submitReport } = createSyncHarness();
-  server.injectFault("POST /reports", { type: "status", status: 400 });
-  await submitReport();
-  photoPaths.add("photo-2.jpg");
-  const draft = await drafts.open(null, { ...options, editedItemId: "report-a" });
-  await draft.save({ ...values, photos: ["photo-1.jpg", "photo-2.jpg"] });
+describe("an unfinished edit of a failed item", () => {
+  const editOptions = { ...options, editedItemId: "report-a" };
+  const waitForCleanup = () => new Promise((resolve) => setTimeout(resolve));
 
-  await drafts.discardEdit(null, "report-a");
+  /** The server refuses the anonymous item `refusalCount` times. The edit adds photo-2.jpg. */
+  async function createEditHarness({ refusalCount = 1, editorId = null as string | null } = {}) {
+    const harness = createSyncHarness();
+    harness.server.injectFault("POST /reports", { type: "status", status: 400 }, refusalCount);
+    await harness.submitReport();
+    harness.photoPaths.add("photo-2.jpg");
+    const draft = await harness.drafts.open(editorId, editOptions);
+    await draft.save({ ...values, photos: ["photo-1.jpg", "photo-2.jpg"] });
+    return harness;
+  }
 
-  expect([...photoPaths]).toEqual(["photo-1.jpg"]);
+  test("is discarded without the item's photos", async () => {
+    const { drafts, photoPaths } = await createEditHarness();
+
+    await drafts.discardEdits(["report-a"]);
+
+    expect([...photoPaths]).toEqual(["photo-1.jpg"]);
+  });
+
+  test.each([null, "user-1"])(
+    "by %s is deleted when a retry delivers the item",
+    async (editorId) => {
+      const { outbox, photoPaths } = await createEditHarness({ editorId });
+
+      await outbox.retry("report-a");
+      await outbox.sync();
+      await waitForCleanup();
+
+      expect(await AsyncStorage.getAllKeys()).toEqual(["outbox/report-a"]);
+      expect([...photoPaths]).toEqual(["photo-1.jpg"]);
+    },
+  );
+
+  test("is kept when a retry fails again", async () => {
+    const { outbox, drafts } = await createEditHarness({ refusalCount: 2 });
+
+    await outbox.retry("report-a");
+    await outbox.sync();
+    await waitForCleanup();
+
+    expect((await drafts.open(null, editOptions)).restoredValues?.note).toBe("Half written");
+  });
 });
