@@ -5,7 +5,7 @@ import type { Strings } from "@/constants/i18n";
 import { MAX_DESCRIPTION_LENGTH, MIN_DESCRIPTION_LENGTH } from "@/constants/limits";
 import type { Schemas } from "@/types/api";
 import type { ReportPrefill } from "@/types/navigation";
-import { countCharacters, joinMetadata } from "@/utils/text";
+import { countCharacters, joinMetadata, trimText } from "@/utils/text";
 
 export type ReportPayload = Omit<Schemas["ReportSubmissionRequest"], "id" | "photoUrls">;
 
@@ -102,7 +102,7 @@ export function buildReportPayload(values: ValidReportValues): ReportPayload {
   const { category, description, pin, linkedAsset, previousReportId } = values;
   return {
     category,
-    description: description.trim(),
+    description: trimText(description),
     ...pin,
     assetId: linkedAsset?.assetId,
     componentId: linkedAsset?.componentId,

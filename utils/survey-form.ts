@@ -7,7 +7,7 @@ import type { SurveyAnswers, SurveyField, SurveyTemplate, WorkSubject } from "@/
 import { fixSchema, stampedPhotoSchema, type Fix, type LocalPhoto } from "@/utils/capture-stamps";
 import type { Formatter } from "@/utils/format";
 import { parseNumber } from "@/utils/numbers";
-import { countCharacters } from "@/utils/text";
+import { countCharacters, trimText } from "@/utils/text";
 import { buildSubjectIds } from "@/utils/work-subject";
 
 export interface SurveyPayload {
@@ -33,7 +33,7 @@ export type AnswerValue = z.infer<typeof answerSchema>;
 export type SurveyValues = z.infer<typeof surveyDraftSchema>;
 
 export function isAnswered(answer: AnswerValue): answer is NonNullable<AnswerValue> {
-  return typeof answer === "string" ? answer.trim() !== "" : Boolean(answer);
+  return typeof answer === "string" ? trimText(answer) !== "" : Boolean(answer);
 }
 
 export function isPhotoAnswer(answer: AnswerValue): answer is LocalPhoto {

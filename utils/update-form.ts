@@ -5,7 +5,7 @@ import { MAX_NOTE_LENGTH } from "@/constants/limits";
 import type { Schemas } from "@/types/api";
 import type { Condition, UpdateSummary, WorkSubject } from "@/types/fieldwork";
 import { fixSchema, stampedPhotoSchema } from "@/utils/capture-stamps";
-import { countCharacters } from "@/utils/text";
+import { countCharacters, trimText } from "@/utils/text";
 import { buildSubjectIds } from "@/utils/work-subject";
 
 export const CONDITIONS = ["good", "fair", "poor", "broken"] as const satisfies Condition[];
@@ -78,7 +78,7 @@ export function buildUpdatePayload(subject: WorkSubject, values: ValidUpdateValu
       accuracyM: fix.accuracyM,
       isMocked: fix.isMocked,
       progressPct: values.progressPct,
-      note: values.note.trim(),
+      note: trimText(values.note),
       componentId: values.condition && values.componentId,
       condition: values.condition,
     },

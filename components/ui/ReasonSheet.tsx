@@ -4,7 +4,7 @@ import { ConfirmSheet, type ConfirmSheetProps } from "@/components/ui/ConfirmShe
 import { TextField } from "@/components/ui/TextField";
 import { MAX_REASON_LENGTH } from "@/constants/limits";
 import { useStrings } from "@/hooks/use-strings";
-import { countCharacters } from "@/utils/text";
+import { countCharacters, trimText } from "@/utils/text";
 
 interface ReasonSheetProps extends Omit<ConfirmSheetProps, "onConfirm"> {
   /** Defaults to "Reason". */
@@ -58,7 +58,7 @@ export function ReasonSheet({
 
   function submitReason() {
     if (getFieldError()) setIsErrorVisible(true);
-    else onConfirm(reason.trim());
+    else onConfirm(trimText(reason));
   }
 
   return (

@@ -47,3 +47,14 @@ test.each([
 
   expect(buildReportPayload(values)).toMatchObject(expectedFields);
 });
+
+test("the description is sent with the characters that were counted", () => {
+  const values = {
+    ...buildPrefilledValues({}),
+    category: "pothole" as const,
+    pin: { lat: 23.8, lng: 90.4 },
+    description: " \ufeffDeep hole\u0085",
+  };
+
+  expect(buildReportPayload(values).description).toBe("\ufeffDeep hole");
+});
