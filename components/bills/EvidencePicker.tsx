@@ -51,7 +51,8 @@ export function EvidencePicker({ evidence, selectedIds, onToggle }: EvidencePick
   return (
     <ListPreview
       title={joinMetadata(bills.evidence, billForm.formatSelectedCount(selectedIds.length))}
-      query={query}
+      // A chosen update on a dropped page could no longer be seen or removed.
+      query={{ ...query, truncatePages: undefined }}
       items={updates}
       getKey={(update) => update.id}
       renderItem={renderUpdate}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { addBillingRoutes } from "@/dev/api-server/routes/billing";
 import { buildBill } from "@/dev/api-server/routes/billing-records";
@@ -6,6 +6,7 @@ import { addFieldworkRoutes } from "@/dev/api-server/routes/fieldwork";
 import { createApiServer } from "@/dev/api-server/server";
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
+import { scrollList } from "@/tests/support/scroll-list";
 import type { User } from "@/types/api";
 import type { Bill } from "@/types/billing";
 
@@ -49,7 +50,8 @@ async function openFormWithUpdates(percentages: number[]) {
 
 async function toggleUpdate(progressPct: number) {
   const name = new RegExp(`Boreholes · ${progressPct}%`);
-  fireEvent.press(await screen.findByRole("checkbox", { name }));
+  const checkbox = await screen.findByRole("checkbox", { name });
+  await act(async () => fireEvent.press(checkbox));
 }
 
 describe("Bill Detail", () => {
@@ -216,6 +218,25 @@ describe("the bill form", () => {
     await pressButton("Close");
 
     expect(screen.getByRole("checkbox", { name: /Boreholes · 10%/ })).toBeChecked();
+  });
+
+  test("an update chosen from the third page stays in the form after scrolling back", async () => {
+    const { server } = await openFormWithUpdates(
+      Array.from({ length: 41 }, (_, index) => index + 1),
+    );
+    const scrollTo = (rowIndex: number) =>
+      act(async () => scrollList(screen.getAllByRole("checkbox").at(-1)!, rowIndex));
+    await pressButton("See all");
+    await screen.findByRole("checkbox", { name: /Boreholes · 5%/ });
+    await scrollTo(10);
+    await waitFor(() => expect(server.getRequests("GET /updates")).toHaveLength(2));
+    await scrollTo(35);
+    await toggleUpdate(41);
+
+    await scrollTo(0);
+    await pressButton("Close");
+
+    expect(screen.getByRole("checkbox", { name: /Boreholes · 41%/ })).toBeChecked();
   });
 
   test("explains a duplicate bill number", async () => {
