@@ -29,6 +29,7 @@ export function usePhotoCapture({ target, saveDraft, onCapture }: PhotoCaptureOp
   // refusal only after this form has asked.
   const [hasRequested, setHasRequested] = useState(false);
   const [isCapturing, setIsCapturing] = useState(false);
+  const [isRecovering, setIsRecovering] = useState(false);
   const [errorCode, setErrorCode] = useState<PhotoErrorCode | null>(null);
   // State alone would let a double tap open two pickers before the next render.
   const isPickerOpen = useRef(false);
@@ -39,7 +40,10 @@ export function usePhotoCapture({ target, saveDraft, onCapture }: PhotoCaptureOp
 
   const handleRecoveredPhotos = useEffectEvent(handlePhotos);
   useEffect(() => {
-    photoCapture.recover(target).then((photos) => handleRecoveredPhotos(photos), reportError);
+    void photoCapture
+      .recover(target, () => setIsRecovering(true))
+      .then((photos) => handleRecoveredPhotos(photos), reportError)
+      .finally(() => setIsRecovering(false));
   }, [photoCapture, target, reportError]);
 
   async function requestCamera(): Promise<boolean> {
@@ -68,7 +72,8 @@ export function usePhotoCapture({ target, saveDraft, onCapture }: PhotoCaptureOp
 
   return {
     capture,
-    isCapturing,
+    /** True until the photo is stored. A form that is submitted meanwhile would lose it. */
+    isCapturing: isCapturing || isRecovering,
     errorCode,
     isCameraDenied:
       permission.state === "blocked" || (permission.state === "denied" && hasRequested),

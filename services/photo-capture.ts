@@ -125,10 +125,14 @@ export function createPhotoCapture(photoFiles: PhotoFiles) {
       return pendingCapture.route;
     },
 
-    /** Returns the photos that `target` was waiting for when Android destroyed the activity. */
-    async recover(target: string): Promise<CapturedPhoto[]> {
+    /**
+     * Returns the photos that `target` was waiting for when Android destroyed the activity.
+     * `onStart` is called only when `target` was waiting.
+     */
+    async recover(target: string, onStart?: () => void): Promise<CapturedPhoto[]> {
       const pendingCapture = await storage.read();
       if (pendingCapture?.target !== target) return [];
+      onStart?.();
       const result = await ImagePicker.getPendingResultAsync();
       await storage.delete();
       const assets = result && "assets" in result ? result.assets : null;

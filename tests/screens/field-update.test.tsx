@@ -167,6 +167,20 @@ test("reopens after process death with the photo, stamped where the camera opene
   expect(await screen.findByText("23.79250, 90.40780 · ±8 m")).toBeOnTheScreen();
 });
 
+test("cannot be submitted while a photo is recovered after process death", async () => {
+  const app = await renderForm();
+  await takePhoto();
+  imagePickerModule.launchCameraAsync.mockClear().mockReturnValueOnce(new Promise(() => {}));
+  await pressButton("Retake photo");
+  await waitFor(() => expect(imagePickerModule.launchCameraAsync).toHaveBeenCalled());
+  imagePickerModule.getPendingResultAsync.mockReturnValueOnce(new Promise(() => {}));
+
+  await app.restart();
+
+  const submitButton = await screen.findByRole("button", { name: "Submit update" });
+  await waitFor(() => expect(submitButton).toBeDisabled());
+});
+
 test("shows its task as submitted while it waits offline", async () => {
   const app = await renderForm();
   await takePhoto();

@@ -6,6 +6,7 @@ import {
   buildSurveyTemplate,
 } from "@/dev/api-server/routes/fieldwork-records";
 import { NORTH_LOCATION } from "@/dev/demo-locations";
+import { imagePickerModule } from "@/tests/support/device";
 import { takePhoto, getSentBody, editFailedItem } from "@/tests/support/field-forms";
 import { renderWithTask } from "@/tests/support/fieldwork";
 import { pressButton } from "@/tests/support/press-button";
@@ -47,6 +48,17 @@ test("sends an answer of each of the six types", async () => {
     photo: expect.stringMatching(/^http:\/\/api\.test\/media\//),
     location: { ...NORTH_LOCATION, accuracyM: 8, isMocked: false },
   });
+});
+
+test("cannot be submitted while a photo is being added", async () => {
+  await renderForm();
+  await enterHouseholds("4");
+  const submitButton = screen.getByRole("button", { name: "Submit survey" });
+  imagePickerModule.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+
+  await pressButton(/^Take photo/);
+
+  expect(submitButton).toBeDisabled();
 });
 
 test("names an invalid answer and keeps the rest", async () => {

@@ -7,6 +7,6 @@ export interface QuestionProps {
   value: AnswerValue;
   onChange: (value: AnswerValue) => void;
   target: WorkSubject["target"];
-  /** Reports the wait for a GPS fix, during which the form must not be submitted. */
+  /** Reports the wait for a photo or a GPS fix, during which the form must not be submitted. */
   onLocatingChange: (isLocating: boolean) => void;
 }
