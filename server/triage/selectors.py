@@ -99,22 +99,25 @@ def select_similar_reports(report: PublicReport, user: User) -> QuerySet[PublicR
     return candidates.filter(category=report.category)
 
 
-def find_latest_entry(report: PublicReport, action: str) -> HistoryEntry | None:
+def select_entries(report: PublicReport, action: str) -> QuerySet[HistoryEntry]:
+    """Newest first."""
     entries = HistoryEntry.objects.filter(
         entity_type=get_entity_type(PublicReport), entity_id=report.id, action=action
     )
-    return entries.order_by("-id").first()
+    return entries.order_by("-id")
 
 
 def find_hide_reason(report: PublicReport) -> str:
     """Why the report's present agency hid it, or "" when it is public or another agency hid it."""
-    entry = find_latest_entry(report, "hidden") if report.is_hidden else None
+    # Hiding a hidden report again does not give an agency the right to restore it.
+    entries = select_entries(report, "hidden").filter(before__isHidden=False)
+    entry = entries.first() if report.is_hidden else None
     return entry.reason if entry and entry.agency_id == report.agency_id else ""
 
 
 def find_transfer_reason(report: PublicReport) -> str:
     """Why the report came to its present agency, or "" when it was never transferred."""
-    entry = find_latest_entry(report, "transferred")
+    entry = select_entries(report, "transferred").first()
     return entry.reason if entry else ""
 
 

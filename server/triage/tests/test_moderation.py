@@ -160,12 +160,25 @@ def test_restoring_requires_a_reason(supervisor_client, report):
     assert get_error(post_restore(supervisor_client, report, "")) == (400, "reason_required")
 
 
-def test_receiving_agency_cannot_restore_what_the_sender_hid(supervisor_client, report):
+@pytest.fixture
+def recipient_client(supervisor_client, report):
+    """A supervisor of the agency that `report` was transferred to after it was hidden."""
     recipient = UserFactory(role="supervisor")
     post_hide(supervisor_client, report)
     transfer = {"agencyId": recipient.agency_id, "reason": "Their road"}
     supervisor_client.post(f"/reports/{report.id}/transfer", transfer)
+    return create_client(recipient)
 
-    response = post_restore(create_client(recipient), report)
+
+def test_receiving_agency_cannot_restore_what_the_sender_hid(recipient_client, report):
+    response = post_restore(recipient_client, report)
+
+    assert (response.status_code, reload_report(report).is_hidden) == (403, True)
+
+
+def test_hiding_again_does_not_let_the_receiving_agency_restore(recipient_client, report):
+    post_hide(recipient_client, report)
+
+    response = post_restore(recipient_client, report)
 
     assert (response.status_code, reload_report(report).is_hidden) == (403, True)
