@@ -31,7 +31,7 @@ class ComponentInline(ScopedInline):
 
 @admin.register(Asset)
 class AssetAdmin(ScopedAdmin[Asset]):
-    description = "Facilities with their components and QR labels."
+    description = "Public assets with their components and QR labels."
     import_kind = "assets"
     fields = (
         "name",
