@@ -2,17 +2,12 @@ import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-
 import { Image } from "expo-image";
 
 import { createApiServer } from "@/dev/api-server/server";
-import { useFeedAreaStore } from "@/stores/feed-area";
-import { clearReportFilters } from "@/stores/report-filters";
 import { device } from "@/tests/support/device";
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
 import { scrollList } from "@/tests/support/scroll-list";
 
 const EMPTY_MESSAGE = "No reports near you yet — be the first";
-
-beforeEach(() => useFeedAreaStore.setState(useFeedAreaStore.getInitialState()));
-beforeEach(clearReportFilters);
 
 function createServerWithReport() {
   const server = createApiServer();

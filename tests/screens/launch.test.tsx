@@ -1,6 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { useFeedAreaStore } from "@/stores/feed-area";
 import { device } from "@/tests/support/device";
 import { renderApp } from "@/tests/support/render-app";
 
@@ -35,7 +34,6 @@ test("keeps the signed-in role after an offline restart", async () => {
 });
 
 test("Home's header stays mounted when the first GPS fix arrives", async () => {
-  useFeedAreaStore.setState({ lastLocation: null });
   let deliverFix = () => {};
   device.positionDelay = new Promise((resolve) => (deliverFix = resolve));
   await renderApp();

@@ -3,7 +3,6 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { addAssetRoutes, buildAsset } from "@/dev/api-server/routes/assets";
 import { createApiServer } from "@/dev/api-server/server";
 import { NORTH_LOCATION, SOUTH_LOCATION } from "@/dev/demo-locations";
-import { clearReportFilters } from "@/stores/report-filters";
 import { device } from "@/tests/support/device";
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
@@ -12,8 +11,6 @@ import type { Schemas } from "@/types/api";
 const MAP_ROUTE = { name: "Map" } as const;
 const NO_PINS = { reports: [], assets: [], sites: [], projects: [], weightedPoints: [] };
 const STREET_REGION = { ...NORTH_LOCATION, latDelta: 0.002, lngDelta: 0.002 };
-
-afterEach(() => act(clearReportFilters));
 
 /** The server's map shows its stored reports and `pins`. */
 function createServer(pins: Partial<Schemas["MapPins"]> = {}) {

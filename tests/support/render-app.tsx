@@ -5,7 +5,9 @@ import { navigationRef } from "@/app/navigation/navigation-ref";
 import { createApiServer, type ApiServer } from "@/dev/api-server/server";
 import { openScreen } from "@/dev/open-screen";
 import { getAppServices, type AppServices } from "@/services/app-services";
+import { useFeedAreaStore } from "@/stores/feed-area";
 import { updatePreferences, usePreferencesStore, type Preferences } from "@/stores/preferences";
+import { clearReportFilters } from "@/stores/report-filters";
 import type { User } from "@/types/api";
 import type { RootParamList } from "@/types/navigation";
 
@@ -27,6 +29,12 @@ interface RenderAppOptions {
 }
 
 const launchedServices: AppServices[] = [];
+
+// These stores are module state, which would pass from one test to the next.
+beforeEach(() => {
+  useFeedAreaStore.setState(useFeedAreaStore.getInitialState());
+  clearReportFilters();
+});
 
 // Garbage collection timers would keep the Jest process alive.
 afterEach(() => launchedServices.splice(0).forEach(({ queryClient }) => queryClient.clear()));
