@@ -55,8 +55,8 @@ def calculate_contract_figures(contract: Contract, highest_pct: int) -> BillFigu
     package_pcts = list(
         contract.packages.filter(is_archived=False).values_list("progress_pct", flat=True)
     )
-    other_bills = contract.payments.exclude(status=PaymentStatus.DRAFT)
-    earlier_amount = other_bills.aggregate(total=Sum("amount"))["total"] or ZERO
+    earlier_bills = contract.payments.exclude(status=PaymentStatus.DRAFT)
+    earlier_amount = earlier_bills.aggregate(total=Sum("amount"))["total"] or ZERO
     return BillFigures(
         contract_value=contract.value,
         highest_progress_pct=Decimal(highest_pct),
