@@ -1,20 +1,14 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { BackHandler, Linking } from "react-native";
+import { Linking } from "react-native";
 
 import type { Report } from "@/hooks/queries/reports";
 import { getSentBody } from "@/tests/support/field-forms";
 import { pressButton } from "@/tests/support/press-button";
 import { renderApp } from "@/tests/support/render-app";
-import { AUDITOR, createReviewServer, SUPERVISOR } from "@/tests/support/review";
+import { AUDITOR, createServerWithReports, SUPERVISOR } from "@/tests/support/review";
 import type { User } from "@/types/api";
 
-function createServer(...reports: Partial<Report>[]) {
-  const server = createReviewServer();
-  reports.forEach((report) => server.reports.add({ agencyId: "north", ...report }));
-  return server;
-}
-
-async function openReport(user?: Partial<User>, server = createServer({})) {
+async function openReport(user?: Partial<User>, server = createServerWithReports({})) {
   const route = { name: "ReportDetail", params: { reportId: "report-1" } } as const;
   const app = await renderApp({ server, user, route });
   await screen.findByRole("button", { name: "Share" });
@@ -40,7 +34,7 @@ describe("Report Detail", () => {
     [/100%/, "update-1"],
     [null, null],
   ])("Mark fixed with the choice %s publishes the photo of %s", async (choice, expectedId) => {
-    const server = createServer({ status: "in_progress" });
+    const server = createServerWithReports({ status: "in_progress" });
     const update = {
       id: "update-1",
       thumbnailUrl: "",
@@ -106,7 +100,7 @@ describe("Report Detail", () => {
   });
 
   test("a transferred report loses its actions", async () => {
-    const server = createServer({});
+    const server = createServerWithReports({});
     const south = { id: "south", name: "South City Works", nameBn: "" };
     server.addRoute("GET", "/triage/agencies", () => ({ results: [south], next: null }));
     await openReport(SUPERVISOR, server);
@@ -123,7 +117,7 @@ describe("Report Detail", () => {
   });
 
   test("a flagged report can be hidden from its notice", async () => {
-    const server = createServer({});
+    const server = createServerWithReports({});
     server.addRoute("GET", "/reports/{id}/triage", () => ({
       flags: [{ reason: "offensive" as const, count: 2 }],
       completionUpdates: [],
@@ -141,7 +135,10 @@ describe("Report Detail", () => {
   });
 
   test("a hidden report can be restored with a reason", async () => {
-    await openReport(SUPERVISOR, createServer({ isHidden: true, description: "Open manhole" }));
+    await openReport(
+      SUPERVISOR,
+      createServerWithReports({ isHidden: true, description: "Open manhole" }),
+    );
     await pressButton("Restore");
     fireEvent.changeText(screen.getByLabelText("Reason"), "Hid the wrong report");
 
@@ -151,7 +148,7 @@ describe("Report Detail", () => {
   });
 
   test("an auditor reads why a report is hidden, and cannot restore it", async () => {
-    await openReport(AUDITOR, createServer({ isHidden: true }));
+    await openReport(AUDITOR, createServerWithReports({ isHidden: true }));
 
     await screen.findByText("Shows a face");
 
@@ -194,7 +191,7 @@ describe("Report Detail", () => {
 
 describe("similar reports", () => {
   async function openSimilarReports(...reports: Partial<Report>[]) {
-    const server = createServer({}, ...reports);
+    const server = createServerWithReports({}, ...reports);
     const results = [...server.reports.records.values()].slice(1);
     server.addRoute("GET", "/reports/{id}/similar", () => ({ results, next: null }));
     await openReport(SUPERVISOR, server);
@@ -228,14 +225,14 @@ describe("nojor:// links", () => {
   test("a link that starts the app opens its report", async () => {
     jest.mocked(Linking.getInitialURL).mockResolvedValueOnce("nojor://reports/report-1");
 
-    await renderApp({ server: createServer({}) });
+    await renderApp({ server: createServerWithReports({}) });
 
     expect(await screen.findByRole("heading", { name: "Progress" })).toBeOnTheScreen();
   });
 
   test("a link opens its report while the app runs", async () => {
     const addEventListener = jest.mocked(Linking.addEventListener).mockClear();
-    await renderApp({ server: createServer({}) });
+    await renderApp({ server: createServerWithReports({}) });
 
     await act(async () => {
       for (const [, listener] of addEventListener.mock.calls) {
@@ -244,89 +241,5 @@ describe("nojor:// links", () => {
     });
 
     expect(await screen.findByRole("heading", { name: "Progress" })).toBeOnTheScreen();
-  });
-});
-
-describe("the reports queue", () => {
-  const DRAINS: Partial<Report>[] = [
-    { description: "First drain" },
-    { description: "Second drain", status: "assigned" },
-  ];
-
-  async function selectAll() {
-    const app = await renderApp({
-      server: createServer(...DRAINS),
-      user: SUPERVISOR,
-      route: { name: "Review" },
-    });
-    fireEvent(await screen.findByRole("button", { name: /First drain/ }), "longPress");
-    await pressButton("Select all");
-    return app;
-  }
-
-  test("a link can preset the status filter", async () => {
-    const params = { section: "reports", statuses: ["assigned"] } as const;
-    await renderApp({
-      server: createServer(...DRAINS),
-      user: SUPERVISOR,
-      route: { name: "Review", params },
-    });
-
-    expect(await screen.findByText("Second drain")).toBeOnTheScreen();
-    expect(screen.queryByText("First drain")).toBeNull();
-  });
-
-  test("Acknowledge sends only the new reports of a selection", async () => {
-    const { server } = await selectAll();
-
-    await pressButton("Acknowledge");
-
-    await screen.findByText("Report is now: Acknowledged");
-    expect(server.getRequests("POST /triage/status")[0]?.body).toEqual({
-      reportIds: ["report-1"],
-      status: "acknowledged",
-    });
-  });
-
-  test("Merge leaves the kept report out of the duplicates", async () => {
-    const { server } = await selectAll();
-    await pressButton("Merge");
-    await pressButton(/Second drain/);
-
-    await pressButton("Merge");
-
-    await screen.findByText("1 report merged");
-    expect(server.getRequests("POST /triage/status")[0]?.body).toEqual({
-      reportIds: ["report-1"],
-      status: "duplicate",
-      duplicateOf: "report-2",
-    });
-  });
-
-  test("the Android back button ends a selection and stays on the queue", async () => {
-    const addListener = jest.spyOn(BackHandler, "addEventListener");
-    await selectAll();
-    const handleBackPress = addListener.mock.lastCall?.[1] as () => boolean;
-
-    const isConsumed = await act(async () => handleBackPress());
-
-    expect(isConsumed).toBe(true);
-    expect(screen.queryByRole("button", { name: "Select all" })).toBeNull();
-  });
-
-  test("marks a report that follows a fixed one", async () => {
-    const server = createServer({ previousReportId: "fixed" });
-
-    await renderApp({ server, user: SUPERVISOR, route: { name: "Review" } });
-
-    expect(await screen.findByText("Reported again")).toBeOnTheScreen();
-  });
-
-  test("an auditor cannot select reports", async () => {
-    await renderApp({ server: createServer(...DRAINS), user: AUDITOR, route: { name: "Review" } });
-
-    await screen.findByText("First drain");
-
-    expect(screen.queryByRole("button", { name: "Select reports" })).toBeNull();
   });
 });
